@@ -1,0 +1,5 @@
+/** Decoded audio. All channels have the same length. */
+export interface PcmAudio {
+  sampleRateHz: number;
+  channels: Float32Array[];
+}

@@ -1,0 +1,5 @@
+/** An interval of video time. */
+export interface TimeRange {
+  startMs: number;
+  endMs: number;
+}

@@ -1,0 +1,37 @@
+// The subset of the Web Audio API that the app uses. Times are seconds on the audio clock.
+
+export interface AudioGraphBuffer {
+  readonly duration: number;
+}
+
+interface AudioGraphParam {
+  value: number;
+  setValueAtTime(value: number, audioTimeS: number): unknown;
+  linearRampToValueAtTime(value: number, audioTimeS: number): unknown;
+  setTargetAtTime(value: number, audioTimeS: number, timeConstantS: number): unknown;
+  cancelScheduledValues(audioTimeS: number): unknown;
+}
+
+export interface AudioGraphNode {
+  connect(destination: AudioGraphNode): unknown;
+  disconnect(): void;
+}
+
+export interface AudioGraphGainNode extends AudioGraphNode {
+  readonly gain: AudioGraphParam;
+}
+
+export interface AudioGraphSourceNode extends AudioGraphNode {
+  buffer: AudioGraphBuffer | null;
+  loop: boolean;
+  start(audioTimeS: number): void;
+  stop(audioTimeS: number): void;
+}
+
+export interface AudioGraphContext {
+  /** Advances in bursts, and freezes while the context is suspended. */
+  readonly currentTime: number;
+  readonly destination: AudioGraphNode;
+  createGain(): AudioGraphGainNode;
+  createBufferSource(): AudioGraphSourceNode;
+}
