@@ -1,0 +1,98 @@
+import type {
+  AudioGraphBuffer,
+  AudioGraphContext,
+  AudioGraphGainNode,
+  AudioGraphNode,
+  AudioGraphSourceNode,
+} from '../services/AudioGraph';
+
+const ATTACK_TIME_CONSTANT_S = 0.002;
+const RELEASE_TIME_CONSTANT_S = 0.005;
+/** Eight time constants attenuate by 69 dB. */
+const RELEASE_DURATION_S = 8 * RELEASE_TIME_CONSTANT_S;
+/** Exceeds the release and the two render quanta in which a stopped native source finishes. */
+const FINISH_MARGIN_S = 0.1;
+
+/** One request for a sound. */
+export interface Voice {
+  /** Defaults to now. A time before the start cancels it. Of several calls, the earliest wins. */
+  stop(audioTimeS?: number): void;
+}
+
+interface SoundSourceOptions {
+  buffer: AudioGraphBuffer;
+  output: AudioGraphNode;
+  startAudioTimeS: number;
+  isLooping: boolean;
+}
+
+/** A started source node that one or more voices share. It stops with the last of them. */
+export class SoundSource {
+  readonly buffer: AudioGraphBuffer;
+  readonly startAudioTimeS: number;
+  private readonly sourceNode: AudioGraphSourceNode;
+  /** Only a loop needs fades, because it starts and stops at arbitrary samples. */
+  private readonly envelopeNode: AudioGraphGainNode | null = null;
+  private readonly voiceStopTimesS: number[] = [];
+  private stopAudioTimeS = Infinity;
+
+  constructor(
+    private readonly context: AudioGraphContext,
+    { buffer, output, startAudioTimeS, isLooping }: SoundSourceOptions,
+  ) {
+    this.buffer = buffer;
+    this.startAudioTimeS = startAudioTimeS;
+    if (isLooping) {
+      this.envelopeNode = context.createGain();
+      this.envelopeNode.gain.value = 0;
+      this.envelopeNode.gain.setTargetAtTime(1, startAudioTimeS, ATTACK_TIME_CONSTANT_S);
+      this.envelopeNode.connect(output);
+    }
+    this.sourceNode = context.createBufferSource();
+    this.sourceNode.buffer = buffer;
+    this.sourceNode.loop = isLooping;
+    this.sourceNode.connect(this.envelopeNode ?? output);
+    this.sourceNode.start(startAudioTimeS);
+  }
+
+  get isStopScheduled(): boolean {
+    return this.stopAudioTimeS !== Infinity;
+  }
+
+  addVoice(): Voice {
+    const voiceIndex = this.voiceStopTimesS.push(Infinity) - 1;
+    return {
+      stop: (audioTimeS = 0) => {
+        this.voiceStopTimesS[voiceIndex] = Math.min(this.voiceStopTimesS[voiceIndex], audioTimeS);
+        this.scheduleStop(Math.max(this.context.currentTime, ...this.voiceStopTimesS));
+      },
+    };
+  }
+
+  /**
+   * A canceled source finishes only after its start time. The native graph never frees a source
+   * that is disconnected before then.
+   */
+  hasFinished(audioTimeS: number): boolean {
+    const durationS = this.envelopeNode === null ? this.buffer.duration : Infinity;
+    const endAudioTimeS = Math.min(this.startAudioTimeS + durationS, this.stopAudioTimeS);
+    return audioTimeS > Math.max(this.startAudioTimeS, endAudioTimeS) + FINISH_MARGIN_S;
+  }
+
+  disconnect(): void {
+    this.sourceNode.disconnect();
+    this.envelopeNode?.disconnect();
+  }
+
+  private scheduleStop(audioTimeS: number): void {
+    if (audioTimeS >= this.stopAudioTimeS) return;
+    this.stopAudioTimeS = audioTimeS;
+    if (this.envelopeNode === null || audioTimeS <= this.startAudioTimeS) {
+      this.sourceNode.stop(audioTimeS);
+      return;
+    }
+    this.envelopeNode.gain.cancelScheduledValues(audioTimeS);
+    this.envelopeNode.gain.setTargetAtTime(0, audioTimeS, RELEASE_TIME_CONSTANT_S);
+    this.sourceNode.stop(audioTimeS + RELEASE_DURATION_S);
+  }
+}

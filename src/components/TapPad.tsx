@@ -1,0 +1,53 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GestureSoundPlayer } from '../audio/GestureSoundPlayer';
+import type { GestureListener } from '../domain/gestureEvent';
+import { shouldMutePadSounds } from '../domain/padSoundMuting';
+import { usePreferences } from '../state/usePreferences';
+import { useRuntime } from '../state/useRuntime';
+import { NoteEffects, type NoteEffectsHandle } from './NoteEffects';
+import { usePadGestures } from './usePadGestures';
+
+interface TapPadProps {
+  onGesture?: GestureListener;
+  isMuted?: boolean;
+}
+
+/** Covers its parent with a transparent surface that plays a sound and an effect for each gesture. */
+export function TapPad({ onGesture, isMuted = false }: TapPadProps): ReactElement {
+  const { audioMixer, errorReporter } = useRuntime();
+  const isMutedForLatency = usePreferences(shouldMutePadSounds);
+  const [soundPlayer] = useState(() => new GestureSoundPlayer(audioMixer));
+  const effectsRef = useRef<NoteEffectsHandle>(null);
+
+  const activateAudio = useCallback(() => {
+    audioMixer.activate().catch(errorReporter.reportAudioError);
+  }, [audioMixer, errorReporter]);
+  useFocusEffect(activateAudio);
+
+  const padProps = usePadGestures((event) => {
+    soundPlayer.playGesture(event, isMuted || isMutedForLatency);
+    effectsRef.current?.showGesture(event);
+    onGesture?.(event);
+    // The audio context does not resume by itself after an interruption.
+    if (event.phase === 'start') activateAudio();
+  });
+
+  return (
+    <View
+      {...padProps}
+      accessible
+      aria-label="Tap pad"
+      accessibilityHint="Tap, hold or flick to play a note"
+      style={[styles.pad, padProps.style]}
+    >
+      <NoteEffects ref={effectsRef} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pad: { position: 'absolute', inset: 0 },
+});
