@@ -1,0 +1,43 @@
+import type { VideoTrack } from 'expo-video';
+
+import type { NativeVideoPlayer } from './NativeVideoPlayer';
+
+export interface SourceLoad {
+  /** Null when the file has no playable video track, or the load was canceled. */
+  videoTrack: Promise<VideoTrack | null>;
+  cancel(): void;
+}
+
+/**
+ * Loads `uri` until the player is ready. `replaceAsync` resolves before the file is read, and
+ * `sourceLoad` precedes `readyToPlay` on Android but can follow it on iOS, so both are awaited.
+ */
+export function loadSource(player: NativeVideoPlayer, uri: string): SourceLoad {
+  let cancel = (): void => {};
+  const videoTrack = new Promise<VideoTrack | null>((resolve) => {
+    let loadedTrack: VideoTrack | null = null;
+    let isReady = false;
+
+    const subscriptions = [
+      player.addListener('sourceLoad', ({ availableVideoTracks }) => {
+        // Only Android sets isSupported.
+        loadedTrack = availableVideoTracks.find((track) => track.isSupported !== false) ?? null;
+        if (loadedTrack === null || isReady) finishLoad(loadedTrack);
+      }),
+      player.addListener('statusChange', ({ status }) => {
+        isReady ||= status === 'readyToPlay';
+        if (status === 'error') finishLoad(null);
+        else if (isReady && loadedTrack !== null) finishLoad(loadedTrack);
+      }),
+    ];
+
+    function finishLoad(track: VideoTrack | null): void {
+      subscriptions.splice(0).forEach((subscription) => subscription.remove());
+      resolve(track);
+    }
+
+    cancel = () => finishLoad(null);
+    player.replaceAsync(uri).catch(cancel);
+  });
+  return { videoTrack, cancel };
+}
