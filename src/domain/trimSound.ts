@@ -1,0 +1,57 @@
+import { MAX_CUSTOM_SOUND_DURATION_MS } from './limits';
+import type { PcmAudio } from './pcmAudio';
+
+/** -40 dBFS: above the pre-echo that a lossy codec puts before an attack. */
+const SILENCE_THRESHOLD = 0.01;
+/** Kept before the first audible sample, so that the attack is whole. */
+const ATTACK_MARGIN_MS = 1;
+const FADE_OUT_DURATION_MS = 50;
+const MAX_CHANNEL_COUNT = 2;
+
+interface TrimmedSound {
+  audio: PcmAudio;
+  durationMs: number;
+  /** True when audio past MAX_CUSTOM_SOUND_DURATION_MS was removed. */
+  isShortened: boolean;
+}
+
+function findFirstAudibleFrameIndex(channels: readonly Float32Array[]): number | null {
+  for (let frameIndex = 0; frameIndex < channels[0].length; frameIndex++) {
+    for (let channelIndex = 0; channelIndex < channels.length; channelIndex++) {
+      if (Math.abs(channels[channelIndex][frameIndex]) >= SILENCE_THRESHOLD) return frameIndex;
+    }
+  }
+  return null;
+}
+
+function applyFadeOut(samples: Float32Array, fadeFrameCount: number): void {
+  for (let distance = 0; distance < fadeFrameCount; distance++) {
+    samples[samples.length - 1 - distance] *= distance / fadeFrameCount;
+  }
+}
+
+/**
+ * Removes leading silence and keeps at most MAX_CUSTOM_SOUND_DURATION_MS, fading out a sound that
+ * it cuts. Returns null if `source` is silent throughout.
+ */
+export function trimSound(source: PcmAudio): TrimmedSound | null {
+  const { sampleRateHz } = source;
+  const convertToFrameCount = (durationMs: number): number =>
+    Math.round((durationMs * sampleRateHz) / 1000);
+  const sourceChannels = source.channels.slice(0, MAX_CHANNEL_COUNT);
+  const audibleIndex = findFirstAudibleFrameIndex(sourceChannels);
+  if (audibleIndex === null) return null;
+
+  const startIndex = Math.max(0, audibleIndex - convertToFrameCount(ATTACK_MARGIN_MS));
+  const endIndex = startIndex + convertToFrameCount(MAX_CUSTOM_SOUND_DURATION_MS);
+  const channels = sourceChannels.map((samples) => samples.slice(startIndex, endIndex));
+  const isShortened = endIndex < sourceChannels[0].length;
+  if (isShortened) {
+    channels.forEach((samples) => applyFadeOut(samples, convertToFrameCount(FADE_OUT_DURATION_MS)));
+  }
+  return {
+    audio: { sampleRateHz, channels },
+    durationMs: (channels[0].length * 1000) / sampleRateHz,
+    isShortened,
+  };
+}

@@ -1,0 +1,36 @@
+import { eq } from 'drizzle-orm';
+
+import type { AudioAnalysis } from '../../domain/audioAnalysis';
+import type { Database } from '../database/Database';
+import { audioAnalyses, videos } from '../database/schema';
+
+export interface AudioAnalysisRepository {
+  /** Null until the video has been analyzed. */
+  getAnalysis(videoId: string): Promise<AudioAnalysis | null>;
+  /** Does nothing if the video was deleted during its analysis. */
+  saveAnalysis(videoId: string, analysis: AudioAnalysis): Promise<void>;
+}
+
+export function createAudioAnalysisRepository(database: Database): AudioAnalysisRepository {
+  return {
+    getAnalysis: (videoId) =>
+      database.read(async (session) => {
+        const analysis = await session
+          .select({ tempo: audioAnalyses.tempo, waveform: audioAnalyses.waveform })
+          .from(audioAnalyses)
+          .where(eq(audioAnalyses.videoId, videoId))
+          .get();
+        return analysis ?? null;
+      }),
+
+    saveAnalysis: (videoId, analysis) =>
+      database.write(['audioAnalyses'], async (session) => {
+        const video = await session.select().from(videos).where(eq(videos.id, videoId)).get();
+        if (video === undefined) return;
+        await session
+          .insert(audioAnalyses)
+          .values({ ...analysis, videoId })
+          .onConflictDoUpdate({ target: audioAnalyses.videoId, set: analysis });
+      }),
+  };
+}

@@ -1,0 +1,26 @@
+import { eq } from 'drizzle-orm';
+
+import type { ReferenceChart } from '../../domain/referenceChart';
+import type { Database } from '../database/Database';
+import { takes } from '../database/schema';
+import { replaceChart, selectChart } from './chartQueries';
+import { recomputeSummaries } from './recomputeSummaries';
+
+export interface ReferenceRepository {
+  /** Empty for a video without reference notes. */
+  getChart(videoId: string): Promise<ReferenceChart>;
+  /** Replaces the whole chart, and judges the video's takes against it. */
+  saveChart(videoId: string, chart: ReferenceChart): Promise<void>;
+}
+
+export function createReferenceRepository(database: Database): ReferenceRepository {
+  return {
+    getChart: (videoId) => database.read((session) => selectChart(session, videoId)),
+
+    saveChart: (videoId, chart) =>
+      database.write(['references', 'takes'], async (session) => {
+        await replaceChart(session, videoId, chart);
+        await recomputeSummaries(session, eq(takes.videoId, videoId));
+      }),
+  };
+}

@@ -1,0 +1,40 @@
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+
+import type { ReferenceChart } from '../../domain/referenceChart';
+import type { Session } from '../database/Database';
+import { referenceNotes, referenceRanges, takes } from '../database/schema';
+import { splitIntoChunks } from '../database/splitIntoChunks';
+
+const { id: rangeId, videoId: rangeVideoId, ...rangeColumns } = getTableColumns(referenceRanges);
+const { id: noteId, videoId: noteVideoId, ...noteColumns } = getTableColumns(referenceNotes);
+
+export async function selectChart(session: Session, videoId: string): Promise<ReferenceChart> {
+  const ranges = await session
+    .select(rangeColumns)
+    .from(referenceRanges)
+    .where(eq(rangeVideoId, videoId))
+    .orderBy(referenceRanges.startMs, rangeId);
+  const notes = await session
+    .select(noteColumns)
+    .from(referenceNotes)
+    .where(eq(noteVideoId, videoId))
+    .orderBy(referenceNotes.videoTimeMs, noteId);
+  return { ranges, notes };
+}
+
+export async function replaceChart(
+  session: Session,
+  videoId: string,
+  { ranges, notes }: ReferenceChart,
+): Promise<void> {
+  await session.delete(referenceRanges).where(eq(rangeVideoId, videoId));
+  await session.delete(referenceNotes).where(eq(noteVideoId, videoId));
+  for (const range of ranges) {
+    // Null if the take was deleted after the caller read the chart.
+    const sourceTakeId = sql`(select ${takes.id} from ${takes} where ${takes.id} = ${range.sourceTakeId})`;
+    await session.insert(referenceRanges).values({ ...range, videoId, sourceTakeId });
+  }
+  for (const chunk of splitIntoChunks(notes)) {
+    await session.insert(referenceNotes).values(chunk.map((note) => ({ ...note, videoId })));
+  }
+}

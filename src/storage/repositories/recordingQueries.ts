@@ -1,0 +1,97 @@
+import { and, eq, inArray, max } from 'drizzle-orm';
+
+import { summarizeTake } from '../../domain/analysis/summarizeTake';
+import type { Take, TakeConditions, TakePass, TakeSummary, TapEvent } from '../../domain/take';
+import type { TimeRange } from '../../domain/timeRange';
+import type { Session } from '../database/Database';
+import { takePasses, takes, tapEvents } from '../database/schema';
+import { splitIntoChunks } from '../database/splitIntoChunks';
+import { selectChart } from './chartQueries';
+import { selectSettings } from './preferenceQueries';
+import { selectTake, selectTakeDetail } from './takeQueries';
+
+export interface TakeBatch {
+  /** Each replaces the stored pass with the same `passIndex`. */
+  passes: readonly TakePass[];
+  events: readonly TapEvent[];
+}
+
+const EMPTY_SUMMARY: TakeSummary = {
+  meanOffsetVideoMs: null,
+  meanOffsetRealMs: null,
+  meanAbsoluteOffsetRealMs: null,
+  bestFullComboSpeedPct: null,
+};
+
+export async function insertUnfinishedTake(
+  session: Session,
+  take: TakeConditions & Pick<Take, 'id' | 'createdAt'>,
+): Promise<void> {
+  const [{ lastTakeNumber }] = await session
+    .select({ lastTakeNumber: max(takes.takeNumber) })
+    .from(takes)
+    .where(eq(takes.videoId, take.videoId));
+  const takeNumber = (lastTakeNumber ?? 0) + 1;
+  await session
+    .insert(takes)
+    .values({
+      ...take,
+      takeNumber,
+      name: `Take ${takeNumber}`,
+      isFinalized: false,
+      startMs: 0,
+      endMs: 0,
+      eventCount: 0,
+      summary: EMPTY_SUMMARY,
+    })
+    .onConflictDoNothing();
+}
+
+export async function insertBatch(
+  session: Session,
+  takeId: string,
+  { passes, events }: TakeBatch,
+): Promise<void> {
+  for (const chunk of splitIntoChunks(passes)) {
+    const passIndexes = chunk.map((pass) => pass.passIndex);
+    await session
+      .delete(takePasses)
+      .where(and(eq(takePasses.takeId, takeId), inArray(takePasses.passIndex, passIndexes)));
+    await session.insert(takePasses).values(chunk.map((pass) => ({ ...pass, takeId })));
+  }
+  for (const chunk of splitIntoChunks(events)) {
+    await session.insert(tapEvents).values(chunk.map((event) => ({ ...event, takeId })));
+  }
+}
+
+function getEnclosingRange(ranges: readonly TimeRange[]): TimeRange {
+  if (ranges.length === 0) return { startMs: 0, endMs: 0 };
+  return {
+    startMs: ranges.reduce((startMs, range) => Math.min(startMs, range.startMs), Infinity),
+    endMs: ranges.reduce((endMs, range) => Math.max(endMs, range.endMs), -Infinity),
+  };
+}
+
+/** Derives the take's range, count and summary from its stored batches, or deletes an empty take. */
+export async function finalizeStoredTake(session: Session, takeId: string): Promise<Take | null> {
+  const take = await selectTake(session, takeId);
+  if (take === null) return null;
+  const detail = await selectTakeDetail(session, take);
+  if (detail.events.length === 0) {
+    await session.delete(takes).where(eq(takes.id, takeId));
+    return null;
+  }
+
+  const chart = await selectChart(session, take.videoId);
+  const { hitWindowRealMs } = await selectSettings(session);
+  const derivedFields = {
+    ...getEnclosingRange(detail.passes),
+    eventCount: detail.events.length,
+    summary: summarizeTake(detail, chart, hitWindowRealMs),
+  };
+  await session
+    .update(takes)
+    .set({ ...derivedFields, isFinalized: true })
+    .where(eq(takes.id, takeId));
+  return { ...take, ...derivedFields };
+}

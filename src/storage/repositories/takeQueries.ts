@@ -1,0 +1,47 @@
+import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
+
+import type { Take, TakeDetail, TakePass, TapEvent } from '../../domain/take';
+import type { Session } from '../database/Database';
+import { takePasses, takes, tapEvents } from '../database/schema';
+
+const { takeNumber, isFinalized, ...takeColumns } = getTableColumns(takes);
+const { takeId: passTakeId, ...passColumns } = getTableColumns(takePasses);
+const { id: eventId, takeId: eventTakeId, ...eventColumns } = getTableColumns(tapEvents);
+
+/** Returns the finalized takes that satisfy `condition`, newest first. */
+export function selectTakes(session: Session, condition: SQL | undefined): Promise<Take[]> {
+  return session
+    .select(takeColumns)
+    .from(takes)
+    .where(and(condition, eq(isFinalized, true)))
+    .orderBy(desc(takeNumber));
+}
+
+/** Returns the take whether or not it is finalized. */
+export async function selectTake(session: Session, takeId: string): Promise<Take | null> {
+  return (await session.select(takeColumns).from(takes).where(eq(takes.id, takeId)).get()) ?? null;
+}
+
+function selectPasses(session: Session, takeId: string): Promise<TakePass[]> {
+  return session
+    .select(passColumns)
+    .from(takePasses)
+    .where(eq(passTakeId, takeId))
+    .orderBy(takePasses.passIndex);
+}
+
+function selectEvents(session: Session, takeId: string): Promise<TapEvent[]> {
+  return session
+    .select(eventColumns)
+    .from(tapEvents)
+    .where(eq(eventTakeId, takeId))
+    .orderBy(tapEvents.passIndex, tapEvents.videoTimeMs, eventId);
+}
+
+export async function selectTakeDetail(session: Session, take: Take): Promise<TakeDetail> {
+  return {
+    take,
+    passes: await selectPasses(session, take.id),
+    events: await selectEvents(session, take.id),
+  };
+}

@@ -1,0 +1,114 @@
+import type { CustomSound } from '../../src/domain/customSound';
+import type { LoopSection } from '../../src/domain/loopSection';
+import type { Take, TakeConditions, TakePass, TapEvent } from '../../src/domain/take';
+import { UNSET_TEMPO_SETTINGS } from '../../src/domain/tempoSettings';
+import type { Video } from '../../src/domain/video';
+import { getSoundPath } from '../../src/storage/files/mediaPaths';
+import { openStorage } from '../../src/storage/openStorage';
+import type { Storage } from '../../src/storage/Storage';
+import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { buildSoundFile, buildVideoFile } from '../fakes/FakeFile';
+import { buildVideo, VIDEO_ID } from './buildVideo';
+
+export interface StorageFixture {
+  services: FakeServices;
+  storage: Storage;
+}
+
+/** Opens the production storage on fakes. Passing the same `services` again is a restart. */
+export async function openTestStorage(services = createFakeServices()): Promise<StorageFixture> {
+  const result = await openStorage(services);
+  if (result.status !== 'ready') throw new Error(`Expected status ready, got ${result.status}`);
+  return { services, storage: result.storage };
+}
+
+/** Inserts `buildVideo(overrides)` together with its video file and thumbnail. */
+export async function insertVideo(
+  { services, storage }: StorageFixture,
+  overrides: Partial<Video> = {},
+): Promise<Video> {
+  const video = buildVideo(overrides);
+  const { fileUri, thumbUri, durationMs, widthPx, heightPx } = video;
+  services.fileStore.addFile(fileUri, buildVideoFile({ durationMs, widthPx, heightPx }));
+  if (thumbUri !== null) services.fileStore.addFile(thumbUri, { sizeBytes: 20_000 });
+  await storage.videos.insertVideo(video);
+  return video;
+}
+
+interface TakeContent {
+  take?: Partial<TakeConditions & Pick<Take, 'id'>>;
+  passes?: TakePass[];
+  events?: TapEvent[];
+}
+
+/** Records a take of an inserted video: by default one tap, without a BPM. Accepts a TakeDetail. */
+export async function insertTake(
+  { services, storage }: StorageFixture,
+  content: TakeContent = {},
+): Promise<Take> {
+  const { id = services.createId(), ...conditions } = content.take ?? {};
+  await storage.takes.beginTake(id, {
+    videoId: VIDEO_ID,
+    speedPct: 100,
+    mirrored: false,
+    bpm: null,
+    firstBeatMs: 0,
+    subdivision: null,
+    audioRoute: 'speaker',
+    latencyProfile: null,
+    loopStartS: null,
+    loopEndS: null,
+    ...conditions,
+  });
+  await storage.takes.appendToTake(id, {
+    passes: content.passes ?? [{ passIndex: 0, startMs: 0, endMs: 10_000, speedPct: 100 }],
+    events: content.events ?? [
+      {
+        passIndex: 0,
+        type: 'tap',
+        videoTimeMs: 1000,
+        durationMs: 40,
+        x: 0.5,
+        y: 0.5,
+        flickAngleDeg: null,
+        hasValidTiming: true,
+      },
+    ],
+  });
+  const take = await storage.takes.finalizeTake(id);
+  if (take === null) throw new Error('content.events must not be empty');
+  return take;
+}
+
+/** Inserts a section of an inserted video: by default "Chorus", from 10 s to 16 s. */
+export function insertSection(
+  { storage }: StorageFixture,
+  overrides: Partial<Omit<LoopSection, 'id'>> = {},
+): Promise<LoopSection> {
+  return storage.sections.insertSection({
+    ...UNSET_TEMPO_SETTINGS,
+    videoId: VIDEO_ID,
+    name: 'Chorus',
+    loopStartS: 10,
+    loopEndS: 16,
+    ...overrides,
+  });
+}
+
+/** Inserts a custom sound together with its file. */
+export async function insertCustomSound(
+  { services, storage }: StorageFixture,
+  { id = 'sound-1', ...overrides }: Partial<CustomSound> = {},
+): Promise<CustomSound> {
+  const sound: CustomSound = {
+    id,
+    name: 'Cowbell',
+    fileUri: getSoundPath(id),
+    durationMs: 200,
+    addedAt: services.hostClock.getUnixTimeMs(),
+    ...overrides,
+  };
+  services.fileStore.addFile(sound.fileUri, buildSoundFile(sound.durationMs));
+  await storage.customSounds.insertSound(sound);
+  return sound;
+}
