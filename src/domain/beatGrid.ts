@@ -1,3 +1,5 @@
+import { buildPhaseBins, scoreSubdivision } from './subdivisionScore';
+
 export interface BeatGrid {
   bpm: number;
   /** Video time of beat 0. Earlier beats have negative indexes. */
@@ -9,6 +11,10 @@ export const SUBDIVISIONS = [1, 2, 3, 4, 6, 8] as const;
 /** Grid lines per beat. */
 export type Subdivision = (typeof SUBDIVISIONS)[number];
 
+/** Fewer taps than this can fit a fine subdivision by chance. */
+export const MIN_SUBDIVISION_TAP_COUNT = 8;
+/** A log-likelihood ratio that random tapping rarely reaches. */
+const MIN_SUBDIVISION_SCORE = 6;
 const MS_PER_MINUTE = 60_000;
 
 export function getBeatIntervalMs(bpm: number): number {
@@ -28,4 +34,22 @@ export function getGridOffsetVideoMs(
   const lineIntervalMs = getBeatIntervalMs(grid.bpm) / subdivision;
   const elapsedMs = videoTimeMs - grid.firstBeatMs;
   return elapsedMs - Math.round(elapsedMs / lineIntervalMs) * lineIntervalMs;
+}
+
+/**
+ * Returns the subdivision on which the taps concentrate most, the beat when there are too few taps
+ * to tell, or null when none fits.
+ */
+export function detectSubdivision(
+  grid: BeatGrid,
+  videoTimesMs: readonly number[],
+): Subdivision | null {
+  if (videoTimesMs.length < MIN_SUBDIVISION_TAP_COUNT) return 1;
+  const beatIntervalMs = getBeatIntervalMs(grid.bpm);
+  const bins = buildPhaseBins(
+    videoTimesMs.map((videoTimeMs) => (videoTimeMs - grid.firstBeatMs) / beatIntervalMs),
+  );
+  const scores = SUBDIVISIONS.map((lineCount) => scoreSubdivision(bins, beatIntervalMs, lineCount));
+  const bestScore = Math.max(...scores);
+  return bestScore >= MIN_SUBDIVISION_SCORE ? SUBDIVISIONS[scores.indexOf(bestScore)] : null;
 }

@@ -1,3 +1,5 @@
+import { clampSpeedPct, SPEED_STEP_PCT } from './speed';
+
 export interface SpeedTrainerSettings {
   isEnabled: boolean;
   startSpeedPct: number;
@@ -12,3 +14,48 @@ export const DEFAULT_SPEED_TRAINER_SETTINGS: SpeedTrainerSettings = {
   targetSpeedPct: 100,
   passCountPerStep: 2,
 };
+
+/** A new playback rate needs this long to settle before A. */
+const MIN_TRAINER_PRE_ROLL_S = 1;
+export const FAILURE_COUNT_PER_STEP = 3;
+
+export interface SpeedTrainerState {
+  speedPct: number;
+  /** Successful passes at this speed. */
+  successCount: number;
+  /** Consecutive failed passes at this speed. */
+  failureCount: number;
+}
+
+export function createSpeedTrainerState(speedPct: number): SpeedTrainerState {
+  return { speedPct, successCount: 0, failureCount: 0 };
+}
+
+export function getEffectivePreRollS(preRollS: number, settings: SpeedTrainerSettings): number {
+  return settings.isEnabled ? Math.max(preRollS, MIN_TRAINER_PRE_ROLL_S) : preRollS;
+}
+
+/**
+ * Returns the state after a pass that reached B. `judgement` is null without reference notes, and
+ * the pass then counts as a success. A partial pass changes nothing.
+ */
+export function advanceSpeedTrainer(
+  state: SpeedTrainerState,
+  settings: SpeedTrainerSettings,
+  judgement: { isComplete: boolean; isFullCombo: boolean } | null,
+): SpeedTrainerState {
+  if (judgement !== null && !judgement.isComplete) return state;
+  const { speedPct } = state;
+
+  if (judgement !== null && !judgement.isFullCombo) {
+    const failureCount = state.failureCount + 1;
+    if (failureCount < FAILURE_COUNT_PER_STEP) return { ...state, failureCount };
+    return createSpeedTrainerState(clampSpeedPct(speedPct - SPEED_STEP_PCT));
+  }
+
+  const successCount = Math.min(state.successCount + 1, settings.passCountPerStep);
+  if (successCount < settings.passCountPerStep || speedPct >= settings.targetSpeedPct) {
+    return { speedPct, successCount, failureCount: 0 };
+  }
+  return createSpeedTrainerState(Math.min(speedPct + SPEED_STEP_PCT, settings.targetSpeedPct));
+}

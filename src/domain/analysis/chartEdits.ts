@@ -1,0 +1,40 @@
+import type { ReferenceChart } from '../referenceChart';
+import { containsTime, type TimeRange } from '../timeRange';
+import { listNotesInRange } from './chartQueries';
+import type { PassReference } from './createReference';
+
+/** Replaces the notes in the reference's range and keeps all others. */
+export function mergeReference(chart: ReferenceChart, reference: PassReference): ReferenceChart {
+  const { ranges, notes } = removeRange(chart, reference.range);
+  return {
+    ranges: [...ranges, reference.range].sort((left, right) => left.startMs - right.startMs),
+    notes: [...notes, ...reference.notes].sort(
+      (left, right) => left.videoTimeMs - right.videoTimeMs,
+    ),
+  };
+}
+
+/** Removes one note, and its range too if no other note remains in it. */
+export function removeReferenceNote(chart: ReferenceChart, noteIndex: number): ReferenceChart {
+  const removedNote = chart.notes[noteIndex];
+  const isEmptied = (range: TimeRange): boolean => {
+    const rangeNotes = listNotesInRange(chart, range);
+    return rangeNotes.length === 1 && rangeNotes[0] === removedNote;
+  };
+  return {
+    ranges: chart.ranges.filter((range) => !isEmptied(range)),
+    notes: chart.notes.filter((_, index) => index !== noteIndex),
+  };
+}
+
+function removeRange(chart: ReferenceChart, removedRange: TimeRange): ReferenceChart {
+  return {
+    ranges: chart.ranges
+      .flatMap((range) => [
+        { ...range, endMs: Math.min(range.endMs, removedRange.startMs) },
+        { ...range, startMs: Math.max(range.startMs, removedRange.endMs) },
+      ])
+      .filter((range) => range.startMs < range.endMs),
+    notes: chart.notes.filter((note) => !containsTime(removedRange, note.videoTimeMs)),
+  };
+}

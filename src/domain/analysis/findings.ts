@@ -1,0 +1,26 @@
+import { clamp } from '../clamp';
+import { getMaxLoopPointS } from '../loop';
+import type { TimeRange } from '../timeRange';
+import type { TakeAnalysis } from './analyzeTake';
+import { findMissedNotes, type MissedNoteFinding } from './findMissedNotes';
+import { findOffsetRange, type OffsetRangeFinding } from './findOffsetRange';
+
+export type Finding = MissedNoteFinding | OffsetRangeFinding;
+
+/** Returns the errors that repeat across a take. The list is empty when they are only noise. */
+export function listFindings({ judgements, offsets, range }: TakeAnalysis): Finding[] {
+  const rangeFinding = findOffsetRange(offsets, range);
+  return [...findMissedNotes(judgements), ...(rangeFinding === null ? [] : [rangeFinding])];
+}
+
+/** Returns the smallest valid loop around the part of `finding` that lies in `takeRange`. */
+export function getFindingLoop(
+  { range }: Finding,
+  takeRange: TimeRange,
+  videoDurationMs: number,
+): { loopStartS: number; loopEndS: number } {
+  const startS = Math.floor(Math.max(range.startMs, takeRange.startMs) / 1000);
+  const endS = Math.ceil(Math.min(range.endMs, takeRange.endMs) / 1000);
+  const loopEndS = clamp(endS, 1, getMaxLoopPointS(videoDurationMs));
+  return { loopStartS: clamp(startS, 0, loopEndS - 1), loopEndS };
+}

@@ -1,0 +1,24 @@
+import { getLoopRange } from '../loop';
+import type { ReferenceChart } from '../referenceChart';
+import type { TakeSummary } from '../take';
+import { analyzeTake } from './analyzeTake';
+import { coversRange } from './chartQueries';
+import type { RecordedTake } from './passTiming';
+
+export function summarizeTake(
+  recordedTake: RecordedTake,
+  chart: ReferenceChart,
+  hitWindowRealMs: number,
+): TakeSummary {
+  const { statistics, bestJudgement } = analyzeTake(recordedTake, chart, hitWindowRealMs);
+  // A full combo on notes that describe only part of the loop is no record for that loop.
+  const loopRange = getLoopRange(recordedTake.take);
+  const isLoopCovered = loopRange === null || coversRange(chart, loopRange);
+  return {
+    meanOffsetVideoMs: statistics?.video.meanMs ?? null,
+    meanOffsetRealMs: statistics?.real.meanMs ?? null,
+    meanAbsoluteOffsetRealMs: statistics?.real.meanAbsoluteMs ?? null,
+    bestFullComboSpeedPct:
+      isLoopCovered && bestJudgement?.isFullCombo ? bestJudgement.speedPct : null,
+  };
+}
