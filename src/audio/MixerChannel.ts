@@ -5,8 +5,11 @@ import type {
 } from '../services/AudioGraph';
 import { SoundSource, type Voice } from './SoundSource';
 
-/** The native output scales down a whole block that peaks above 1, the other channels included. */
-const FULL_VOLUME_GAIN = 0.5;
+/**
+ * Leaves headroom for a tap, a hold and a click at once, with sounds that peak near 0.5. The native
+ * output scales down a whole block that peaks above 1, the other channels included.
+ */
+const FULL_VOLUME_GAIN = 0.8;
 /** Sounds that start closer together than this are heard as one onset. */
 const CHORD_WINDOW_S = 0.02;
 

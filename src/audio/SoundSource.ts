@@ -6,10 +6,9 @@ import type {
   AudioGraphSourceNode,
 } from '../services/AudioGraph';
 
-const ATTACK_TIME_CONSTANT_S = 0.002;
-const RELEASE_TIME_CONSTANT_S = 0.005;
-/** Eight time constants attenuate by 69 dB. */
-const RELEASE_DURATION_S = 8 * RELEASE_TIME_CONSTANT_S;
+const ATTACK_DURATION_S = 0.005;
+/** Longer than one burst of the audio clock, so a release that is delivered late still fades. */
+const RELEASE_DURATION_S = 0.04;
 /** Exceeds the release and the two render quanta in which a stopped native source finishes. */
 const FINISH_MARGIN_S = 0.1;
 
@@ -45,7 +44,8 @@ export class SoundSource {
     if (isLooping) {
       this.envelopeNode = context.createGain();
       this.envelopeNode.gain.value = 0;
-      this.envelopeNode.gain.setTargetAtTime(1, startAudioTimeS, ATTACK_TIME_CONSTANT_S);
+      this.envelopeNode.gain.setValueAtTime(0, startAudioTimeS);
+      this.envelopeNode.gain.linearRampToValueAtTime(1, startAudioTimeS + ATTACK_DURATION_S);
       this.envelopeNode.connect(output);
     }
     this.sourceNode = context.createBufferSource();
@@ -91,8 +91,12 @@ export class SoundSource {
       this.sourceNode.stop(audioTimeS);
       return;
     }
-    this.envelopeNode.gain.cancelScheduledValues(audioTimeS);
-    this.envelopeNode.gain.setTargetAtTime(0, audioTimeS, RELEASE_TIME_CONSTANT_S);
-    this.sourceNode.stop(audioTimeS + RELEASE_DURATION_S);
+    // The release starts strictly after the attack, whose end would otherwise be canceled too.
+    const releaseStartS = Math.max(audioTimeS, this.startAudioTimeS + 2 * ATTACK_DURATION_S);
+    const { gain } = this.envelopeNode;
+    gain.cancelScheduledValues(releaseStartS);
+    gain.setValueAtTime(1, releaseStartS);
+    gain.linearRampToValueAtTime(0, releaseStartS + RELEASE_DURATION_S);
+    this.sourceNode.stop(releaseStartS + RELEASE_DURATION_S);
   }
 }
