@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+
+interface HorizontalDragDetectorProps {
+  onDragStart?: () => void;
+  /** `xPt` is measured from the child's left edge and can lie outside the child. */
+  onDrag: (xPt: number) => void;
+  onDragEnd?: (xPt: number) => void;
+  isDisabled?: boolean;
+  children: ReactElement;
+}
+
+const ACTIVATION_DISTANCE_PT = 4;
+const SCROLL_DISTANCE_PT = 12;
+
+/** Reports a horizontal drag, or a tap as a drag of no length. Vertical drags scroll the parent. */
+export function HorizontalDragDetector({
+  onDragStart,
+  onDrag,
+  onDragEnd,
+  isDisabled = false,
+  children,
+}: HorizontalDragDetectorProps): ReactNode {
+  function startDrag({ x }: { x: number }): void {
+    onDragStart?.();
+    onDrag(x);
+  }
+
+  const panGesture = usePanGesture({
+    disableReanimated: true,
+    enabled: !isDisabled,
+    activeOffsetX: [-ACTIVATION_DISTANCE_PT, ACTIVATION_DISTANCE_PT],
+    failOffsetY: [-SCROLL_DISTANCE_PT, SCROLL_DISTANCE_PT],
+    onActivate: startDrag,
+    onUpdate: ({ x }) => onDrag(x),
+    onDeactivate: ({ x }) => onDragEnd?.(x),
+  });
+  const tapGesture = useTapGesture({
+    disableReanimated: true,
+    enabled: !isDisabled,
+    maxDistance: SCROLL_DISTANCE_PT,
+    onActivate: startDrag,
+    onDeactivate: ({ x }) => onDragEnd?.(x),
+  });
+  const gesture = useCompetingGestures(panGesture, tapGesture);
+
+  return <GestureDetector gesture={gesture}>{children}</GestureDetector>;
+}

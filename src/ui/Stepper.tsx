@@ -1,0 +1,100 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { getAdjustableProps, type StepDirection } from './getAdjustableProps';
+import { Pressable } from './Pressable';
+import { StepButton } from './StepButton';
+import { Text } from './Text';
+import { COLORS, MIN_TOUCH_TARGET_PT, OVER_VIDEO_STYLE, RADII } from './tokens';
+import { useTheme } from './useTheme';
+
+export interface StepperProps {
+  /** Names the value for screen readers. The buttons are "Decrease label" and "Increase label". */
+  label: string;
+  valueText: string;
+  onStep: (direction: StepDirection) => void;
+  isAtMin?: boolean;
+  isAtMax?: boolean;
+  isDisabled?: boolean;
+  /** Gray text before the value. */
+  prefix?: string;
+  /** Makes the value a button, with the action's label above it. */
+  valueAction?: { label: string; onPress: () => void };
+  /** `hint` tells screen reader users what the long press on the value does. */
+  longPressAction?: { hint: string; onLongPress: () => void };
+  variant?: 'raised' | 'overVideo';
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Stepper({
+  label,
+  valueText,
+  onStep,
+  isAtMin = false,
+  isAtMax = false,
+  isDisabled = false,
+  prefix,
+  valueAction,
+  longPressAction,
+  variant = 'raised',
+  style,
+}: StepperProps): ReactNode {
+  const { accent } = useTheme();
+
+  function stepValue(direction: StepDirection): void {
+    const isAtLimit = direction < 0 ? isAtMin : isAtMax;
+    if (!isDisabled && !isAtLimit) onStep(direction);
+  }
+
+  const valueProps = valueAction
+    ? { 'aria-label': valueAction.label, 'aria-valuetext': valueText }
+    : getAdjustableProps({ label, valueText, onStep: stepValue });
+
+  return (
+    <View style={[styles.stepper, styles[variant], style]}>
+      <StepButton
+        icon={Minus}
+        label={`Decrease ${label}`}
+        isDisabled={isDisabled || isAtMin}
+        onStep={() => stepValue(-1)}
+      />
+      <Pressable
+        {...valueProps}
+        accessibilityHint={longPressAction?.hint}
+        isDisabled={isDisabled}
+        onPress={valueAction?.onPress}
+        onLongPress={longPressAction?.onLongPress}
+        style={styles.value}
+      >
+        {valueAction && (
+          <Text variant="caption" weight="semibold" color={accent} isCompact>
+            {valueAction.label}
+          </Text>
+        )}
+        <Text variant={variant === 'raised' ? 'heading' : 'body'} weight="semibold" isCompact>
+          {prefix !== undefined && (
+            <Text variant="small" weight="semibold" color={COLORS.textSecondary} isCompact>
+              {`${prefix}\u2002`}
+            </Text>
+          )}
+          {valueText}
+        </Text>
+      </Pressable>
+      <StepButton
+        icon={Plus}
+        label={`Increase ${label}`}
+        isDisabled={isDisabled || isAtMax}
+        onStep={() => stepValue(1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  raised: { minHeight: 46, borderRadius: RADII.control, backgroundColor: COLORS.raised },
+  overVideo: { ...OVER_VIDEO_STYLE, minHeight: MIN_TOUCH_TARGET_PT, borderRadius: RADII.pill },
+  value: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { Text } from './Text';
+import { COLORS, FONT_FAMILIES, RADII, SPACING, TEXT_STYLES } from './tokens';
+import { useTheme } from './useTheme';
+
+interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  errorMessage?: string | null;
+}
+
+export function TextField({ label, errorMessage = null, ...props }: TextFieldProps): ReactNode {
+  const { accent } = useTheme();
+  return (
+    <View style={styles.field}>
+      <Text aria-hidden variant="label" color={COLORS.textTertiary}>
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        keyboardAppearance="dark"
+        // Android otherwise replaces the app with a full-screen editor in landscape.
+        disableFullscreenUI
+        placeholderTextColor={COLORS.textTertiary}
+        selectionColor={accent}
+        style={[styles.input, { borderColor: errorMessage === null ? accent : COLORS.error }]}
+        {...props}
+      />
+      {errorMessage !== null && (
+        <Text role="alert" aria-live="polite" variant="small" color={COLORS.error}>
+          {errorMessage}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  input: {
+    minHeight: 48,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.sm,
+    borderWidth: 1,
+    borderRadius: RADII.control,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    backgroundColor: COLORS.background,
+    color: COLORS.textPrimary,
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: TEXT_STYLES.heading.fontSize,
+  },
+});
