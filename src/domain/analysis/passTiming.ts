@@ -29,11 +29,16 @@ export function getMatchWindowVideoMs(pass: TakePass): number {
   return convertToVideoMs(MATCH_WINDOW_REAL_MS, pass.speedPct);
 }
 
-/** Returns the part of `pass` inside the loop. It is empty if the pass ended in the pre-roll. */
+/**
+ * Returns the part of `pass` inside the loop, which is empty if the pass ended in the pre-roll. An
+ * edge within the match window of A or B counts as that loop point.
+ */
 export function getScoredRange(loop: LoopPoints, pass: TakePass): TimeRange {
   const loopRange = getLoopRange(loop) ?? pass;
-  const startMs = Math.max(pass.startMs, loopRange.startMs);
-  return { startMs, endMs: Math.max(startMs, Math.min(pass.endMs, loopRange.endMs)) };
+  const windowMs = getMatchWindowVideoMs(pass);
+  const startMs = pass.startMs - windowMs <= loopRange.startMs ? loopRange.startMs : pass.startMs;
+  const endMs = pass.endMs + windowMs >= loopRange.endMs ? loopRange.endMs : pass.endMs;
+  return { startMs, endMs: Math.max(startMs, endMs) };
 }
 
 export function correctEvents(

@@ -1,0 +1,145 @@
+/** Each function simulates one run on a chart of one range and returns what the app reports. */
+import { analyzeTake, type TakeAnalysis } from '../../src/domain/analysis/analyzeTake';
+import { listNotesInRange } from '../../src/domain/analysis/chartQueries';
+import { listFindings, type Finding } from '../../src/domain/analysis/findings';
+import { MATCH_WINDOW_REAL_MS } from '../../src/domain/noteMatching';
+import type { ReferenceChart } from '../../src/domain/referenceChart';
+import { DEFAULT_PREFERENCES } from '../../src/domain/settings';
+import { convertToVideoMs } from '../../src/domain/speed';
+import { getMean } from '../../src/domain/statistics';
+import type { TapEvent } from '../../src/domain/take';
+import { containsTime, type TimeRange } from '../../src/domain/timeRange';
+import { buildReferenceNote, buildTapEvent } from '../../test/support/takeBuilders';
+import type { SeededRandom } from '../SeededRandom';
+import type { NoteMatcher } from './matchingBaselines';
+import {
+  buildLoopedTake,
+  LANE_XS,
+  listStreamTimesMs,
+  sampleLaneX,
+  simulateTaps,
+  type PlayStyle,
+} from './simulatePlay';
+
+const ACCURATE_DEVIATION_MS = 12;
+const LOOSE_DEVIATION_MS = 20;
+const RUSH_DURATION_MS = 2000;
+const MIN_RUSH_NOTE_COUNT = 8;
+
+function analyzePasses(
+  chart: ReferenceChart,
+  passTaps: TapEvent[][],
+  speedPct = 100,
+): TakeAnalysis {
+  const detail = buildLoopedTake(chart.ranges[0], passTaps, speedPct);
+  return analyzeTake(detail, chart, DEFAULT_PREFERENCES.settings.hitWindowRealMs);
+}
+
+function isFullCombo(chart: ReferenceChart, taps: TapEvent[], speedPct: number): boolean {
+  return analyzePasses(chart, [taps], speedPct).bestJudgement?.isFullCombo ?? false;
+}
+
+export function isAccuratePlayFullCombo(
+  chart: ReferenceChart,
+  speedPct: number,
+  random: SeededRandom,
+): boolean {
+  const taps = simulateTaps(
+    chart.notes,
+    { deviationRealMs: ACCURATE_DEVIATION_MS, speedPct },
+    random,
+  );
+  return isFullCombo(chart, taps, speedPct);
+}
+
+export function isRandomTappingFullCombo(
+  chart: ReferenceChart,
+  speedPct: number,
+  random: SeededRandom,
+): boolean {
+  const { startMs, endMs } = chart.ranges[0];
+  const taps = chart.notes.map(() =>
+    buildTapEvent({ videoTimeMs: random.sampleUniform(startMs, endMs), x: sampleLaneX(random) }),
+  );
+  return isFullCombo(chart, taps, speedPct);
+}
+
+/** Taps every lane at 8 Hz of real time. */
+export function isAllLaneTappingFullCombo(
+  chart: ReferenceChart,
+  speedPct: number,
+  random: SeededRandom,
+): boolean {
+  const { startMs, endMs } = chart.ranges[0];
+  const intervalMs = convertToVideoMs(125, speedPct);
+  const taps: TapEvent[] = [];
+  for (
+    let videoTimeMs = startMs + random.sampleUniform(0, intervalMs);
+    videoTimeMs < endMs;
+    videoTimeMs += intervalMs
+  ) {
+    taps.push(...LANE_XS.map((x) => buildTapEvent({ videoTimeMs, x })));
+  }
+  return isFullCombo(chart, taps, speedPct);
+}
+
+/** Drops 5% of the notes and returns each note's verdict beside the truth. */
+export function judgeDroppedNotes(
+  chart: ReferenceChart,
+  random: SeededRandom,
+): { isPlayed: boolean; isHit: boolean }[] {
+  const playedNotes = new Set(chart.notes.filter(() => random.sampleUniform() >= 0.05));
+  const taps = simulateTaps([...playedNotes], { deviationRealMs: ACCURATE_DEVIATION_MS }, random);
+  const [{ verdicts }] = analyzePasses(chart, [taps]).judgements;
+  return verdicts.map(({ note, isHit }) => ({ isPlayed: playedNotes.has(note), isHit }));
+}
+
+/** Returns the mean offset read from 6 s of 195 BPM 16th notes that are played 50 ms late. */
+export function measureLateStreamMs(
+  matchEvents: NoteMatcher,
+  getLaneX: (noteIndex: number) => number,
+  random: SeededRandom,
+): number {
+  const notes = listStreamTimesMs(195, 78, 1000).map((videoTimeMs, index) =>
+    buildReferenceNote({ videoTimeMs, x: getLaneX(index) }),
+  );
+  const style = { deviationRealMs: ACCURATE_DEVIATION_MS, getBiasRealMs: (): number => 50 };
+  const taps = simulateTaps(notes, style, random);
+  const offsetsMs = matchEvents(notes, taps, MATCH_WINDOW_REAL_MS).matches.map(
+    ({ noteIndex, eventIndex }) => taps[eventIndex].videoTimeMs - notes[noteIndex].videoTimeMs,
+  );
+  return getMean(offsetsMs) ?? NaN;
+}
+
+/** Returns the findings of six passes with 20 ms deviation. */
+export function listLoosePlayFindings(
+  chart: ReferenceChart,
+  getBiasRealMs: PlayStyle['getBiasRealMs'],
+  random: SeededRandom,
+): Finding[] {
+  const style = { deviationRealMs: LOOSE_DEVIATION_MS, getBiasRealMs };
+  const passTaps = Array.from({ length: 6 }, () => simulateTaps(chart.notes, style, random));
+  return listFindings(analyzePasses(chart, passTaps));
+}
+
+/**
+ * Plants a 25 ms rush in a random 2 s range. It is found when an early range is reported whose
+ * midpoint lies in the planted one. Returns null when the range has too few notes.
+ */
+export function isPlantedRushFound(chart: ReferenceChart, random: SeededRandom): boolean | null {
+  const [section] = chart.ranges;
+  const startMs = random.sampleUniform(section.startMs, section.endMs - RUSH_DURATION_MS);
+  const rushRange: TimeRange = { startMs, endMs: startMs + RUSH_DURATION_MS };
+  if (listNotesInRange(chart, rushRange).length < MIN_RUSH_NOTE_COUNT) return null;
+
+  return listLoosePlayFindings(
+    chart,
+    (note) => (containsTime(rushRange, note.videoTimeMs) ? -25 : 0),
+    random,
+  ).some(
+    (finding) =>
+      finding.kind === 'offsetRange' &&
+      finding.differenceRealMs < 0 &&
+      containsTime(rushRange, (finding.range.startMs + finding.range.endMs) / 2),
+  );
+}

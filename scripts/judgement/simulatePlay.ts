@@ -1,0 +1,71 @@
+import type { ReferenceChart, ReferenceNote } from '../../src/domain/referenceChart';
+import { convertToVideoMs } from '../../src/domain/speed';
+import type { TakeDetail, TapEvent } from '../../src/domain/take';
+import type { TimeRange } from '../../src/domain/timeRange';
+import {
+  buildReferenceChart,
+  buildTakeDetail,
+  buildTakePass,
+  buildTapEvent,
+} from '../../test/support/takeBuilders';
+import type { SeededRandom } from '../SeededRandom';
+
+export const LANE_XS = [0.125, 0.375, 0.625, 0.875];
+
+export interface PlayStyle {
+  deviationRealMs: number;
+  speedPct?: number;
+  getBiasRealMs?: (note: ReferenceNote) => number;
+}
+
+export function sampleLaneX(random: SeededRandom): number {
+  return LANE_XS[random.sampleIndex(LANE_XS.length)];
+}
+
+/** Builds a chart over `range` with each note in a random lane. */
+export function buildLaneChart(
+  noteTimesMs: readonly number[],
+  range: TimeRange,
+  random: SeededRandom,
+): ReferenceChart {
+  const notes = noteTimesMs.map((videoTimeMs) => ({ videoTimeMs, x: sampleLaneX(random) }));
+  return buildReferenceChart(notes, range);
+}
+
+/** Returns the times of a 16th-note stream whose beat 0 is at `startMs`. */
+export function listStreamTimesMs(bpm: number, noteCount: number, startMs: number): number[] {
+  return Array.from({ length: noteCount }, (_, index) => startMs + (index * 15_000) / bpm);
+}
+
+/** Returns one tap for each note, in the notes' order, with normal timing error. */
+export function simulateTaps(
+  notes: readonly ReferenceNote[],
+  { deviationRealMs, speedPct = 100, getBiasRealMs = () => 0 }: PlayStyle,
+  random: SeededRandom,
+): TapEvent[] {
+  return notes.map((note) => {
+    const offsetRealMs = random.sampleNormal(getBiasRealMs(note), deviationRealMs);
+    return buildTapEvent({
+      videoTimeMs: Math.round(note.videoTimeMs + convertToVideoMs(offsetRealMs, speedPct)),
+      x: note.x + random.sampleUniform(-0.08, 0.08),
+    });
+  });
+}
+
+/** Builds a take that loops `range`, with one complete pass for each list of taps. */
+export function buildLoopedTake(
+  range: TimeRange,
+  passTaps: readonly TapEvent[][],
+  speedPct = 100,
+): TakeDetail {
+  const { startMs, endMs } = range;
+  return buildTakeDetail({
+    take: { startMs, endMs, speedPct, loopStartS: startMs / 1000, loopEndS: endMs / 1000 },
+    passes: passTaps.map((_, passIndex) => buildTakePass({ passIndex, startMs, endMs, speedPct })),
+    events: passTaps.flatMap((taps, passIndex) =>
+      taps
+        .map((tap) => ({ ...tap, passIndex }))
+        .sort((left, right) => left.videoTimeMs - right.videoTimeMs),
+    ),
+  });
+}
