@@ -1,0 +1,71 @@
+import { coversTime } from '../domain/analysis/chartQueries';
+import { detectSubdivision, getGridOffsetVideoMs } from '../domain/beatGrid';
+import { Emitter } from '../domain/Emitter';
+import type { GestureEvent } from '../domain/gestureEvent';
+import { convertToRealMs, convertToVideoMs } from '../domain/speed';
+import { LiveNoteMatcher } from './LiveNoteMatcher';
+import { PassTimeline, type TimelinePass } from './PassTimeline';
+import { getLatencyProfile, type SessionSettings } from './SessionSettings';
+import type { VideoClock } from './VideoClock';
+
+/** Number of recent taps from which the subdivision is detected. */
+const RECENT_TAP_COUNT = 48;
+
+export interface LiveOffset {
+  /** Corrected for input latency; negative is early. */
+  offsetRealMs: number;
+  /** Fractions of the pad. */
+  x: number;
+  y: number;
+}
+
+/** Measures each touch-down from its reference note, or from the grid where no notes are known. */
+export class LiveOffsetMeter {
+  private readonly emitter = new Emitter<LiveOffset>();
+  private readonly timeline: PassTimeline;
+  private readonly matchers = new WeakMap<TimelinePass, LiveNoteMatcher>();
+  private recentTapTimesMs: number[] = [];
+
+  readonly subscribe = this.emitter.subscribe;
+
+  constructor(videoClock: VideoClock) {
+    this.timeline = new PassTimeline(videoClock);
+  }
+
+  measureGesture({ phase, hostTimeMs, x, y }: GestureEvent, settings: SessionSettings): void {
+    if (phase !== 'start') return;
+    const { inputLatencyMs } = getLatencyProfile(settings);
+    const location = this.timeline.locateTouch(hostTimeMs, inputLatencyMs);
+    if (!location.hasValidTiming) return;
+
+    const { pass } = location;
+    const videoTimeMs = location.videoTimeMs - convertToVideoMs(inputLatencyMs, pass.speedPct);
+    const tap = { videoTimeMs, x: settings.video.mirrored ? 1 - x : x };
+    const offsetRealMs =
+      this.getMatcher(pass).matchTap(settings.chart, tap) ??
+      this.measureGridOffsetRealMs(videoTimeMs, pass.speedPct, settings);
+    if (offsetRealMs !== null) this.emitter.emit({ offsetRealMs, x, y });
+  }
+
+  dispose(): void {
+    this.timeline.dispose();
+  }
+
+  private getMatcher(pass: TimelinePass): LiveNoteMatcher {
+    const matcher = this.matchers.get(pass) ?? new LiveNoteMatcher(pass.speedPct);
+    this.matchers.set(pass, matcher);
+    return matcher;
+  }
+
+  private measureGridOffsetRealMs(
+    videoTimeMs: number,
+    speedPct: number,
+    { grid, chart, video }: SessionSettings,
+  ): number | null {
+    // Where the notes are known, a tap that matches none is an extra tap and has no offset.
+    if (grid === null || coversTime(chart, videoTimeMs)) return null;
+    this.recentTapTimesMs = [...this.recentTapTimesMs, videoTimeMs].slice(-RECENT_TAP_COUNT);
+    const subdivision = video.subdivision ?? detectSubdivision(grid, this.recentTapTimesMs) ?? 1;
+    return convertToRealMs(getGridOffsetVideoMs(grid, videoTimeMs, subdivision), speedPct);
+  }
+}

@@ -1,0 +1,135 @@
+import type { GestureListener } from '../domain/gestureEvent';
+import { getActiveLoopRange } from '../domain/loop';
+import { getEffectivePreRollS } from '../domain/speedTrainer';
+import type { PracticeSettings } from '../domain/video';
+import type { Services } from '../services/Services';
+import { LiveOffsetMeter } from './LiveOffsetMeter';
+import type { SchedulerDependencies } from './LookAheadScheduler';
+import { MetronomeScheduler } from './MetronomeScheduler';
+import { PlaybackController, type PlaybackControllerOptions } from './PlaybackController';
+import { RecordingController } from './RecordingController';
+import { createTakeConditions, getLatencyProfile, type SessionSettings } from './SessionSettings';
+import { SpeedTrainer } from './SpeedTrainer';
+import type { RecordingRepository } from './TakeWriter';
+
+interface PracticeSessionOptions extends PlaybackControllerOptions {
+  services: PlaybackControllerOptions['services'] & Pick<Services, 'createId'>;
+  audioMixer: SchedulerDependencies['audioMixer'];
+  takeRepository: RecordingRepository;
+  settings: SessionSettings;
+  /** Reports a speed that the speed trainer has applied, so that the caller can store it. */
+  onSpeedChange: (speedPct: number) => void;
+  /** Reports a failed write during a recording, which continues. */
+  onSaveError: (error: unknown) => void;
+}
+
+function hasTrainerRestarted(
+  { speedTrainer: previous }: PracticeSettings,
+  { speedTrainer: next }: PracticeSettings,
+): boolean {
+  return next.isEnabled && (!previous.isEnabled || next.startSpeedPct !== previous.startSpeedPct);
+}
+
+/**
+ * Everything behind the Player screen. Speed, loop and volume come from `setSettings`; loading,
+ * play, pause and seeks go to `controller`.
+ */
+export class PracticeSession {
+  private readonly metronome: MetronomeScheduler;
+  private readonly offsetMeter: LiveOffsetMeter;
+  private speedTrainer: SpeedTrainer | null = null;
+  private settings: SessionSettings;
+  private isDisposed = false;
+
+  readonly controller: PlaybackController;
+  readonly recording: RecordingController;
+  readonly subscribeToLiveOffsets: LiveOffsetMeter['subscribe'];
+
+  constructor(private readonly options: PracticeSessionOptions) {
+    const { services, audioMixer, takeRepository, settings } = options;
+    const controller = new PlaybackController(options);
+    this.settings = settings;
+    this.controller = controller;
+    this.metronome = new MetronomeScheduler({
+      hostClock: services.hostClock,
+      audioMixer,
+      controller,
+    });
+    this.offsetMeter = new LiveOffsetMeter(controller.clock);
+    this.subscribeToLiveOffsets = this.offsetMeter.subscribe;
+    this.recording = new RecordingController({
+      services,
+      controller,
+      takeRepository,
+      getConditions: () =>
+        createTakeConditions(this.settings, controller.store.getState().speedPct),
+      onBatchError: options.onSaveError,
+    });
+    controller.setSpeedPct(settings.video.speedPct);
+    this.setSettings(settings);
+  }
+
+  readonly handleGesture: GestureListener = (event) => {
+    this.recording.addGesture(event);
+    this.speedTrainer?.addGesture(event);
+    this.offsetMeter.measureGesture(event, this.settings);
+  };
+
+  /** Call it on every change. Unchanged settings do not disturb playback. */
+  setSettings(settings: SessionSettings): void {
+    if (this.isDisposed) return;
+    const previousVideo = this.settings.video;
+    const { video, grid, preferences } = settings;
+    const loopRange = getActiveLoopRange(video);
+    const preRollS = getEffectivePreRollS(video.preRollS, video.speedTrainer);
+    this.settings = settings;
+
+    this.controller.setVideoVolume(preferences.settings.videoVolume);
+    this.controller.setLoop(loopRange, preRollS * 1000);
+    this.metronome.setOutputLatencyMs(getLatencyProfile(settings).outputLatencyMs);
+    this.metronome.setGrid(video.isMetronomeEnabled ? grid : null);
+    this.setTrainerActive(video.speedTrainer.isEnabled && loopRange !== null);
+
+    if (hasTrainerRestarted(previousVideo, video)) {
+      if (loopRange !== null) this.controller.seekToStart();
+      this.applyTrainerSpeed(video.speedTrainer.startSpeedPct);
+    } else if (video.speedPct !== previousVideo.speedPct) {
+      this.controller.setSpeedPct(video.speedPct);
+    }
+  }
+
+  /** Pauses, saves a recording and cancels a countdown. Call it when the screen loses focus. */
+  stopPractice(): void {
+    this.recording.stopRecording();
+    this.controller.pause();
+  }
+
+  /** Saves a recording in progress and releases the video player. */
+  dispose(): void {
+    this.isDisposed = true;
+    this.recording.dispose();
+    this.controller.dispose();
+    this.setTrainerActive(false);
+    this.metronome.dispose();
+    this.offsetMeter.dispose();
+  }
+
+  private setTrainerActive(isActive: boolean): void {
+    if (!isActive) {
+      this.speedTrainer?.dispose();
+      this.speedTrainer = null;
+      return;
+    }
+    this.speedTrainer ??= new SpeedTrainer({
+      hostClock: this.options.services.hostClock,
+      controller: this.controller,
+      getSettings: () => this.settings,
+      onSpeedChange: (speedPct) => this.applyTrainerSpeed(speedPct),
+    });
+  }
+
+  private applyTrainerSpeed(speedPct: number): void {
+    this.controller.setSpeedPct(speedPct);
+    this.options.onSpeedChange(speedPct);
+  }
+}

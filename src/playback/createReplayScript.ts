@@ -1,0 +1,78 @@
+import { clamp } from '../domain/clamp';
+import type { GestureEvent } from '../domain/gestureEvent';
+import { HOLD_THRESHOLD_MS } from '../domain/gestureRules';
+import { convertToVideoMs } from '../domain/speed';
+import type { TakePass, TapEvent } from '../domain/take';
+import type { TimeRange } from '../domain/timeRange';
+import type { SoundCue } from './LookAheadScheduler';
+
+/** The moment of recognition is not stored; this is a typical one. */
+const FLICK_RECOGNITION_REAL_MS = 50;
+/** Video kept around the first and last touch, so that a seek does not swallow their sounds. */
+const EDGE_MARGIN_MS = 150;
+
+export interface ReplayStep {
+  videoTimeMs: number;
+  phase: GestureEvent['phase'];
+  event: TapEvent;
+}
+
+/** What one pass shows and plays. Each list is in time order. */
+export interface ReplayScript extends TimeRange {
+  passIndex: number;
+  steps: ReplayStep[];
+  oneShotCues: SoundCue[];
+  holdCues: Required<SoundCue>[];
+}
+
+function compareByVideoTime(left: { videoTimeMs: number }, right: { videoTimeMs: number }): number {
+  return left.videoTimeMs - right.videoTimeMs;
+}
+
+/** Expands a pass's `events` as live play did: a tap at touch-down, then the hold or the flick. */
+export function createReplayScript(pass: TakePass, events: readonly TapEvent[]): ReplayScript {
+  const { passIndex, startMs, endMs, speedPct } = pass;
+  const script: ReplayScript = {
+    passIndex,
+    startMs,
+    endMs,
+    steps: [],
+    oneShotCues: [],
+    holdCues: [],
+  };
+
+  for (const event of events) {
+    const touchDownMs = Math.max(0, event.videoTimeMs);
+    const releaseMs = touchDownMs + event.durationMs;
+    const delayRealMs = event.type === 'hold' ? HOLD_THRESHOLD_MS : FLICK_RECOGNITION_REAL_MS;
+    const recognitionMs = Math.min(
+      touchDownMs + convertToVideoMs(delayRealMs, speedPct),
+      releaseMs,
+    );
+
+    // A touch during a loop seek lies outside its pass's range.
+    script.startMs = clamp(touchDownMs - EDGE_MARGIN_MS, 0, script.startMs);
+    script.endMs = Math.max(touchDownMs + EDGE_MARGIN_MS, script.endMs);
+
+    script.steps.push({ videoTimeMs: touchDownMs, phase: 'start', event });
+    if (event.type !== 'tap') {
+      script.steps.push({ videoTimeMs: recognitionMs, phase: 'recognize', event });
+    }
+    script.steps.push({ videoTimeMs: releaseMs, phase: 'end', event });
+
+    script.oneShotCues.push({ channel: 'tap', videoTimeMs: touchDownMs });
+    if (event.type === 'flick') {
+      script.oneShotCues.push({ channel: 'flick', videoTimeMs: recognitionMs });
+    } else if (event.type === 'hold') {
+      script.holdCues.push({
+        channel: 'hold',
+        videoTimeMs: recognitionMs,
+        endVideoTimeMs: releaseMs,
+      });
+    }
+  }
+
+  script.steps.sort(compareByVideoTime);
+  script.oneShotCues.sort(compareByVideoTime);
+  return script;
+}
