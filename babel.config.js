@@ -1,5 +1,1 @@
-module.exports = {
-  presets: ['babel-preset-expo'],
-  // Inlines the .sql migrations as strings.
-  plugins: [['inline-import', { extensions: ['.sql'] }]],
-};
+module.exports = { presets: ['babel-preset-expo'] };

@@ -17,7 +17,7 @@ const LAYERS = [
 const FIRST_LAYER_WITHOUT_REACT = 'playback';
 
 const DEVICE_LIBRARY_PATTERN = {
-  regex: '^(expo$|expo-(?!(router|image|font)($|/))|react-native-audio-api)',
+  regex: '^(expo-(?!(router|image|font)($|/))|react-native-audio-api)',
   allowTypeImports: true,
   message: 'Only src/platform imports device libraries.',
 };
@@ -43,7 +43,9 @@ function listLayersFrom(layer) {
 const featureNames = require('node:fs').readdirSync(`${__dirname}/src/features`);
 
 const importZones = [
-  ...LAYERS.slice(0, -1).map((layer) => createSourceZone(layer, [...listLayersFrom(layer), 'ads'])),
+  ...LAYERS.slice(0, -1).map((layer) =>
+    createSourceZone(layer, [...listLayersFrom(layer).slice(1), 'ads']),
+  ),
   createSourceZone('domain', []),
   createSourceZone('ads', ['domain']),
   createSourceZone('platform', ['services', 'ads', 'domain']),

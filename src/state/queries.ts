@@ -1,0 +1,54 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { AudioAnalysis } from '../domain/audioAnalysis';
+import type { CustomSound } from '../domain/customSound';
+import type { LoopSection } from '../domain/loopSection';
+import type { ReferenceChart } from '../domain/referenceChart';
+import type { Take, TakeDetail } from '../domain/take';
+import type { Video } from '../domain/video';
+import type { VideoListItem } from '../storage/repositories/VideoRepository';
+import type { Storage, StorageTopic } from '../storage/Storage';
+import { useRuntime } from './useRuntime';
+
+/** Reads from one repository, and again after each write that reports `topic`. */
+function useRepositoryQuery<Topic extends StorageTopic, Data>(
+  [topic, ...key]: [Topic, ...string[]],
+  readData: (repository: Storage[Topic]) => Promise<Data>,
+): UseQueryResult<Data> {
+  const { storage } = useRuntime();
+  return useQuery({ queryKey: [topic, ...key], queryFn: () => readData(storage[topic]) });
+}
+
+export function useVideoListQuery(): UseQueryResult<VideoListItem[]> {
+  return useRepositoryQuery(['videos', 'list'], (videos) => videos.listVideos());
+}
+
+export function useVideoQuery(videoId: string): UseQueryResult<Video | null> {
+  return useRepositoryQuery(['videos', 'detail', videoId], (videos) => videos.getVideo(videoId));
+}
+
+export function useTakeListQuery(videoId: string): UseQueryResult<Take[]> {
+  return useRepositoryQuery(['takes', 'list', videoId], (takes) => takes.listTakes(videoId));
+}
+
+export function useTakeDetailQuery(takeId: string): UseQueryResult<TakeDetail | null> {
+  return useRepositoryQuery(['takes', 'detail', takeId], (takes) => takes.getTakeDetail(takeId));
+}
+
+export function useSectionListQuery(videoId: string): UseQueryResult<LoopSection[]> {
+  return useRepositoryQuery(['sections', videoId], (sections) => sections.listSections(videoId));
+}
+
+export function useReferenceChartQuery(videoId: string): UseQueryResult<ReferenceChart> {
+  return useRepositoryQuery(['references', videoId], (references) => references.getChart(videoId));
+}
+
+export function useCustomSoundListQuery(): UseQueryResult<CustomSound[]> {
+  return useRepositoryQuery(['customSounds'], (customSounds) => customSounds.listSounds());
+}
+
+export function useAudioAnalysisQuery(videoId: string): UseQueryResult<AudioAnalysis | null> {
+  return useRepositoryQuery(['audioAnalyses', videoId], (analyses) =>
+    analyses.getAnalysis(videoId),
+  );
+}

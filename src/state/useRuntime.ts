@@ -1,0 +1,10 @@
+import { createContext } from 'react';
+
+import type { Runtime } from './startRuntime';
+import { useRequiredContext } from './useRequiredContext';
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+  return useRequiredContext(RuntimeContext, 'RuntimeContext');
+}
