@@ -1,16 +1,11 @@
-import type { GestureResponderEvent, ViewProps } from 'react-native';
+import type { NativeTouchEvent, ViewProps } from 'react-native';
 
 import type { HostClock } from '../services/HostClock';
 import type { TouchPoint } from '../services/TouchInput';
 
-/** A timestamp outside these bounds is taken to be on another time base than the host clock. */
+/** A timestamp outside these bounds is taken to have another time base than the host clock. */
 const MAX_TOUCH_AGE_MS = 1000;
 const MAX_TOUCH_LEAD_MS = 20;
-
-function getTouchHostTimeMs(timestampMs: number, nowMs: number): number {
-  const ageMs = nowMs - timestampMs;
-  return ageMs >= -MAX_TOUCH_LEAD_MS && ageMs <= MAX_TOUCH_AGE_MS ? timestampMs : nowMs;
-}
 
 /** Uses `View` touch events, because gesture-handler's touches have no OS timestamp. */
 export function createTouchHandlers(
@@ -19,26 +14,50 @@ export function createTouchHandlers(
 ): ViewProps {
   const activeTouches = new Map<number, TouchPoint>();
 
-  function emitTouches(phase: TouchPoint['phase'], event: GestureResponderEvent): void {
+  function convertTouch(touch: NativeTouchEvent, phase: TouchPoint['phase']): TouchPoint {
     const nowMs = hostClock.getHostTimeMs();
-    const { nativeEvent } = event;
-    for (const { identifier, pageX, pageY, timestamp, target } of nativeEvent.changedTouches) {
-      const touchId = Number(identifier);
-      const previous = activeTouches.get(touchId);
-      if (phase === 'start' ? target !== nativeEvent.target : previous === undefined) continue;
-      if (phase === 'move' && previous?.pageXPt === pageX && previous.pageYPt === pageY) continue;
-      const hostTimeMs = getTouchHostTimeMs(timestamp, nowMs);
-      const touch = { touchId, phase, pageXPt: pageX, pageYPt: pageY, hostTimeMs };
-      if (phase === 'start' || phase === 'move') activeTouches.set(touchId, touch);
-      else activeTouches.delete(touchId);
-      listener(touch);
-    }
+    const ageMs = nowMs - touch.timestamp;
+    const isPlausible = ageMs >= -MAX_TOUCH_LEAD_MS && ageMs <= MAX_TOUCH_AGE_MS;
+    return {
+      touchId: Number(touch.identifier),
+      phase,
+      // Android's locationX and locationY are unreliable with several fingers.
+      pageXPt: touch.pageX,
+      pageYPt: touch.pageY,
+      hostTimeMs: isPlausible ? touch.timestamp : nowMs,
+    };
+  }
+
+  function updateTouch(touch: TouchPoint): void {
+    activeTouches.set(touch.touchId, touch);
+    listener(touch);
   }
 
   return {
-    onTouchStart: (event) => emitTouches('start', event),
-    onTouchMove: (event) => emitTouches('move', event),
-    onTouchEnd: (event) => emitTouches('end', event),
+    onTouchStart: ({ nativeEvent }) => {
+      for (const nativeTouch of nativeEvent.changedTouches) {
+        // iOS includes fingers that landed on other views at the same moment.
+        if (nativeTouch.target !== nativeEvent.target) continue;
+        updateTouch(convertTouch(nativeTouch, 'start'));
+      }
+    },
+    onTouchMove: ({ nativeEvent }) => {
+      for (const nativeTouch of nativeEvent.changedTouches) {
+        const previous = activeTouches.get(Number(nativeTouch.identifier));
+        if (previous === undefined) continue;
+        // Android lists every finger in each move, and repeats the event once per finger.
+        const hasMoved =
+          previous.pageXPt !== nativeTouch.pageX || previous.pageYPt !== nativeTouch.pageY;
+        if (hasMoved) updateTouch(convertTouch(nativeTouch, 'move'));
+      }
+    },
+    onTouchEnd: ({ nativeEvent }) => {
+      for (const nativeTouch of nativeEvent.changedTouches) {
+        const touch = convertTouch(nativeTouch, 'end');
+        if (activeTouches.delete(touch.touchId)) listener(touch);
+      }
+    },
+    // Ends every finger, listed or not, so that a system gesture leaves no hold running.
     onTouchCancel: () => {
       const hostTimeMs = hostClock.getHostTimeMs();
       activeTouches.forEach((touch) => listener({ ...touch, phase: 'cancel', hostTimeMs }));

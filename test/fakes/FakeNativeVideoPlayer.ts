@@ -53,6 +53,10 @@ export class FakeNativeVideoPlayer implements NativeVideoPlayer {
     return this.events.eventNames().flatMap((name) => this.events.listeners(name)).length;
   }
 
+  get duration(): number {
+    return this.playhead.durationMs / 1000;
+  }
+
   get isSeeking(): boolean {
     return this.timers.has('seek');
   }
@@ -126,8 +130,12 @@ export class FakeNativeVideoPlayer implements NativeVideoPlayer {
     await Promise.resolve();
     if (track === undefined) return this.simulateFailure();
     const readyPayload = { status: 'readyToPlay' };
-    if (this.platform === 'ios') this.events.emit('statusChange', readyPayload);
-    this.events.emit('sourceLoad', { availableVideoTracks: [{ frameRate: track.frameRateHz }] });
+    if (this.platform === 'ios') {
+      this.events.emit('sourceLoad', { videoSource: null, availableVideoTracks: [] });
+      this.events.emit('statusChange', readyPayload);
+    }
+    const availableVideoTracks = [{ frameRate: track.frameRateHz, isSupported: true }];
+    this.events.emit('sourceLoad', { videoSource: { uri }, availableVideoTracks });
     if (this.platform === 'android') this.events.emit('statusChange', readyPayload);
   }
 

@@ -37,5 +37,5 @@ export function createFakeVideoPlayer({
     (uri) =>
       fileStore ? fileStore.files.get(uri)?.videoTrack : { ...DEFAULT_VIDEO_TRACK, durationMs },
   );
-  return { videoPlayer: new ExpoVideoPlayer(nativePlayer), nativePlayer };
+  return { videoPlayer: new ExpoVideoPlayer(nativePlayer, platform), nativePlayer };
 }

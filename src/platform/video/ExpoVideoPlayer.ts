@@ -1,3 +1,5 @@
+import type { PlatformOSType } from 'react-native';
+
 import { Emitter, type Unsubscribe } from '../../domain/Emitter';
 import type { VideoLoadResult, VideoPlayer, VideoPlayerEvent } from '../../services/VideoPlayer';
 import { loadSource, type SourceLoad } from './loadSource';
@@ -16,7 +18,10 @@ export class ExpoVideoPlayer implements VideoPlayer {
   private isScrubbing = false;
   private scrubTargetMs: number | null = null;
 
-  constructor(player: NativeVideoPlayer) {
+  constructor(
+    player: NativeVideoPlayer,
+    private readonly platform: PlatformOSType,
+  ) {
     this.player = player;
     // The Android default is false.
     player.preservesPitch = true;
@@ -98,8 +103,7 @@ export class ExpoVideoPlayer implements VideoPlayer {
 
   private applyPlaybackRate(): void {
     // Assigning playbackRate resumes a paused iOS player, even with an unchanged value.
-    if (this.player !== null && this.isPlaybackRequested) {
-      this.player.playbackRate = this.playbackRate;
-    }
+    if (this.platform === 'ios' && !this.isPlaybackRequested) return;
+    if (this.player !== null) this.player.playbackRate = this.playbackRate;
   }
 }

@@ -19,9 +19,10 @@ export function loadSource(player: NativeVideoPlayer, uri: string): SourceLoad {
     let isReady = false;
 
     const subscriptions = [
-      player.addListener('sourceLoad', ({ availableVideoTracks }) => {
-        // Only Android sets isSupported.
-        loadedTrack = availableVideoTracks.find((track) => track.isSupported !== false) ?? null;
+      player.addListener('sourceLoad', ({ videoSource, availableVideoTracks }) => {
+        // iOS also emits this for the empty source of a new player.
+        if (!videoSource) return;
+        loadedTrack = availableVideoTracks.find((track) => track.isSupported) ?? null;
         if (loadedTrack === null || isReady) finishLoad(loadedTrack);
       }),
       player.addListener('statusChange', ({ status }) => {
