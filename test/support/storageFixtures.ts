@@ -9,6 +9,7 @@ import type { Storage } from '../../src/storage/Storage';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { buildSoundFile, buildVideoFile } from '../fakes/FakeFile';
 import { buildVideo, VIDEO_ID } from './buildVideo';
+import { buildTakeConditions, buildTakePass, buildTapEvent } from './takeBuilders';
 
 export interface StorageFixture {
   services: FakeServices;
@@ -41,40 +42,15 @@ interface TakeContent {
   events?: TapEvent[];
 }
 
-/** Records a take of an inserted video: by default one tap, without a BPM. Accepts a TakeDetail. */
+/** Records a take of an inserted video: by default one tap at 120 BPM. Accepts a TakeDetail. */
 export async function insertTake(
   { services, storage }: StorageFixture,
   content: TakeContent = {},
 ): Promise<Take> {
   const { id = services.createId(), ...conditions } = content.take ?? {};
-  await storage.takes.beginTake(id, {
-    videoId: VIDEO_ID,
-    speedPct: 100,
-    mirrored: false,
-    bpm: null,
-    firstBeatMs: 0,
-    subdivision: null,
-    audioRoute: 'speaker',
-    latencyProfile: null,
-    loopStartS: null,
-    loopEndS: null,
-    ...conditions,
-  });
-  await storage.takes.appendToTake(id, {
-    passes: content.passes ?? [{ passIndex: 0, startMs: 0, endMs: 10_000, speedPct: 100 }],
-    events: content.events ?? [
-      {
-        passIndex: 0,
-        type: 'tap',
-        videoTimeMs: 1000,
-        durationMs: 40,
-        x: 0.5,
-        y: 0.5,
-        flickAngleDeg: null,
-        hasValidTiming: true,
-      },
-    ],
-  });
+  const { passes = [buildTakePass()], events = [buildTapEvent()] } = content;
+  await storage.takes.beginTake(id, buildTakeConditions(conditions));
+  await storage.takes.appendToTake(id, { passes, events });
   const take = await storage.takes.finalizeTake(id);
   if (take === null) throw new Error('content.events must not be empty');
   return take;

@@ -26,6 +26,8 @@ export class Database {
         const rows = await connection.executeStatement(sql, parameters);
         return { rows: method === 'get' ? rows[0] : rows };
       },
+      // No batch callback. The driver reads `casing` only from its third argument.
+      undefined,
       { casing: 'snake_case' },
     );
   }
