@@ -1,0 +1,44 @@
+import { createContext, type ComponentType } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import type { PracticeSession } from '../../playback/PracticeSession';
+import type { PracticeActions, PracticeData, PracticeStore } from '../../state/practiceStore';
+import { useRequiredContext } from '../../state/useRequiredContext';
+
+export type PlayerSheetName = 'metronome' | 'sections' | 'volume' | 'menu';
+
+/** Constant for the life of the screen: components subscribe to the stores that they need. */
+export interface PlayerContextValue {
+  session: PracticeSession;
+  practiceStore: PracticeStore;
+  VideoSurface: ComponentType;
+  playheadMs: SharedValue<number>;
+  openSheet: (sheetName: PlayerSheetName) => void;
+}
+
+export const PlayerContext = createContext<PlayerContextValue | null>(null);
+
+export function usePlayer(): PlayerContextValue {
+  return useRequiredContext(PlayerContext, 'PlayerContext');
+}
+
+export function usePractice<Value>(selector: (data: PracticeData) => Value): Value {
+  return useStore(usePlayer().practiceStore, selector);
+}
+
+export function usePracticeActions(): PracticeActions {
+  return usePlayer().practiceStore.getState().actions;
+}
+
+export function useIsPlaying(): boolean {
+  return useStore(usePlayer().session.controller.store, (state) => state.isPlaying);
+}
+
+/** True from the countdown to the end of a recording, while the take's conditions are locked. */
+export function useIsRecording(): boolean {
+  return useStore(
+    usePlayer().session.recording.store,
+    ({ status }) => status === 'countdown' || status === 'recording',
+  );
+}
