@@ -1,0 +1,77 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
+import Svg, { Circle, Defs, Pattern, Rect } from 'react-native-svg';
+
+import { getGlowingShapeStyle, getOutlineStyle } from '../../components/noteShapeStyles';
+import { TapPad } from '../../components/TapPad';
+import type { GestureEvent } from '../../domain/gestureEvent';
+import { MAX_NOTE_ANIM_MS, type NoteStyle } from '../../domain/noteStyle';
+import { Text } from '../../ui/Text';
+import { ANIMATION_DURATION_MS, COLORS, RADII, SPACING } from '../../ui/tokens';
+
+const DOT_SPACING_PT = 20;
+
+/** The Player's pad, over a still sample of `noteStyle` that hides while the pad is in use. */
+export function PreviewPad({ noteStyle }: { noteStyle: NoteStyle }): ReactNode {
+  const fingerCountRef = useRef(0);
+  const sampleOpacity = useSharedValue(1);
+  const sampleStyle = useAnimatedStyle(() => ({ opacity: sampleOpacity.get() }));
+
+  useEffect(() => sampleOpacity.set(1), [noteStyle, sampleOpacity]);
+
+  function updateSampleOpacity({ phase }: GestureEvent): void {
+    if (phase === 'start') fingerCountRef.current += 1;
+    if (phase === 'end') fingerCountRef.current -= 1;
+    sampleOpacity.set(
+      fingerCountRef.current > 0
+        ? 0
+        : withDelay(MAX_NOTE_ANIM_MS, withTiming(1, { duration: ANIMATION_DURATION_MS })),
+    );
+  }
+
+  return (
+    <View style={styles.pad}>
+      <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        <Defs>
+          <Pattern
+            id="dots"
+            width={DOT_SPACING_PT}
+            height={DOT_SPACING_PT}
+            patternUnits="userSpaceOnUse"
+          >
+            <Circle cx={DOT_SPACING_PT / 2} cy={DOT_SPACING_PT / 2} r={1.2} fill={COLORS.border} />
+          </Pattern>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#dots)" />
+      </Svg>
+      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.sample, sampleStyle]}>
+        <View style={[styles.outline, getOutlineStyle(noteStyle)]} />
+        <View style={getGlowingShapeStyle(noteStyle)} />
+      </Animated.View>
+      <Text aria-hidden isCompact variant="small" color={COLORS.textSecondary} style={styles.hint}>
+        Tap, hold or flick here to try it
+      </Text>
+      <TapPad onGesture={updateSampleOpacity} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pad: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: COLORS.border,
+  },
+  sample: { bottom: SPACING.xl, alignItems: 'center', justifyContent: 'center' },
+  outline: { position: 'absolute' },
+  hint: { alignSelf: 'center', margin: SPACING.md },
+});

@@ -1,0 +1,72 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Music from 'lucide-react-native/icons/music';
+import Plus from 'lucide-react-native/icons/plus';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import { useState, type ReactNode } from 'react';
+
+import type { CustomSound } from '../../domain/customSound';
+import type { NoteStyle } from '../../domain/noteStyle';
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { MenuSheet } from '../../ui/MenuSheet';
+import { Sheet } from '../../ui/Sheet';
+import { CustomSoundMenu } from './CustomSoundMenu';
+import { NOTE_TYPE_LABELS } from './noteTypeLabels';
+import { SoundImportFailureSheet } from './SoundImportFailureSheet';
+import { SoundList } from './SoundList';
+import type { SoundActions } from './SoundRow';
+import { useSoundImport } from './useSoundImport';
+
+interface SoundPickerSheetProps extends SoundActions {
+  isVisible: boolean;
+  noteStyle: NoteStyle;
+  onClose: () => void;
+}
+
+export function SoundPickerSheet({
+  isVisible,
+  noteStyle,
+  onClose,
+  ...actions
+}: SoundPickerSheetProps): ReactNode {
+  const [menuSound, setMenuSound] = useState<CustomSound | null>(null);
+  const [isOriginMenuVisible, setIsOriginMenuVisible] = useState(false);
+  const { isImporting, failure, startImport, clearFailure } = useSoundImport(actions.onSelect);
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      isScrollable={false}
+      title={`${NOTE_TYPE_LABELS[noteStyle.type]} sound`}
+      accessory={noteStyle.volume === 0 && <Badge icon={VolumeX} label="Volume is 0" />}
+      footer={
+        <Button
+          label="Add sound"
+          icon={Plus}
+          variant="secondary"
+          isBusy={isImporting}
+          onPress={() => setIsOriginMenuVisible(true)}
+        />
+      }
+      // The sheet stays open during an import, because it shows the outcome.
+      onClose={isImporting ? undefined : onClose}
+    >
+      <SoundList noteStyle={noteStyle} onOpenMenu={setMenuSound} {...actions} />
+      <CustomSoundMenu sound={menuSound} onClose={() => setMenuSound(null)} />
+      <MenuSheet
+        isVisible={isOriginMenuVisible}
+        title="Add sound from"
+        items={[
+          { title: 'Music library', icon: Music, onPress: () => startImport('musicLibrary') },
+          { title: 'Files', icon: FolderOpen, onPress: () => startImport('files') },
+        ]}
+        onClose={() => setIsOriginMenuVisible(false)}
+      />
+      <SoundImportFailureSheet
+        failure={failure}
+        onPickFile={() => startImport('files')}
+        onClose={clearFailure}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,66 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { CustomSound } from '../../domain/customSound';
+import { IconButton } from '../../ui/IconButton';
+import { ListRow } from '../../ui/ListRow';
+import { SPACING } from '../../ui/tokens';
+import { useFormatter } from '../../ui/useFormatter';
+
+export interface SoundActions {
+  onSelect: (soundRef: string) => void;
+  onAudition: (soundRef: string) => void;
+}
+
+interface SoundRowProps extends SoundActions {
+  sound: Pick<CustomSound, 'id' | 'name' | 'durationMs'>;
+  isSelected: boolean;
+  onOpenMenu?: () => void;
+}
+
+export function SoundRow({
+  sound,
+  isSelected,
+  onSelect,
+  onAudition,
+  onOpenMenu,
+}: SoundRowProps): ReactNode {
+  const { formatSeconds } = useFormatter();
+
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon={Play}
+        label={`Play ${sound.name}`}
+        variant="plain"
+        isFilled
+        onPress={() => onAudition(sound.id)}
+      />
+      <View style={styles.option}>
+        <ListRow
+          title={sound.name}
+          value={formatSeconds(sound.durationMs)}
+          isSelected={isSelected}
+          onPress={() => onSelect(sound.id)}
+        />
+      </View>
+      {onOpenMenu && (
+        <IconButton
+          icon={Ellipsis}
+          label={`Rename or delete ${sound.name}`}
+          variant="plain"
+          onPress={onOpenMenu}
+          style={styles.menuButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', marginLeft: -SPACING.md },
+  option: { flex: 1 },
+  menuButton: { marginRight: -SPACING.md },
+});

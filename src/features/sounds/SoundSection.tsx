@@ -1,0 +1,55 @@
+import Music from 'lucide-react-native/icons/music';
+import { useState, type ReactNode } from 'react';
+
+import { BUILT_IN_SOUNDS } from '../../domain/builtInSounds';
+import type { NoteStyle } from '../../domain/noteStyle';
+import { useCustomSoundListQuery } from '../../state/queries';
+import { usePreferenceActions } from '../../state/usePreferences';
+import { Card } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+import { SectionLabel } from '../../ui/SectionLabel';
+import { SliderRow } from '../../ui/SliderRow';
+import { SoundPickerSheet } from './SoundPickerSheet';
+import { useSoundAudition } from './useSoundAudition';
+
+export function SoundSection({ noteStyle }: { noteStyle: NoteStyle }): ReactNode {
+  const { type, soundRef } = noteStyle;
+  const { updateNoteStyle } = usePreferenceActions();
+  const { data: customSounds = [] } = useCustomSoundListQuery();
+  const auditionSound = useSoundAudition(type);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const sound = [...BUILT_IN_SOUNDS, ...customSounds].find(({ id }) => id === soundRef);
+
+  function selectSound(selectedSoundRef: string): void {
+    updateNoteStyle(type, { soundRef: selectedSoundRef });
+    auditionSound(selectedSoundRef);
+  }
+
+  return (
+    <>
+      <SectionLabel isInset>Sound</SectionLabel>
+      <Card isList>
+        <ListRow
+          icon={Music}
+          title={sound?.name ?? 'Your sound'}
+          value="Change"
+          hasChevron
+          onPress={() => setIsPickerVisible(true)}
+        />
+        <SliderRow
+          label="Volume"
+          value={noteStyle.volume}
+          onChange={(volume) => updateNoteStyle(type, { volume })}
+          onChangeEnd={() => auditionSound(soundRef)}
+        />
+      </Card>
+      <SoundPickerSheet
+        isVisible={isPickerVisible}
+        noteStyle={noteStyle}
+        onSelect={selectSound}
+        onAudition={auditionSound}
+        onClose={() => setIsPickerVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { DEFAULT_NOTE_STYLES, NOTE_TYPES, type NoteType } from '../../domain/noteStyle';
+import { usePreferenceActions, usePreferences } from '../../state/usePreferences';
+import { Chip } from '../../ui/Chip';
+import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { GUTTER_PT, SPACING } from '../../ui/tokens';
+import { useIsLandscape } from '../../ui/useIsLandscape';
+import { NOTE_TYPE_LABELS } from './noteTypeLabels';
+import { PreviewPad } from './PreviewPad';
+import { SoundSection } from './SoundSection';
+import { VisualSection } from './VisualSection';
+
+export function SoundsScreen(): ReactNode {
+  const isLandscape = useIsLandscape();
+  const noteStyles = usePreferences((preferences) => preferences.noteStyles);
+  const { updateNoteStyle } = usePreferenceActions();
+  const [selectedType, setSelectedType] = useState<NoteType>('tap');
+  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
+  const noteStyle = noteStyles[selectedType];
+
+  return (
+    <Screen
+      isFullWidth={isLandscape}
+      header={
+        <ScreenHeader title="Sounds & Visuals">
+          <Chip label="Reset" variant="raised" onPress={() => setIsConfirmingReset(true)} />
+        </ScreenHeader>
+      }
+    >
+      <View style={[styles.body, isLandscape && styles.landscapeBody]}>
+        {/* The pad is outside the scroll view, which would cancel a vertical flick. */}
+        <View style={[styles.preview, isLandscape ? styles.landscapePreview : styles.topPreview]}>
+          <SegmentedControl
+            label="Note type"
+            optionRole="tab"
+            options={NOTE_TYPES.map((type) => ({
+              value: type,
+              label: NOTE_TYPE_LABELS[type],
+              dotColor: noteStyles[type].color,
+            }))}
+            value={selectedType}
+            onChange={setSelectedType}
+          />
+          <PreviewPad noteStyle={noteStyle} />
+        </View>
+        <ScrollView
+          style={isLandscape ? styles.landscapeControls : styles.bottomControls}
+          contentContainerStyle={styles.controls}
+          keyboardShouldPersistTaps="handled"
+        >
+          <SoundSection noteStyle={noteStyle} />
+          <VisualSection noteStyle={noteStyle} />
+        </ScrollView>
+      </View>
+      <ConfirmDialog
+        isVisible={isConfirmingReset}
+        title={`Reset ${selectedType} notes?`}
+        message="Their sound, volume and look go back to the defaults. Sounds you added are kept."
+        confirmLabel={`Reset ${selectedType}`}
+        onConfirm={() => updateNoteStyle(selectedType, DEFAULT_NOTE_STYLES[selectedType])}
+        onClose={() => setIsConfirmingReset(false)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  landscapeBody: { flexDirection: 'row' },
+  preview: { gap: SPACING.md, marginLeft: GUTTER_PT },
+  topPreview: { flexGrow: 1, minHeight: 210, marginRight: GUTTER_PT },
+  landscapePreview: { flex: 1, marginBottom: GUTTER_PT },
+  bottomControls: { flexGrow: 0 },
+  landscapeControls: { flex: 1, maxWidth: 440 },
+  controls: { paddingHorizontal: GUTTER_PT, paddingBottom: GUTTER_PT },
+});
