@@ -1,0 +1,54 @@
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { OffsetStrip } from '../../../components/OffsetStrip';
+import { Badge } from '../../../ui/Badge';
+import { Stat } from '../../../ui/Stat';
+import { StatRow } from '../../../ui/StatRow';
+import { Text } from '../../../ui/Text';
+import { COLORS, MAX_COMPACT_FONT_SCALE, SPACING } from '../../../ui/tokens';
+import type { TakeResultDescription } from './describeTakeResult';
+
+export function TakeResultSummary({
+  title,
+  stats,
+  captions,
+  analysis,
+  isPersonalBest,
+}: TakeResultDescription & { isPersonalBest: boolean }): ReactNode {
+  return (
+    <View style={styles.summary}>
+      <View style={styles.header}>
+        <Text role="heading" variant="display" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          {title}
+        </Text>
+        {isPersonalBest && <Badge icon={Star} label="Your best" />}
+      </View>
+      <StatRow>
+        {stats.map((stat) => (
+          <Stat key={stat.label} {...stat} />
+        ))}
+      </StatRow>
+      {analysis.offsets.length > 0 && <OffsetStrip analysis={analysis} />}
+      {captions.length > 0 && (
+        <Text variant="small" color={COLORS.textSecondary}>
+          {captions.join(' ')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.md },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    // Leaves room for the card's close button.
+    marginRight: 32,
+  },
+});

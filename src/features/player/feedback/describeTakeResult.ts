@@ -1,0 +1,124 @@
+import { filterAnalysisByPass, type TakeAnalysis } from '../../../domain/analysis/analyzeTake';
+import type { PassJudgement } from '../../../domain/analysis/judgePass';
+import { MAX_SPEED_PCT, SPEED_STEP_PCT } from '../../../domain/speed';
+import type { Take } from '../../../domain/take';
+import type { Formatter } from '../../../ui/createFormatter';
+import { getOffsetColor, getOffsetWord } from '../../../ui/offsetAppearance';
+
+interface ResultStat {
+  value: string;
+  label: string;
+  color?: string;
+}
+
+export interface TakeResultDescription {
+  title: string;
+  stats: ResultStat[];
+  /** Sentences that qualify the figures. */
+  captions: string[];
+  /** What the figures describe: the best pass of a judged take, or else the whole take. */
+  analysis: TakeAnalysis;
+  /** The speed to try after a full combo. */
+  nextSpeedPct: number | null;
+}
+
+export function describeTakeResult(
+  take: Take,
+  analysis: TakeAnalysis,
+  formatter: Formatter,
+): TakeResultDescription {
+  const { bestJudgement, judgements } = analysis;
+  if (bestJudgement === null) {
+    const tapCountStat = {
+      value: formatter.formatNumber(take.eventCount),
+      label: take.eventCount === 1 ? 'Tap' : 'Taps',
+    };
+    return {
+      title: 'Take saved',
+      stats: [...listOffsetStats(analysis, formatter), tapCountStat],
+      captions: [...listGridCaptions(analysis), ...listRealTimeCaptions(analysis, formatter)],
+      analysis,
+      nextSpeedPct: null,
+    };
+  }
+
+  const { passIndex, speedPct, isFullCombo } = bestJudgement;
+  const passAnalysis = filterAnalysisByPass(analysis, passIndex);
+  return {
+    title: getJudgementTitle(bestJudgement, formatter),
+    stats: listJudgementStats(bestJudgement, listOffsetStats(passAnalysis, formatter), formatter),
+    captions: [
+      ...listPassCaptions(bestJudgement, judgements.length, formatter),
+      ...listRealTimeCaptions(passAnalysis, formatter),
+    ],
+    analysis: passAnalysis,
+    nextSpeedPct: isFullCombo && speedPct < MAX_SPEED_PCT ? speedPct + SPEED_STEP_PCT : null,
+  };
+}
+
+function getJudgementTitle(
+  { isFullCombo, isComplete, missCount, speedPct }: PassJudgement,
+  { formatCount, formatPercent }: Formatter,
+): string {
+  if (isFullCombo) return `Full combo at ${formatPercent(speedPct)}`;
+  if (!isComplete) return 'Take saved';
+  if (missCount === 0) return 'Too many extra taps';
+  return `${formatCount(missCount, 'note')} from a full combo`;
+}
+
+function listOffsetStats({ statistics }: TakeAnalysis, formatter: Formatter): ResultStat[] {
+  if (statistics === null) return [];
+  const { meanMs, meanAbsoluteMs } = statistics.video;
+  const offsetWord = getOffsetWord(meanMs);
+  return [
+    {
+      value: formatter.formatSignedMs(meanMs),
+      label: offsetWord === null ? 'Mean' : `Mean, ${offsetWord}`,
+      color: getOffsetColor(meanMs),
+    },
+    { value: formatter.formatMs(meanAbsoluteMs), label: 'Mean absolute' },
+  ];
+}
+
+function listJudgementStats(
+  { isFullCombo, hitCount, noteCount, longestCombo, extraCount }: PassJudgement,
+  offsetStats: readonly ResultStat[],
+  { formatNumber }: Formatter,
+): ResultStat[] {
+  const hitStat = {
+    value: `${formatNumber(hitCount)} / ${formatNumber(noteCount)}`,
+    label: 'Notes hit',
+  };
+  if (isFullCombo) return [...offsetStats, hitStat];
+  return [
+    hitStat,
+    { value: formatNumber(longestCombo), label: 'Longest combo' },
+    { value: formatNumber(extraCount), label: extraCount === 1 ? 'Extra tap' : 'Extra taps' },
+    ...offsetStats.slice(0, 1),
+  ];
+}
+
+function listGridCaptions({ basis, offsets }: TakeAnalysis): string[] {
+  if (basis.kind !== 'grid') return ['Set the song’s BPM to see how early or late you tap.'];
+  if (offsets.length === 0) {
+    return ['Taps made while paused, in the run-up or just after a speed change aren’t timed.'];
+  }
+  return basis.isBpmMismatch ? ['Your taps don’t follow this BPM. Check it in Metronome.'] : [];
+}
+
+function listPassCaptions(
+  { isComplete }: PassJudgement,
+  passCount: number,
+  { formatNumber }: Formatter,
+): string[] {
+  if (!isComplete) return ['Play a whole pass for a full combo to count.'];
+  return passCount > 1 ? [`Best of ${formatNumber(passCount)} passes.`] : [];
+}
+
+/** The figures are in video time, which differs from real time at any speed but 100%. */
+function listRealTimeCaptions({ statistics }: TakeAnalysis, formatter: Formatter): string[] {
+  if (statistics === null) return [];
+  const realMean = formatter.formatSignedMs(statistics.real.meanMs);
+  const isSame = realMean === formatter.formatSignedMs(statistics.video.meanMs);
+  return isSame ? [] : [`The mean is ${realMean} in real time.`];
+}

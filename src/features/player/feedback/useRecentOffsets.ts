@@ -1,0 +1,29 @@
+import { useEffect, useState } from 'react';
+
+import type { Unsubscribe } from '../../../domain/Emitter';
+import type { LiveOffset } from '../../../playback/LiveOffsetMeter';
+
+export type SubscribeToOffsets = (listener: (offset: LiveOffset) => void) => Unsubscribe;
+
+export interface RecentOffset extends LiveOffset {
+  /** Repeats every `maxCount` offsets, so as a key it reuses a fixed set of views. */
+  slotIndex: number;
+}
+
+/** Returns the latest offsets, oldest first. Each tap re-renders the caller, so call it in a leaf. */
+export function useRecentOffsets(subscribe: SubscribeToOffsets, maxCount: number): RecentOffset[] {
+  const [offsets, setOffsets] = useState<RecentOffset[]>([]);
+
+  useEffect(
+    () =>
+      subscribe((offset) =>
+        setOffsets((previous) => {
+          const slotIndex = previous.length < maxCount ? previous.length : previous[0].slotIndex;
+          return [...previous, { ...offset, slotIndex }].slice(-maxCount);
+        }),
+      ),
+    [subscribe, maxCount],
+  );
+
+  return offsets;
+}
