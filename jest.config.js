@@ -25,6 +25,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  // With a cold cache, the first screen test transforms every route.
+  testTimeout: 180_000,
   projects: [
     { displayName: 'node', testMatch: ['<rootDir>/test/**/*.test.ts'] },
     createPlatformProject('ios'),
