@@ -26,7 +26,7 @@ export function createSoundPicker(
     if (!(await musicLibrary.requestAccess())) return { status: 'denied' };
     const result = await musicLibrary.pickTrack(MAX_SOUND_SOURCE_DURATION_MS / 1000);
     if (result.status !== 'picked') return result;
-    // The extension keeps a title such as "Mr. Blue" whole when the receiver removes it.
+    // The extension selects the decoder, and a title can itself end in ".mp3".
     const sound = { uri: result.uri, name: `${result.title}.m4a`, mimeType: 'audio/mp4' };
     return { status: 'picked', sound };
   }
