@@ -1,0 +1,1 @@
+export { MoreAppsScreen as default } from '../features/moreApps/MoreAppsScreen';

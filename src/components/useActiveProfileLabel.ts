@@ -1,0 +1,14 @@
+import { selectActiveLatencyProfile } from '../state/preferencesStore';
+import { usePreferences } from '../state/usePreferences';
+import { AUDIO_ROUTE_LABELS } from '../ui/audioRouteAppearance';
+import { useFormatter } from '../ui/useFormatter';
+
+/** Returns the active route with the sum of its two latencies, such as `Bluetooth, 168 ms`. */
+export function useActiveProfileLabel(): string {
+  const { formatMs } = useFormatter();
+  const audioRoute = usePreferences(({ settings }) => settings.audioRoute);
+  const profile = usePreferences(selectActiveLatencyProfile);
+  const latencyText =
+    profile === null ? 'not set' : formatMs(profile.inputLatencyMs + profile.outputLatencyMs);
+  return `${AUDIO_ROUTE_LABELS[audioRoute]}, ${latencyText}`;
+}

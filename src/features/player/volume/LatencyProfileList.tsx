@@ -1,0 +1,51 @@
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import type { ReactNode } from 'react';
+
+import { AUDIO_ROUTES, type AudioRoute } from '../../../domain/latencyProfile';
+import { usePreferenceActions, usePreferences } from '../../../state/usePreferences';
+import { AUDIO_ROUTE_ICONS, AUDIO_ROUTE_LABELS } from '../../../ui/audioRouteAppearance';
+import { DividedList } from '../../../ui/DividedList';
+import { ListRow } from '../../../ui/ListRow';
+import { useFormatter } from '../../../ui/useFormatter';
+
+interface LatencyProfileListProps {
+  onSelected: () => void;
+  onCalibrate: () => void;
+}
+
+export function LatencyProfileList({
+  onSelected,
+  onCalibrate,
+}: LatencyProfileListProps): ReactNode {
+  const { formatMs } = useFormatter();
+  const { updateSettings } = usePreferenceActions();
+  const activeRoute = usePreferences(({ settings }) => settings.audioRoute);
+  const profiles = usePreferences(({ latencyProfiles }) => latencyProfiles);
+
+  function describeProfile(audioRoute: AudioRoute): string {
+    const profile = profiles[audioRoute];
+    if (profile === null) return 'Not calibrated';
+    return `Tap delay ${formatMs(profile.inputLatencyMs)} · sound delay ${formatMs(profile.outputLatencyMs)}`;
+  }
+
+  function selectRoute(audioRoute: AudioRoute): void {
+    updateSettings({ audioRoute });
+    onSelected();
+  }
+
+  return (
+    <DividedList>
+      {AUDIO_ROUTES.map((audioRoute) => (
+        <ListRow
+          key={audioRoute}
+          icon={AUDIO_ROUTE_ICONS[audioRoute]}
+          title={AUDIO_ROUTE_LABELS[audioRoute]}
+          subtitle={describeProfile(audioRoute)}
+          isSelected={audioRoute === activeRoute}
+          onPress={() => selectRoute(audioRoute)}
+        />
+      ))}
+      <ListRow icon={Crosshair} title="Calibrate timing" hasChevron onPress={onCalibrate} />
+    </DividedList>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useAdConsent } from '../../state/useAdConsent';
+import { usePreferenceActions } from '../../state/usePreferences';
+import { Divider } from '../../ui/Divider';
+import { ListRow } from '../../ui/ListRow';
+import type { ModalProps } from '../../ui/ModalLayer';
+import { SectionLabel } from '../../ui/SectionLabel';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { COLORS } from '../../ui/tokens';
+
+export function PrivacySheet(modalProps: ModalProps): ReactNode {
+  const consent = useAdConsent();
+  const { updateSettings } = usePreferenceActions();
+
+  return (
+    <Sheet {...modalProps} title="Privacy and ads">
+      <Text color={COLORS.textSecondary}>
+        There is no account, and the app uploads none of your videos, takes or sounds. If a banner
+        shows in the Library, the ad service may process your advertising ID.
+      </Text>
+      <SectionLabel>Ads</SectionLabel>
+      <View role="radiogroup" aria-label="Ads">
+        <ListRow
+          title="Allow personalized ads"
+          subtitle="Ads may be chosen using your advertising ID"
+          isSelected={consent === 'personalized'}
+          onPress={() => updateSettings({ adConsent: 'personalized' })}
+        />
+        <Divider />
+        <ListRow
+          title="Don’t personalize"
+          subtitle="Ads are not based on your activity"
+          isSelected={consent === 'nonPersonalized'}
+          onPress={() => updateSettings({ adConsent: 'nonPersonalized' })}
+        />
+      </View>
+    </Sheet>
+  );
+}
