@@ -100,7 +100,7 @@ export function measureLateStreamMs(
   getLaneX: (noteIndex: number) => number,
   random: SeededRandom,
 ): number {
-  const notes = listStreamTimesMs(195, 78, 1000).map((videoTimeMs, index) =>
+  const notes = listStreamTimesMs(78).map((videoTimeMs, index) =>
     buildReferenceNote({ videoTimeMs, x: getLaneX(index) }),
   );
   const style = { deviationRealMs: ACCURATE_DEVIATION_MS, getBiasRealMs: (): number => 50 };

@@ -1,3 +1,4 @@
+import { getBeatTimeMs, type BeatGrid } from '../../src/domain/beatGrid';
 import type { ReferenceChart, ReferenceNote } from '../../src/domain/referenceChart';
 import { convertToVideoMs } from '../../src/domain/speed';
 import type { TakeDetail, TapEvent } from '../../src/domain/take';
@@ -10,6 +11,7 @@ import {
 } from '../../test/support/takeBuilders';
 import type { SeededRandom } from '../SeededRandom';
 
+export const STREAM_GRID: BeatGrid = { bpm: 195, firstBeatMs: 1000 };
 export const LANE_XS = [0.125, 0.375, 0.625, 0.875];
 
 export interface PlayStyle {
@@ -32,9 +34,9 @@ export function buildLaneChart(
   return buildReferenceChart(notes, range);
 }
 
-/** Returns the times of a 16th-note stream whose beat 0 is at `startMs`. */
-export function listStreamTimesMs(bpm: number, noteCount: number, startMs: number): number[] {
-  return Array.from({ length: noteCount }, (_, index) => startMs + (index * 15_000) / bpm);
+/** Returns the times of 16th notes on STREAM_GRID, from its first beat. */
+export function listStreamTimesMs(noteCount: number): number[] {
+  return Array.from({ length: noteCount }, (_, index) => getBeatTimeMs(STREAM_GRID, index / 4));
 }
 
 /** Returns one tap for each note, in the notes' order, with normal timing error. */
@@ -68,4 +70,27 @@ export function buildLoopedTake(
         .sort((left, right) => left.videoTimeMs - right.videoTimeMs),
     ),
   });
+}
+
+export function buildStreamChart(noteCount: number, random: SeededRandom): ReferenceChart {
+  const endMs = Math.ceil(getBeatTimeMs(STREAM_GRID, noteCount / 4) / 1000) * 1000;
+  return buildLaneChart(
+    listStreamTimesMs(noteCount),
+    { startMs: STREAM_GRID.firstBeatMs, endMs },
+    random,
+  );
+}
+
+/** Plays a stream in random lanes `passCount` times with 12 ms deviation. */
+export function simulateStreamTake(
+  noteCount: number,
+  passCount: number,
+  random: SeededRandom,
+): { chart: ReferenceChart; detail: TakeDetail } {
+  const chart = buildStreamChart(noteCount, random);
+  const passTaps = Array.from({ length: passCount }, () =>
+    simulateTaps(chart.notes, { deviationRealMs: 12 }, random),
+  );
+  const detail = buildLoopedTake(chart.ranges[0], passTaps);
+  return { chart, detail: { ...detail, take: { ...detail.take, ...STREAM_GRID } } };
 }

@@ -1,3 +1,4 @@
+import { countItemsBefore } from '../countItemsBefore';
 import type { ReferenceChart, ReferenceNote } from '../referenceChart';
 import { containsTime, type TimeRange } from '../timeRange';
 
@@ -20,19 +21,7 @@ export function coversRange(chart: ReferenceChart, range: TimeRange): boolean {
 
 export function listNotesInRange(chart: ReferenceChart, range: TimeRange): ReferenceNote[] {
   return chart.notes.slice(
-    countNotesBefore(chart.notes, range.startMs),
-    countNotesBefore(chart.notes, range.endMs),
+    countItemsBefore(chart.notes, range.startMs),
+    countItemsBefore(chart.notes, range.endMs),
   );
-}
-
-/** Uses binary search, because it runs for each pass of a take and each frame of a replay. */
-function countNotesBefore(notes: readonly ReferenceNote[], videoTimeMs: number): number {
-  let lowIndex = 0;
-  let highIndex = notes.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if (notes[middleIndex].videoTimeMs < videoTimeMs) lowIndex = middleIndex + 1;
-    else highIndex = middleIndex;
-  }
-  return lowIndex;
 }

@@ -15,7 +15,7 @@ export function listFindings({ judgements, offsets, range }: TakeAnalysis): Find
 
 /** Returns the smallest valid loop around the part of `finding` that lies in `takeRange`. */
 export function getFindingLoop(
-  { range }: Finding,
+  { range }: Pick<Finding, 'range'>,
   takeRange: TimeRange,
   videoDurationMs: number,
 ): { loopStartS: number; loopEndS: number } {

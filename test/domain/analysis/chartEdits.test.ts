@@ -1,0 +1,37 @@
+import { mergeReference, removeReferenceNote } from '../../../src/domain/analysis/chartEdits';
+import { buildReferenceChart, buildReferenceNote } from '../../support/takeBuilders';
+
+const CHART = buildReferenceChart([1000, 4000, 6000], { sourceTakeId: 'old' });
+
+describe('mergeReference', () => {
+  const reference = {
+    range: { startMs: 4000, endMs: 6000, sourceTakeId: 'new' },
+    notes: [buildReferenceNote({ videoTimeMs: 5000 })],
+  };
+
+  test('replaces only the notes in its range', () => {
+    expect(mergeReference(CHART, reference).notes.map((note) => note.videoTimeMs)).toEqual([
+      1000, 5000, 6000,
+    ]);
+  });
+
+  test('splits the range that it overlaps', () => {
+    expect(mergeReference(CHART, reference).ranges).toEqual([
+      { startMs: 0, endMs: 4000, sourceTakeId: 'old' },
+      { startMs: 4000, endMs: 6000, sourceTakeId: 'new' },
+      { startMs: 6000, endMs: 10_000, sourceTakeId: 'old' },
+    ]);
+  });
+});
+
+describe('removeReferenceNote', () => {
+  test('removes the note at noteIndex', () => {
+    expect(removeReferenceNote(CHART, 1)).toEqual(
+      buildReferenceChart([1000, 6000], { sourceTakeId: 'old' }),
+    );
+  });
+
+  test('removes a range with its last note', () => {
+    expect(removeReferenceNote(buildReferenceChart([1000]), 0)).toEqual({ ranges: [], notes: [] });
+  });
+});
