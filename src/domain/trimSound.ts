@@ -7,6 +7,8 @@ const SILENCE_THRESHOLD = 0.01;
 const ATTACK_MARGIN_MS = 1;
 const FADE_OUT_DURATION_MS = 50;
 const MAX_CHANNEL_COUNT = 2;
+/** The peak of the built-in sounds, which the mixer's headroom assumes. */
+const MAX_PEAK = 0.5;
 
 interface TrimmedSound {
   audio: PcmAudio;
@@ -30,9 +32,17 @@ function applyFadeOut(samples: Float32Array, fadeFrameCount: number): void {
   }
 }
 
+function limitPeak(channels: readonly Float32Array[]): Float32Array[] {
+  const channelPeaks = channels.map((samples) =>
+    samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0),
+  );
+  const gain = Math.min(1, MAX_PEAK / Math.max(...channelPeaks));
+  return channels.map((samples) => samples.map((sample) => sample * gain));
+}
+
 /**
  * Removes leading silence and keeps at most MAX_CUSTOM_SOUND_DURATION_MS, fading out a sound that
- * it cuts. Returns null if `source` is silent throughout.
+ * it cuts. A sound above MAX_PEAK is attenuated. Returns null if `source` is silent throughout.
  */
 export function trimSound(source: PcmAudio): TrimmedSound | null {
   const { sampleRateHz } = source;
@@ -44,7 +54,9 @@ export function trimSound(source: PcmAudio): TrimmedSound | null {
 
   const startIndex = Math.max(0, audibleIndex - convertToFrameCount(ATTACK_MARGIN_MS));
   const endIndex = startIndex + convertToFrameCount(MAX_CUSTOM_SOUND_DURATION_MS);
-  const channels = sourceChannels.map((samples) => samples.slice(startIndex, endIndex));
+  const channels = limitPeak(
+    sourceChannels.map((samples) => samples.subarray(startIndex, endIndex)),
+  );
   const isShortened = endIndex < sourceChannels[0].length;
   if (isShortened) {
     channels.forEach((samples) => applyFadeOut(samples, convertToFrameCount(FADE_OUT_DURATION_MS)));

@@ -1,0 +1,60 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { useShowNotice } from '../../../state/useNotice';
+import { useServices } from '../../../state/useServices';
+import { Message } from '../../../ui/Message';
+import { Sheet } from '../../../ui/Sheet';
+import { useDismissalAction } from '../../../ui/useDismissalAction';
+import { useFormatter } from '../../../ui/useFormatter';
+import { describeImportFailure } from './describeImportFailure';
+import type { ImportFailure } from './VideoImportFlow';
+
+interface ImportFailureSheetProps {
+  /** Null hides the sheet. */
+  failure: ImportFailure | null;
+  onChooseVideo: () => void;
+  onClose: () => void;
+}
+
+export function ImportFailureSheet({
+  failure,
+  onChooseVideo,
+  onClose,
+}: ImportFailureSheetProps): ReactNode {
+  const services = useServices();
+  const formatter = useFormatter();
+  const showNotice = useShowNotice();
+  const { deferAction, runDeferredAction } = useDismissalAction();
+  const { mutate: openSystemSettings } = useMutation({
+    mutationFn: () => services.openSystemSettings(),
+    onError: () =>
+      showNotice({
+        type: 'error',
+        message: 'Settings didn’t open. Open it from your home screen.',
+      }),
+  });
+  const nextStep =
+    failure?.status === 'denied'
+      ? { label: 'Open Settings', action: () => openSystemSettings() }
+      : { label: 'Choose another video', action: onChooseVideo };
+
+  function startNextStep(): void {
+    deferAction(nextStep.action);
+    onClose();
+  }
+
+  return (
+    <Sheet isVisible={failure !== null} onClose={onClose} onDismissed={runDeferredAction}>
+      {failure !== null && (
+        <Message
+          {...describeImportFailure(failure, formatter)}
+          actions={[
+            { label: nextStep.label, onPress: startNextStep },
+            { label: 'Close', onPress: onClose },
+          ]}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,66 @@
+import VideoIcon from 'lucide-react-native/icons/video';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { VIDEO_IMPORT_STEPS, type VideoImportProgress } from '../../../storage/import/importVideo';
+import { Button } from '../../../ui/Button';
+import { IconBadge } from '../../../ui/IconBadge';
+import { ProgressBar } from '../../../ui/ProgressBar';
+import { Sheet } from '../../../ui/Sheet';
+import { Text } from '../../../ui/Text';
+import { COLORS, SPACING } from '../../../ui/tokens';
+import { useFormatter } from '../../../ui/useFormatter';
+
+interface ImportProgressSheetProps {
+  /** Null hides the sheet. */
+  progress: VideoImportProgress | null;
+  onCancel: () => void;
+}
+
+const STEP_LABELS: Record<VideoImportProgress['step'], string> = {
+  checking: 'Checking the video',
+  saving: 'Saving to your library',
+  creatingThumbnail: 'Making a thumbnail',
+};
+
+/** Has no `onClose`, so that a stray tap outside it cannot cancel the import. */
+export function ImportProgressSheet({ progress, onCancel }: ImportProgressSheetProps): ReactNode {
+  return (
+    <Sheet isVisible={progress !== null} title="Importing">
+      <View style={styles.content}>
+        {progress !== null && <StepProgress {...progress} />}
+        <Button label="Cancel" variant="secondary" onPress={onCancel} />
+      </View>
+    </Sheet>
+  );
+}
+
+function StepProgress({ step, title, sizeBytes }: VideoImportProgress): ReactNode {
+  const { formatBytes } = useFormatter();
+  const stepNumber = VIDEO_IMPORT_STEPS.indexOf(step) + 1;
+  return (
+    <>
+      <View accessible aria-live="polite" style={styles.row}>
+        <IconBadge icon={VideoIcon} />
+        <View style={styles.texts}>
+          <Text variant="heading" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="small" color={COLORS.textSecondary}>
+            {STEP_LABELS[step]} · {formatBytes(sizeBytes)}
+          </Text>
+        </View>
+        <Text variant="heading" isCompact>
+          {stepNumber} of {VIDEO_IMPORT_STEPS.length}
+        </Text>
+      </View>
+      <ProgressBar label="Import progress" fraction={stepNumber / VIDEO_IMPORT_STEPS.length} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  texts: { flex: 1 },
+});

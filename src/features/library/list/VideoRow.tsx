@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '../../../state/useServices';
+import type { VideoListItem } from '../../../storage/repositories/VideoRepository';
+import { formatDuration } from '../../../ui/formatTime';
+import { Pressable } from '../../../ui/Pressable';
+import { SwipeableRow } from '../../../ui/SwipeableRow';
+import { Text } from '../../../ui/Text';
+import { COLORS } from '../../../ui/tokens';
+import { useFormatter } from '../../../ui/useFormatter';
+import { VideoThumbnail } from './VideoThumbnail';
+
+interface VideoRowProps {
+  video: VideoListItem;
+  isFileMissing: boolean;
+  onOpen: () => void;
+  onRename: () => void;
+  onDelete: () => void;
+}
+
+export function VideoRow({
+  video,
+  isFileMissing,
+  onOpen,
+  onRename,
+  onDelete,
+}: VideoRowProps): ReactNode {
+  const { hostClock } = useServices();
+  const { formatBpm, formatCount, formatRelativeDate } = useFormatter();
+
+  const details = [
+    video.takeCount === 0 ? 'No takes yet' : formatCount(video.takeCount, 'take'),
+    ...(video.bpm === null ? [] : [formatBpm(video.bpm)]),
+  ];
+  const dateVerb = video.lastOpenedAt === null ? 'Imported' : 'Opened';
+  const date = formatRelativeDate(
+    video.lastOpenedAt ?? video.importedAt,
+    hostClock.getUnixTimeMs(),
+  );
+  const status = isFileMissing ? 'Video file missing' : `${dateVerb} ${date}`;
+
+  return (
+    <View style={styles.spacing}>
+      <SwipeableRow itemId={video.id} onRename={onRename} onDelete={onDelete}>
+        {(rowActionProps) => (
+          <Pressable
+            {...rowActionProps}
+            aria-label={[video.title, formatDuration(video.durationMs), ...details, status].join(
+              ', ',
+            )}
+            onPress={onOpen}
+            style={styles.row}
+          >
+            <VideoThumbnail video={video} />
+            <View style={styles.texts}>
+              <Text variant="heading" numberOfLines={2}>
+                {video.title}
+              </Text>
+              <Text variant="small" color={COLORS.textSecondary}>
+                {details.join(' · ')}
+              </Text>
+              <Text variant="small" color={isFileMissing ? COLORS.error : COLORS.textTertiary}>
+                {status}
+              </Text>
+            </View>
+          </Pressable>
+        )}
+      </SwipeableRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  spacing: { paddingVertical: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  texts: { flex: 1, gap: 2 },
+});
