@@ -2,6 +2,12 @@ import type { MediaInspector, Thumbnail } from '../../src/services/MediaInspecto
 import { getAudioDurationMs } from './FakeFile';
 import type { FakeFileStore } from './FakeFileStore';
 
+/** Reads a file from `encodeWav`: the data size is at byte 40, the bytes per second at byte 28. */
+function getWavDurationMs(bytes: Uint8Array): number {
+  const view = new DataView(bytes.buffer, bytes.byteOffset);
+  return (view.getUint32(40, true) * 1000) / view.getUint32(28, true);
+}
+
 export class FakeMediaInspector implements MediaInspector {
   shouldFailThumbnails = false;
 
@@ -12,7 +18,8 @@ export class FakeMediaInspector implements MediaInspector {
   }
 
   async readAudioDurationMs(uri: string): Promise<number | null> {
-    const audioTrack = this.fileStore.files.get(uri)?.audioTrack;
+    const { audioTrack, bytes } = this.fileStore.files.get(uri) ?? {};
+    if (bytes !== undefined && uri.endsWith('.wav')) return getWavDurationMs(bytes);
     return audioTrack === undefined ? null : getAudioDurationMs(audioTrack);
   }
 

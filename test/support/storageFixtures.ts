@@ -36,6 +36,15 @@ export async function insertVideo(
   return video;
 }
 
+/** Opens a storage that holds one video, whose id is VIDEO_ID. */
+export async function openStorageWithVideo(
+  overrides: Partial<Video> = {},
+): Promise<StorageFixture> {
+  const fixture = await openTestStorage();
+  await insertVideo(fixture, overrides);
+  return fixture;
+}
+
 interface TakeContent {
   take?: Partial<TakeConditions & Pick<Take, 'id'>>;
   passes?: TakePass[];

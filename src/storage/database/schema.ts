@@ -160,7 +160,12 @@ export const referenceNotes = sqliteTable(
 
 export const audioAnalyses = sqliteTable(
   'audio_analyses',
-  { videoId, tempo: text({ mode: 'json' }).$type<TempoEstimate>(), waveform: bytes().notNull() },
+  {
+    videoId,
+    tempo: text({ mode: 'json' }).$type<TempoEstimate>(),
+    /** Nullable because SQLite binds an empty buffer that has no address as NULL. */
+    waveform: bytes(),
+  },
   (table) => [primaryKey({ columns: [table.videoId] })],
 );
 

@@ -1,7 +1,7 @@
 CREATE TABLE `audio_analyses` (
 	`video_id` text PRIMARY KEY NOT NULL,
 	`tempo` text,
-	`waveform` blob NOT NULL,
+	`waveform` blob,
 	FOREIGN KEY (`video_id`) REFERENCES `videos`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint

@@ -15,12 +15,13 @@ export function createAudioAnalysisRepository(database: Database): AudioAnalysis
   return {
     getAnalysis: (videoId) =>
       database.read(async (session) => {
-        const analysis = await session
-          .select({ tempo: audioAnalyses.tempo, waveform: audioAnalyses.waveform })
+        const row = await session
+          .select()
           .from(audioAnalyses)
           .where(eq(audioAnalyses.videoId, videoId))
           .get();
-        return analysis ?? null;
+        if (row === undefined) return null;
+        return { tempo: row.tempo, waveform: row.waveform ?? new Uint8Array() };
       }),
 
     saveAnalysis: (videoId, analysis) =>

@@ -12,7 +12,7 @@ import type { Storage } from '../../../storage/Storage';
 const SAMPLE_SONG_TITLE = 'Starfall Circuit (sample)';
 
 export type ImportFailure =
-  VideoRejection | { status: 'denied' | 'insufficientSpace' | 'storageError' };
+  VideoRejection | { status: 'denied' | 'pickerOutOfSpace' | 'storageError' };
 
 export type ImportState =
   | { status: 'idle' | 'picking' }
@@ -94,6 +94,7 @@ export class VideoImportFlow {
     pickResult: VideoPickResult,
     signal: AbortSignal,
   ): Promise<ImportOutcome> {
+    if (pickResult.status === 'insufficientSpace') return { status: 'pickerOutOfSpace' };
     if (pickResult.status !== 'picked') return { status: pickResult.status };
     return this.importSource({ ...pickResult.video, isTemporary: true }, signal);
   }

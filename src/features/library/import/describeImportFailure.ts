@@ -47,11 +47,14 @@ export function describeImportFailure(
       return {
         icon: HardDrive,
         title: 'Not enough space',
-        // The picker reports a full disk without the video's size.
+        message: `This video needs ${formatBytes(failure.requiredBytes)} and your phone has ${formatBytes(failure.freeBytes)} free. Nothing was imported.`,
+      };
+    case 'pickerOutOfSpace':
+      return {
+        icon: HardDrive,
+        title: 'Not enough space',
         message:
-          'requiredBytes' in failure
-            ? `This video needs ${formatBytes(failure.requiredBytes)} and your phone has ${formatBytes(failure.freeBytes)} free. Nothing was imported.`
-            : 'Your phone ran out of space while copying this video. Free some up, then try again.',
+          'Your phone ran out of space while copying this video. Free some up, then try again.',
       };
     case 'storageError':
       return {

@@ -1,0 +1,64 @@
+import { getSoundExtension } from '../../../src/storage/import/getSoundExtension';
+import { importSound } from '../../../src/storage/import/importSound';
+import { buildSoundFile } from '../../fakes/FakeFile';
+import { openTestStorage } from '../../support/storageFixtures';
+
+function buildConstantSoundFile(durationS, sampleValue) {
+  const samples = new Float32Array(durationS * 10).fill(sampleValue);
+  return { sizeBytes: samples.byteLength, audioTrack: { sampleRateHz: 10, channels: [samples] } };
+}
+
+async function importFile(file, name = 'Cowbell.wav', mimeType = null) {
+  const { services, storage } = await openTestStorage();
+  const decodePcm = jest.spyOn(services.audioDevice, 'decodePcm');
+  const pickedSound = services.soundPicker.createPickedSound(name, file, mimeType);
+  const result = await importSound(services, storage, pickedSound);
+  return {
+    result,
+    decodedUris: decodePcm.mock.calls.map(([uri]) => uri),
+    sounds: await storage.customSounds.listSounds(),
+    paths: [...services.fileStore.listDocumentPaths(), ...services.fileStore.listCachePaths()],
+  };
+}
+
+test('stores a short sound whole, as one WAV file', async () => {
+  expect(await importFile(buildSoundFile(200), 'TONE.WAV')).toMatchObject({
+    result: { status: 'imported', isShortened: false },
+    sounds: [{ name: 'TONE', fileUri: 'sounds/id-1.wav', durationMs: 200 }],
+    paths: ['sounds/id-1.wav'],
+  });
+});
+
+test('reports that a long sound was shortened to 3 s', async () => {
+  const { result } = await importFile(buildSoundFile(5000));
+
+  expect(result).toMatchObject({ isShortened: true, sound: { durationMs: 3000 } });
+});
+
+test('decodes a file without an extension under the extension of its MIME type', async () => {
+  const { decodedUris } = await importFile(buildSoundFile(), 'no-extension', 'audio/mp4');
+
+  expect(decodedUris).toEqual([expect.stringMatching(/\.m4a$/)]);
+});
+
+test('does not decode a source over 15 minutes', async () => {
+  expect((await importFile(buildConstantSoundFile(901, 0.5))).decodedUris).toEqual([]);
+});
+
+test.each([
+  ['unreadable', { sizeBytes: 10 }],
+  ['tooLong', buildConstantSoundFile(901, 0.5)],
+  ['silent', buildConstantSoundFile(1, 0)],
+])('keeps nothing of a sound that is %s', async (status, file) => {
+  expect(await importFile(file)).toMatchObject({ result: { status }, sounds: [], paths: [] });
+});
+
+test.each([
+  ['clap.mp3', 'audio/mp4', 'm4a'],
+  ['clap', 'Audio/MPEG', 'mp3'],
+  ['CLAP.M4A', 'application/octet-stream', 'm4a'],
+  ['clap.flac', null, 'flac'],
+  ['a.b/../../c', null, 'wav'],
+])('getSoundExtension of %s with MIME type %s is %s', (name, mimeType, expected) => {
+  expect(getSoundExtension({ name, mimeType })).toBe(expected);
+});
