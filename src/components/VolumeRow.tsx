@@ -23,8 +23,14 @@ function selectVolume({ settings, noteStyles }: Preferences, channel: VolumeChan
   return noteStyles[channel].volume;
 }
 
+interface VolumeRowProps {
+  channel: VolumeChannel;
+  /** Defaults to the channel's name. */
+  label?: string;
+}
+
 /** Sets one of the five volumes. Releasing the slider plays a mixer channel's sound once. */
-export function VolumeRow({ channel }: { channel: VolumeChannel }): ReactNode {
+export function VolumeRow({ channel, label = CHANNEL_LABELS[channel] }: VolumeRowProps): ReactNode {
   const services = useServices();
   const { storage, audioMixer, preferencesStore, errorReporter } = useRuntime();
   const { updateSettings, updateNoteStyle } = usePreferenceActions();
@@ -48,7 +54,7 @@ export function VolumeRow({ channel }: { channel: VolumeChannel }): ReactNode {
 
   return (
     <SliderRow
-      label={CHANNEL_LABELS[channel]}
+      label={label}
       value={currentVolume}
       onChange={setVolume}
       onChangeEnd={() => {

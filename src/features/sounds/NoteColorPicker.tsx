@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Pressable } from '../../ui/Pressable';
-import { COLORS, RADII, SPACING } from '../../ui/tokens';
+import { COLORS, MIN_TOUCH_TARGET_PT, RADII, SPACING } from '../../ui/tokens';
+import { useLayoutWidth } from '../../ui/useLayoutWidth';
 
 const NOTE_COLORS = {
   Cyan: '#5CE1FF',
@@ -13,6 +14,7 @@ const NOTE_COLORS = {
   Yellow: '#FFDF66',
   Green: '#5CF2A5',
 };
+const SINGLE_ROW_WIDTH_PT = Object.keys(NOTE_COLORS).length * MIN_TOUCH_TARGET_PT;
 
 interface NoteColorPickerProps {
   value: string;
@@ -20,19 +22,23 @@ interface NoteColorPickerProps {
 }
 
 export function NoteColorPicker({ value, onChange }: NoteColorPickerProps): ReactNode {
+  const [widthPt, onLayout] = useLayoutWidth();
+  const isNarrow = widthPt > 0 && widthPt < SINGLE_ROW_WIDTH_PT;
+
   return (
-    <View role="radiogroup" aria-label="Color" style={styles.group}>
+    <View role="radiogroup" aria-label="Color" style={styles.group} onLayout={onLayout}>
       {Object.entries(NOTE_COLORS).map(([name, color]) => (
-        <Pressable
-          key={name}
-          role="radio"
-          aria-label={name}
-          aria-checked={color === value}
-          onPress={() => onChange(color)}
-          style={[styles.option, color === value && styles.selectedOption]}
-        >
-          <View style={[styles.swatch, { backgroundColor: color }]} />
-        </Pressable>
+        <View key={name} style={isNarrow && styles.gridCell}>
+          <Pressable
+            role="radio"
+            aria-label={name}
+            aria-checked={color === value}
+            onPress={() => onChange(color)}
+            style={[styles.option, color === value && styles.selectedOption]}
+          >
+            <View style={[styles.swatch, { backgroundColor: color }]} />
+          </Pressable>
+        </View>
       ))}
     </View>
   );
@@ -42,10 +48,11 @@ const styles = StyleSheet.create({
   group: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    justifyContent: 'space-evenly',
     marginHorizontal: -SPACING.xs,
     paddingVertical: SPACING.sm,
   },
+  gridCell: { width: '24%', alignItems: 'center' },
   option: {
     alignItems: 'center',
     justifyContent: 'center',

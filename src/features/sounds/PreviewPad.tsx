@@ -1,9 +1,11 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
+  Easing,
   useAnimatedStyle,
   useSharedValue,
   withDelay,
+  withSequence,
   withTiming,
 } from 'react-native-reanimated';
 import Svg, { Circle, Defs, Pattern, Rect } from 'react-native-svg';
@@ -12,26 +14,46 @@ import { getGlowingShapeStyle, getOutlineStyle } from '../../components/noteShap
 import { TapPad } from '../../components/TapPad';
 import type { GestureEvent } from '../../domain/gestureEvent';
 import { MAX_NOTE_ANIM_MS, type NoteStyle } from '../../domain/noteStyle';
+import { shouldMutePadSounds } from '../../domain/padSoundMuting';
+import { usePreferences } from '../../state/usePreferences';
 import { Text } from '../../ui/Text';
 import { ANIMATION_DURATION_MS, COLORS, RADII, SPACING } from '../../ui/tokens';
 
 const DOT_SPACING_PT = 20;
+/** Each slider step restarts the delay, so the demo plays once the drag rests. */
+const DEMO_DELAY_MS = 300;
+
+function animateFadeIn(): number {
+  return withTiming(1, { duration: ANIMATION_DURATION_MS });
+}
+
+function animateDurationDemo(animMs: number): number {
+  const fadeOut = withTiming(0, { duration: animMs, easing: Easing.quad });
+  return withSequence(withDelay(DEMO_DELAY_MS, fadeOut), withDelay(DEMO_DELAY_MS, animateFadeIn()));
+}
 
 /** The Player's pad, over a still sample of `noteStyle` that hides while the pad is in use. */
 export function PreviewPad({ noteStyle }: { noteStyle: NoteStyle }): ReactNode {
+  const isMuted = usePreferences(shouldMutePadSounds);
   const fingerCountRef = useRef(0);
   const sampleOpacity = useSharedValue(1);
   const sampleStyle = useAnimatedStyle(() => ({ opacity: sampleOpacity.get() }));
 
-  useEffect(() => sampleOpacity.set(1), [noteStyle, sampleOpacity]);
+  const previousStyleRef = useRef(noteStyle);
+  useEffect(() => {
+    const { type, animMs } = previousStyleRef.current;
+    previousStyleRef.current = noteStyle;
+    sampleOpacity.set(1);
+    if (noteStyle.type === type && noteStyle.animMs !== animMs) {
+      sampleOpacity.set(animateDurationDemo(noteStyle.animMs));
+    }
+  }, [noteStyle, sampleOpacity]);
 
   function updateSampleOpacity({ phase }: GestureEvent): void {
     if (phase === 'start') fingerCountRef.current += 1;
     if (phase === 'end') fingerCountRef.current -= 1;
     sampleOpacity.set(
-      fingerCountRef.current > 0
-        ? 0
-        : withDelay(MAX_NOTE_ANIM_MS, withTiming(1, { duration: ANIMATION_DURATION_MS })),
+      fingerCountRef.current > 0 ? 0 : withDelay(MAX_NOTE_ANIM_MS, animateFadeIn()),
     );
   }
 
@@ -55,7 +77,7 @@ export function PreviewPad({ noteStyle }: { noteStyle: NoteStyle }): ReactNode {
         <View style={getGlowingShapeStyle(noteStyle)} />
       </Animated.View>
       <Text aria-hidden isCompact variant="small" color={COLORS.textSecondary} style={styles.hint}>
-        Tap, hold or flick here to try it
+        {isMuted ? 'Live tap sounds are muted' : 'Tap, hold or flick here to try it'}
       </Text>
       <TapPad onGesture={updateSampleOpacity} />
     </View>

@@ -7,6 +7,7 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
 
 import { MAX_SOUND_SOURCE_DURATION_MS } from '../../domain/limits';
+import { useOpenSystemSettings } from '../../state/useOpenSystemSettings';
 import type { MessageProps } from '../../ui/Message';
 import { MessageSheet } from '../../ui/MessageSheet';
 import { useDismissalAction } from '../../ui/useDismissalAction';
@@ -59,6 +60,7 @@ export function SoundImportFailureSheet({
   onClose,
 }: SoundImportFailureSheetProps): ReactNode {
   const { deferAction, runDeferredAction } = useDismissalAction();
+  const openSystemSettings = useOpenSystemSettings();
 
   function pickFile(): void {
     deferAction(onPickFile);
@@ -71,6 +73,7 @@ export function SoundImportFailureSheet({
       isVisible={failure !== null}
       actions={[
         { label: 'Choose a file', onPress: pickFile },
+        ...(failure === 'denied' ? [{ label: 'Open Settings', onPress: openSystemSettings }] : []),
         { label: 'Not now', onPress: onClose },
       ]}
       onClose={onClose}

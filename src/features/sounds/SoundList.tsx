@@ -18,7 +18,7 @@ const SECTION_LABELS_HEIGHT_PT = 68;
 const EMPTY_MESSAGES = {
   pending: 'Loading your sounds…',
   error: 'Your sounds couldn’t be loaded. Reopen this screen to try again.',
-  success: 'Add a hit sound from your game, or any other short clip.',
+  success: 'Add your game’s hit sound, or any short clip.',
 };
 
 interface SoundListProps extends SoundActions {

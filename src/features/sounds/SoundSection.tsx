@@ -1,6 +1,7 @@
 import Music from 'lucide-react-native/icons/music';
 import { useState, type ReactNode } from 'react';
 
+import { VolumeRow } from '../../components/VolumeRow';
 import { BUILT_IN_SOUNDS } from '../../domain/builtInSounds';
 import type { NoteStyle } from '../../domain/noteStyle';
 import { useCustomSoundListQuery } from '../../state/queries';
@@ -8,7 +9,6 @@ import { usePreferenceActions } from '../../state/usePreferences';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { SectionLabel } from '../../ui/SectionLabel';
-import { SliderRow } from '../../ui/SliderRow';
 import { SoundPickerSheet } from './SoundPickerSheet';
 import { useSoundAudition } from './useSoundAudition';
 
@@ -36,12 +36,7 @@ export function SoundSection({ noteStyle }: { noteStyle: NoteStyle }): ReactNode
           hasChevron
           onPress={() => setIsPickerVisible(true)}
         />
-        <SliderRow
-          label="Volume"
-          value={noteStyle.volume}
-          onChange={(volume) => updateNoteStyle(type, { volume })}
-          onChangeEnd={() => auditionSound(soundRef)}
-        />
+        <VolumeRow channel={type} label="Volume" />
       </Card>
       <SoundPickerSheet
         isVisible={isPickerVisible}

@@ -5,12 +5,12 @@ import { DEFAULT_NOTE_STYLES, NOTE_TYPES, type NoteType } from '../../domain/not
 import { usePreferenceActions, usePreferences } from '../../state/usePreferences';
 import { Chip } from '../../ui/Chip';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { NOTE_TYPE_LABELS } from '../../ui/noteTypeLabels';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { GUTTER_PT, SPACING } from '../../ui/tokens';
 import { useIsLandscape } from '../../ui/useIsLandscape';
-import { NOTE_TYPE_LABELS } from './noteTypeLabels';
 import { PreviewPad } from './PreviewPad';
 import { SoundSection } from './SoundSection';
 import { VisualSection } from './VisualSection';
@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
   topPreview: { flexGrow: 1, minHeight: 210, marginRight: GUTTER_PT },
   landscapePreview: { flex: 1, marginBottom: GUTTER_PT },
   bottomControls: { flexGrow: 0 },
-  landscapeControls: { flex: 1, maxWidth: 440 },
+  landscapeControls: { flex: 1, minWidth: 320, maxWidth: 440 },
   controls: { paddingHorizontal: GUTTER_PT, paddingBottom: GUTTER_PT },
 });

@@ -43,10 +43,8 @@ export function useSoundImport(onImported: (soundId: string) => void): SoundImpo
         return;
       }
       onImported(result.sound.id);
-      if (result.isShortened) {
-        const duration = formatSeconds(MAX_CUSTOM_SOUND_DURATION_MS);
-        showNotice({ message: `Sound added and shortened to its first ${duration}.` });
-      }
+      const shortenedMessage = `Sound added and shortened to its first ${formatSeconds(MAX_CUSTOM_SOUND_DURATION_MS)}.`;
+      showNotice({ message: result.isShortened ? shortenedMessage : 'Sound added.' });
     },
     onError: () => setFailure('saveFailed'),
   });

@@ -1,7 +1,0 @@
-import type { NoteType } from '../../domain/noteStyle';
-
-export const NOTE_TYPE_LABELS: Record<NoteType, string> = {
-  tap: 'Tap',
-  hold: 'Hold',
-  flick: 'Flick',
-};
