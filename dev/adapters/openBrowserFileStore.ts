@@ -64,6 +64,10 @@ export async function openBrowserFileStore(): Promise<FileStore> {
       await copyFile(sourceUri, destinationPath);
       await deleteFile(sourceUri);
     },
+    async readFileRange(path, offsetBytes, lengthBytes) {
+      const file = await (await directory.getFileHandle(encodeURIComponent(path))).getFile();
+      return new Uint8Array(await file.slice(offsetBytes, offsetBytes + lengthBytes).arrayBuffer());
+    },
     writeFile: (path, bytes) => writeBlob(path, new Blob([bytes.slice()])),
     getFileSizeBytes: async (uri) => (await readBlob(uri)).size,
     async getFreeSpaceBytes() {

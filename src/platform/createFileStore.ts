@@ -5,8 +5,9 @@ import type { FileStore } from '../services/FileStore';
 export function createFileStore({
   Directory,
   File,
+  FileMode,
   Paths,
-}: Pick<typeof FileSystem, 'Directory' | 'File' | 'Paths'>): FileStore {
+}: Pick<typeof FileSystem, 'Directory' | 'File' | 'FileMode' | 'Paths'>): FileStore {
   function getFile(path: string): FileSystem.File {
     return new File(Paths.document, path);
   }
@@ -31,6 +32,18 @@ export function createFileStore({
     },
     async copyFile(sourceUri, destinationPath) {
       await new File(sourceUri).copy(prepareDestination(destinationPath), { overwrite: true });
+    },
+    async readFileRange(path, offsetBytes, lengthBytes) {
+      const file = getFile(path);
+      const availableBytes = Math.min(lengthBytes, file.size - offsetBytes);
+      if (availableBytes <= 0) return new Uint8Array();
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        handle.offset = offsetBytes;
+        return await handle.readBytes(availableBytes);
+      } finally {
+        handle.close();
+      }
     },
     async writeFile(path, bytes) {
       await prepareDestination(path).write(bytes);

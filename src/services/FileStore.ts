@@ -10,6 +10,8 @@ export interface FileStore {
   listFiles(directoryPath: string): Promise<string[]>;
   moveFile(sourceUri: string, destinationPath: string): Promise<void>;
   copyFile(sourceUri: string, destinationPath: string): Promise<void>;
+  /** Returns fewer than `lengthBytes` bytes, or none, at the end of the file. */
+  readFileRange(path: string, offsetBytes: number, lengthBytes: number): Promise<Uint8Array>;
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
   /** Succeeds if the file does not exist. */
   deleteFile(uri: string): Promise<void>;

@@ -10,7 +10,7 @@ export interface FakeVideoTrack {
 /** A file with neither track is unreadable as media. */
 export interface FakeFile {
   sizeBytes: number;
-  /** Set only for a file that the app wrote. */
+  /** The content, where a test or the app has provided it. */
   bytes?: Uint8Array;
   videoTrack?: FakeVideoTrack;
   audioTrack?: PcmAudio;

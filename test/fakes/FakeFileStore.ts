@@ -65,6 +65,12 @@ export class FakeFileStore implements FileStore {
     this.allocateFile(destinationPath, this.getFile(sourceUri));
   }
 
+  async readFileRange(path: string, offsetBytes: number, lengthBytes: number): Promise<Uint8Array> {
+    this.failures.checkOperation(`readFileRange ${path}`);
+    const { bytes = new Uint8Array() } = this.getFile(this.getUri(path));
+    return bytes.slice(offsetBytes, offsetBytes + lengthBytes);
+  }
+
   async writeFile(path: string, bytes: Uint8Array): Promise<void> {
     this.failures.checkOperation(`writeFile ${path}`);
     this.allocateFile(path, { sizeBytes: bytes.byteLength, bytes });
