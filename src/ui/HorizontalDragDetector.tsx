@@ -8,9 +8,9 @@ import {
 
 interface HorizontalDragDetectorProps {
   onDragStart?: () => void;
-  /** `xPt` is measured from the child's left edge and can lie outside the child. */
-  onDrag: (xPt: number) => void;
-  onDragEnd?: (xPt: number) => void;
+  /** The position is measured from the child's top left corner and can lie outside the child. */
+  onDrag: (xPt: number, yPt: number) => void;
+  onDragEnd?: (xPt: number, yPt: number) => void;
   isDisabled?: boolean;
   children: ReactElement;
 }
@@ -26,9 +26,9 @@ export function HorizontalDragDetector({
   isDisabled = false,
   children,
 }: HorizontalDragDetectorProps): ReactNode {
-  function startDrag({ x }: { x: number }): void {
+  function startDrag({ x, y }: { x: number; y: number }): void {
     onDragStart?.();
-    onDrag(x);
+    onDrag(x, y);
   }
 
   const panGesture = usePanGesture({
@@ -37,15 +37,15 @@ export function HorizontalDragDetector({
     activeOffsetX: [-ACTIVATION_DISTANCE_PT, ACTIVATION_DISTANCE_PT],
     failOffsetY: [-SCROLL_DISTANCE_PT, SCROLL_DISTANCE_PT],
     onActivate: startDrag,
-    onUpdate: ({ x }) => onDrag(x),
-    onDeactivate: ({ x }) => onDragEnd?.(x),
+    onUpdate: ({ x, y }) => onDrag(x, y),
+    onDeactivate: ({ x, y }) => onDragEnd?.(x, y),
   });
   const tapGesture = useTapGesture({
     disableReanimated: true,
     enabled: !isDisabled,
     maxDistance: SCROLL_DISTANCE_PT,
     onActivate: startDrag,
-    onDeactivate: ({ x }) => onDragEnd?.(x),
+    onDeactivate: ({ x, y }) => onDragEnd?.(x, y),
   });
   const gesture = useCompetingGestures(panGesture, tapGesture);
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import {
   Pressable as NativePressable,
   StyleSheet,
@@ -9,6 +9,11 @@ import {
 
 import type { HapticType } from '../services/Services';
 import { useServices } from '../state/useServices';
+import {
+  MultiTouchContext,
+  MultiTouchPressable,
+  type PressTargetProps,
+} from './MultiTouchPressable';
 import { MIN_TOUCH_TARGET_PT } from './tokens';
 
 export interface PressableProps extends Omit<
@@ -32,6 +37,7 @@ export function Pressable({
   ...props
 }: PressableProps): ReactNode {
   const services = useServices();
+  const hasOtherTouch = use(MultiTouchContext);
 
   function press(): void {
     if (onPress === undefined) return;
@@ -39,20 +45,21 @@ export function Pressable({
     onPress();
   }
 
-  return (
-    <NativePressable
-      role="button"
-      disabled={isDisabled}
-      onPress={press}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        isDisabled && styles.disabled,
-      ]}
-      {...props}
-    />
-  );
+  const targetProps: PressTargetProps = {
+    role: 'button',
+    disabled: isDisabled,
+    onPress: press,
+    style: ({ pressed }) => [
+      styles.target,
+      style,
+      pressed && styles.pressed,
+      isDisabled && styles.disabled,
+    ],
+    ...props,
+  };
+
+  if (hasOtherTouch === null) return <NativePressable {...targetProps} />;
+  return <MultiTouchPressable {...targetProps} hasOtherTouch={hasOtherTouch} />;
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,7 @@ import { Pressable } from './Pressable';
 import { ANIMATION_DURATION_MS, COLORS, RADII } from './tokens';
 import { useTheme } from './useTheme';
 
-interface ToggleProps {
+export interface ToggleProps {
   /** Read by screen readers. */
   label: string;
   isOn: boolean;
