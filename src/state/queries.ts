@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { AudioAnalysis } from '../domain/audioAnalysis';
 import type { CustomSound } from '../domain/customSound';
+import type { AudioRoute } from '../domain/latencyProfile';
 import type { LoopSection } from '../domain/loopSection';
 import type { ReferenceChart } from '../domain/referenceChart';
 import type { Take, TakeDetail } from '../domain/take';
@@ -50,5 +51,11 @@ export function useCustomSoundListQuery(): UseQueryResult<CustomSound[]> {
 export function useAudioAnalysisQuery(videoId: string): UseQueryResult<AudioAnalysis | null> {
   return useRepositoryQuery(['audioAnalyses', videoId], (analyses) =>
     analyses.getAnalysis(videoId),
+  );
+}
+
+export function useUncalibratedTakeCountQuery(route: AudioRoute): UseQueryResult<number> {
+  return useRepositoryQuery(['takes', 'uncalibratedCount', route], (takes) =>
+    takes.countUncalibratedTakes(route),
   );
 }

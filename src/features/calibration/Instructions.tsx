@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../ui/Text';
+import { COLORS, SPACING } from '../../ui/tokens';
+
+export function Instructions({ title, message }: { title: string; message: string }): ReactNode {
+  return (
+    <View aria-live="polite" style={styles.instructions}>
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      <Text color={COLORS.textSecondary}>{message}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  instructions: { gap: SPACING.xs },
+});

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_LATENCY_MS, MIN_LATENCY_MS } from '../../domain/calibration';
+import { Card } from '../../ui/Card';
+import { Stepper } from '../../ui/Stepper';
+import { Text } from '../../ui/Text';
+import { COLORS, SPACING } from '../../ui/tokens';
+import { useFormatter } from '../../ui/useFormatter';
+
+interface LatencyFieldProps {
+  label: string;
+  description: string;
+  latencyMs: number;
+  onChange: (latencyMs: number) => void;
+}
+
+export function LatencyField({
+  label,
+  description,
+  latencyMs,
+  onChange,
+}: LatencyFieldProps): ReactNode {
+  const { formatMs } = useFormatter();
+  return (
+    <Card style={styles.card}>
+      <View>
+        <Text variant="row" weight="medium">
+          {label}
+        </Text>
+        <Text variant="small" color={COLORS.textSecondary}>
+          {description}
+        </Text>
+      </View>
+      <Stepper
+        label={label}
+        valueText={formatMs(latencyMs)}
+        isAtMin={latencyMs <= MIN_LATENCY_MS}
+        isAtMax={latencyMs >= MAX_LATENCY_MS}
+        onStep={(direction) => onChange(latencyMs + direction)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexBasis: 260, justifyContent: 'space-between', gap: SPACING.sm },
+});

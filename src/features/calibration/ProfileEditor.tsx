@@ -1,0 +1,112 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { AudioRoute, LatencyProfile } from '../../domain/latencyProfile';
+import { hasHighOutputLatency } from '../../domain/padSoundMuting';
+import { useUncalibratedTakeCountQuery } from '../../state/queries';
+import { useShowNotice } from '../../state/useNotice';
+import { usePreferenceActions, usePreferences } from '../../state/usePreferences';
+import { useRuntime } from '../../state/useRuntime';
+import { AUDIO_ROUTE_LABELS } from '../../ui/audioRouteAppearance';
+import { SPACING } from '../../ui/tokens';
+import { useFormatter } from '../../ui/useFormatter';
+import { useGoBack } from '../../ui/useGoBack';
+import { FormLayout } from './FormLayout';
+import { Instructions } from './Instructions';
+import { LatencyField } from './LatencyField';
+import { ToggleCard } from './ToggleCard';
+
+interface ProfileEditorProps {
+  route: AudioRoute;
+  initialProfile: LatencyProfile;
+  isMeasured: boolean;
+  onCancel: () => void;
+}
+
+export function ProfileEditor({
+  route,
+  initialProfile,
+  isMeasured,
+  onCancel,
+}: ProfileEditorProps): ReactNode {
+  const { storage } = useRuntime();
+  const { setLatencyProfile, updateSettings } = usePreferenceActions();
+  const { formatCount } = useFormatter();
+  const showNotice = useShowNotice();
+  const goBack = useGoBack();
+  const { data: uncalibratedTakeCount = 0 } = useUncalibratedTakeCountQuery(route);
+  const isMuteEnabled = usePreferences(({ settings }) => settings.shouldMuteDelayedPadSounds);
+  const [profile, setProfile] = useState(initialProfile);
+  const [shouldCorrectTakes, setShouldCorrectTakes] = useState(isMeasured);
+  const [shouldMute, setShouldMute] = useState(isMuteEnabled);
+  const routeLabel = AUDIO_ROUTE_LABELS[route];
+
+  const saveMutation = useMutation({
+    mutationFn: async () => {
+      await setLatencyProfile(route, profile);
+      if (shouldCorrectTakes && uncalibratedTakeCount > 0) {
+        await storage.takes.applyLatencyProfile(route, profile);
+      }
+      updateSettings({ shouldMuteDelayedPadSounds: shouldMute });
+    },
+    onSuccess: () => showNotice({ message: `${routeLabel} timing saved` }),
+  });
+
+  return (
+    <FormLayout
+      actions={[
+        {
+          label: 'Save',
+          isBusy: saveMutation.isPending || saveMutation.isSuccess,
+          // A callback passed to mutate does not run once the user has left the screen.
+          onPress: () => saveMutation.mutate(undefined, { onSuccess: goBack }),
+        },
+        { label: isMeasured ? 'Discard' : 'Cancel', onPress: onCancel },
+      ]}
+    >
+      <Instructions
+        title={`${routeLabel} timing`}
+        message={
+          isMeasured
+            ? 'Here’s what your taps measured. Save it to use it for new takes.'
+            : 'Hold − or + to move faster. Changes apply to new takes.'
+        }
+      />
+      <View style={styles.cards}>
+        <LatencyField
+          label="Tap delay"
+          description="Taken off every tap. Raise it if good taps still read late."
+          latencyMs={profile.inputLatencyMs}
+          onChange={(inputLatencyMs) => setProfile({ ...profile, inputLatencyMs })}
+        />
+        <LatencyField
+          label="Sound delay"
+          description="The metronome plays this much earlier. Raise it if the clicks trail the music."
+          latencyMs={profile.outputLatencyMs}
+          onChange={(outputLatencyMs) => setProfile({ ...profile, outputLatencyMs })}
+        />
+        {uncalibratedTakeCount > 0 && (
+          <ToggleCard
+            title={`Correct ${formatCount(uncalibratedTakeCount, 'earlier take')}`}
+            description={`Takes the tap delay off what you recorded on ${routeLabel} before calibrating.`}
+            isOn={shouldCorrectTakes}
+            onChange={setShouldCorrectTakes}
+          />
+        )}
+        {hasHighOutputLatency(profile) && (
+          <ToggleCard
+            title="Mute live tap sounds"
+            description="They can’t be played early, so with this delay you’d hear them late."
+            isOn={shouldMute}
+            onChange={setShouldMute}
+          />
+        )}
+      </View>
+    </FormLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+});
