@@ -1,0 +1,49 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+
+import { getLoopRange } from '../../../domain/loop';
+import { findSelectedSection } from '../../../domain/loopSection';
+import { UNSET_TEMPO_SETTINGS } from '../../../domain/tempoSettings';
+import { useRuntime } from '../../../state/useRuntime';
+import { Chip } from '../../../ui/Chip';
+import { formatTimeRange } from '../../../ui/formatTime';
+import { RenameDialog } from '../../../ui/RenameDialog';
+import { usePractice } from '../usePlayer';
+
+/** Disabled until A and B are set, and for a loop that is already a section. */
+export function SaveSectionButton(): ReactNode {
+  const { storage } = useRuntime();
+  const video = usePractice((data) => data.video);
+  const sections = usePractice((data) => data.sections);
+  const [isNaming, setIsNaming] = useState(false);
+  const loopRange = getLoopRange(video);
+
+  return (
+    <>
+      <Chip
+        label="Save this loop"
+        icon={Plus}
+        variant="tinted"
+        isDisabled={loopRange === null || findSelectedSection(sections, video) !== null}
+        onPress={() => setIsNaming(true)}
+      />
+      {loopRange !== null && (
+        <RenameDialog
+          isVisible={isNaming}
+          onClose={() => setIsNaming(false)}
+          title={`Save ${formatTimeRange(loopRange)}`}
+          initialName={`Section ${sections.length + 1}`}
+          onSubmit={(name) =>
+            storage.sections.insertSection({
+              ...UNSET_TEMPO_SETTINGS,
+              videoId: video.id,
+              name,
+              loopStartS: loopRange.startMs / 1000,
+              loopEndS: loopRange.endMs / 1000,
+            })
+          }
+        />
+      )}
+    </>
+  );
+}
