@@ -1,7 +1,7 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
 
 export type Point = readonly [xPx: number, yPx: number];
-type Paint = SKRSContext2D['fillStyle'];
+export type Paint = SKRSContext2D['fillStyle'];
 
 /** Appends an alpha channel to a `#RRGGBB` color. `opacity` is in [0, 1]. */
 export function applyOpacity(color: string, opacity: number): string {

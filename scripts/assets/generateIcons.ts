@@ -35,6 +35,7 @@ writeIcon('icon', (context) => {
   drawCenteredLogo(context, 0.86);
 });
 writeIcon('adaptive-icon', (context) => drawCenteredLogo(context, ANDROID_SAFE_ZONE_FRACTION));
+writeIcon('adaptive-icon-background', drawBackground);
 writeIcon('monochrome-icon', (context) => {
   drawCenteredLogo(context, ANDROID_SAFE_ZONE_FRACTION);
   context.globalCompositeOperation = 'source-in';

@@ -21,6 +21,8 @@ interface PatternEvent extends TimeRange {
 /** A 16th note lasts exactly six frames at 60 fps, so every note meets the line on a frame. */
 export const SAMPLE_SONG_GRID: BeatGrid = { bpm: 150, firstBeatMs: 3250 };
 export const SAMPLE_SONG_DURATION_MS = 45_000;
+export const SAMPLE_SONG_PATH = 'assets/videos/sample-song.mp4';
+export const FRAME_RATE_HZ = 60;
 export const BEATS_PER_BAR = 4;
 export const LANE_COUNT = 4;
 /** Fractions of the picture, at the judgement line. */

@@ -9,18 +9,34 @@ import {
   SAMPLE_SONG_NOTES,
   type ChartNote,
 } from './chart';
-import { getScale, NOTE_COLORS, projectPoint, projectRectangle, TOP_LEAD_MS } from './highway';
+import {
+  BOTTOM_LEAD_MS,
+  getScale,
+  NOTE_COLORS,
+  projectPoint,
+  projectRectangle,
+  TOP_LEAD_MS,
+} from './highway';
 import { SCORE } from './score';
 
 /** Gap between a note and each edge of its lane, in lanes. */
 const NOTE_INSET = 0.1;
 const NOTE_HALF_DEPTH_MS = 15;
 
-function drawBarLines(context: SKRSContext2D, videoTimeMs: number): void {
-  for (const barIndex of SCORE.keys()) {
-    const leadMs = getBeatTimeMs(SAMPLE_SONG_GRID, barIndex * BEATS_PER_BAR) - videoTimeMs;
-    if (leadMs < 0 || leadMs > TOP_LEAD_MS) continue;
-    fillPolygon(context, projectRectangle(0, LANE_COUNT, leadMs - 3, leadMs + 3), '#B9AEFF30');
+/** Draws a pair of lights beside the highway for each beat, and a line across it for each bar. */
+function drawBeatMarkers(context: SKRSContext2D, videoTimeMs: number): void {
+  const lastBeatIndex = (SCORE.length - 1) * BEATS_PER_BAR;
+  for (let beatIndex = 0; beatIndex <= lastBeatIndex; beatIndex++) {
+    const leadMs = getBeatTimeMs(SAMPLE_SONG_GRID, beatIndex) - videoTimeMs;
+    if (leadMs < BOTTOM_LEAD_MS || leadMs > TOP_LEAD_MS) continue;
+
+    for (const position of [-0.14, LANE_COUNT + 0.14]) {
+      const light = projectRectangle(position - 0.05, position + 0.05, leadMs - 12, leadMs + 12);
+      fillPolygon(context, light, '#F2A6FF');
+    }
+    if (beatIndex % BEATS_PER_BAR === 0) {
+      fillPolygon(context, projectRectangle(0, LANE_COUNT, leadMs - 3, leadMs + 3), '#B9AEFF30');
+    }
   }
 }
 
@@ -74,7 +90,7 @@ function drawNote(context: SKRSContext2D, note: ChartNote, videoTimeMs: number):
 }
 
 export function drawNotes(context: SKRSContext2D, videoTimeMs: number): void {
-  drawBarLines(context, videoTimeMs);
+  drawBeatMarkers(context, videoTimeMs);
   // Far notes first, so that near ones cover them.
   for (const note of SAMPLE_SONG_NOTES.toReversed()) drawNote(context, note, videoTimeMs);
 }

@@ -13,7 +13,7 @@ export function createWhoosh(): Signal {
   return (timeS) => {
     const centerHz = 5200 - 3900 * sampleDecay(0.05, timeS);
     const tone = 0.12 * sampleSweep(900, 2600, 0.05, timeS);
-    return (applyBandpass(sampleNoise(), centerHz) + tone) * Math.exp(-((timeS / 0.055) ** 1.5));
+    return (applyBandpass(sampleNoise(), centerHz) + tone) * Math.exp(-((timeS / 0.05) ** 1.5));
   };
 }
 
