@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Video } from '../../domain/video';
+import { Card } from '../../ui/Card';
+import { GUTTER_PT, RADII, READABLE_WIDTH_STYLE, SPACING } from '../../ui/tokens';
+import { useIsLandscape } from '../../ui/useIsLandscape';
+import { ChartActions } from './ChartActions';
+import { NoteFrame } from './NoteFrame';
+import { NoteStepper } from './NoteStepper';
+import { NoteTimeline } from './NoteTimeline';
+import type { ChartEditor } from './useChartEditor';
+
+const MAX_PORTRAIT_VIDEO_HEIGHT_FRACTION = 0.45;
+
+interface ChartEditorViewProps {
+  video: Video;
+  editor: ChartEditor;
+  onOpenTakes: () => void;
+}
+
+/** Lays out a chart that has at least one note. */
+export function ChartEditorView({ video, editor, onOpenTakes }: ChartEditorViewProps): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
+  const portraitVideoHeightPt = Math.min(
+    (width * video.heightPx) / video.widthPx,
+    height * MAX_PORTRAIT_VIDEO_HEIGHT_FRACTION,
+  );
+  const timeline = (
+    <Card>
+      <NoteTimeline editor={editor} mirrored={video.mirrored} heightPt={isLandscape ? 56 : 96} />
+    </Card>
+  );
+
+  return (
+    <View style={[styles.fill, isLandscape && styles.columns]}>
+      <View style={isLandscape && styles.videoColumn}>
+        <View style={isLandscape ? styles.landscapeVideo : { height: portraitVideoHeightPt }}>
+          <NoteFrame video={video} editor={editor} />
+        </View>
+        {isLandscape && timeline}
+      </View>
+      <ScrollView
+        style={styles.fill}
+        contentContainerStyle={[styles.controls, !isLandscape && styles.portraitControls]}
+      >
+        <NoteStepper editor={editor} mirrored={video.mirrored} />
+        {!isLandscape && timeline}
+        <ChartActions editor={editor} onOpenTakes={onOpenTakes} />
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  columns: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: GUTTER_PT },
+  videoColumn: { flex: 1.3, gap: SPACING.sm, paddingBottom: SPACING.sm },
+  landscapeVideo: { flex: 1, overflow: 'hidden', borderRadius: RADII.card },
+  controls: { ...READABLE_WIDTH_STYLE, gap: SPACING.sm, paddingBottom: SPACING.sm },
+  portraitControls: { paddingTop: SPACING.md, paddingHorizontal: GUTTER_PT },
+});

@@ -1,0 +1,74 @@
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ReferenceNoteMarker } from '../../components/ReferenceNoteMarker';
+import { useVideoPlayback } from '../../components/useVideoPlayback';
+import { VideoViewport } from '../../components/VideoViewport';
+import { listNotesInRange } from '../../domain/analysis/chartQueries';
+import type { Video } from '../../domain/video';
+import { StatusView } from '../../ui/StatusView';
+import { Text } from '../../ui/Text';
+import { COLORS, GUTTER_PT } from '../../ui/tokens';
+import type { ChartEditor } from './useChartEditor';
+
+/** A seek shows the frame at or before its target. Half a 60 fps frame makes that the nearest. */
+const FRAME_ROUNDING_MS = 8;
+/** Notes this close to the selected one form a chord with it, and are marked too. */
+const CHORD_WINDOW_MS = 30;
+
+interface NoteFrameProps {
+  video: Video;
+  editor: ChartEditor;
+}
+
+/** The video, paused at the selected note. */
+export function NoteFrame({ video, editor: { chart, noteIndex } }: NoteFrameProps): ReactNode {
+  const playback = useVideoPlayback(video);
+  const selectedNote = chart.notes[noteIndex];
+  const { videoTimeMs } = selectedNote;
+
+  useEffect(() => {
+    if (playback.status === 'ready') playback.controller.seek(videoTimeMs + FRAME_ROUNDING_MS);
+  }, [playback, videoTimeMs]);
+
+  if (playback.status === 'loading') return <StatusView status="loading" label="Loading video" />;
+  if (playback.status === 'failed') {
+    return (
+      <View style={styles.failure}>
+        <Text color={COLORS.textSecondary} align="center">
+          The video won’t open. You can still edit its notes.
+        </Text>
+      </View>
+    );
+  }
+
+  const chordNotes = listNotesInRange(chart, {
+    startMs: videoTimeMs - CHORD_WINDOW_MS,
+    endMs: videoTimeMs + CHORD_WINDOW_MS,
+  });
+  return (
+    <VideoViewport
+      VideoSurface={playback.VideoSurface}
+      aspectRatio={video.widthPx / video.heightPx}
+      mirrored={video.mirrored}
+    >
+      {chordNotes.map((note, index) => (
+        <ReferenceNoteMarker
+          key={index}
+          note={note}
+          mirrored={video.mirrored}
+          isSelected={note === selectedNote}
+        />
+      ))}
+    </VideoViewport>
+  );
+}
+
+const styles = StyleSheet.create({
+  failure: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: GUTTER_PT,
+    backgroundColor: COLORS.letterbox,
+  },
+});

@@ -1,0 +1,76 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../ui/Card';
+import { NOTE_TYPE_LABELS } from '../../ui/noteTypeLabels';
+import { Slider } from '../../ui/Slider';
+import { StepButton } from '../../ui/StepButton';
+import { Text } from '../../ui/Text';
+import { COLORS, SPACING } from '../../ui/tokens';
+import { useFormatter } from '../../ui/useFormatter';
+import type { ChartEditor } from './useChartEditor';
+
+interface NoteStepperProps {
+  editor: ChartEditor;
+  mirrored: boolean;
+}
+
+export function NoteStepper({
+  editor: { chart, noteIndex, selectNote },
+  mirrored,
+}: NoteStepperProps): ReactNode {
+  const { formatNumber, formatVideoTime } = useFormatter();
+  const noteCount = chart.notes.length;
+  const { type, videoTimeMs, x } = chart.notes[noteIndex];
+  const side = (mirrored ? 1 - x : x) < 0.5 ? 'left' : 'right';
+  const title = `Note ${formatNumber(noteIndex + 1)} of ${formatNumber(noteCount)}`;
+  const description = `${NOTE_TYPE_LABELS[type]} on the ${side} at ${formatVideoTime(videoTimeMs)}`;
+
+  return (
+    <Card style={noteCount > 1 && styles.cardWithSlider}>
+      <View style={styles.row}>
+        <StepButton
+          icon={ChevronLeft}
+          label="Previous note"
+          variant="raised"
+          iconSizePt={22}
+          isDisabled={noteIndex === 0}
+          onStep={() => selectNote(noteIndex - 1)}
+        />
+        <View accessible aria-live="polite" style={styles.texts}>
+          <Text variant="heading" align="center">
+            {title}
+          </Text>
+          <Text variant="small" color={COLORS.textSecondary} align="center">
+            {description}
+          </Text>
+        </View>
+        <StepButton
+          icon={ChevronRight}
+          label="Next note"
+          variant="raised"
+          iconSizePt={22}
+          isDisabled={noteIndex === noteCount - 1}
+          onStep={() => selectNote(noteIndex + 1)}
+        />
+      </View>
+      {noteCount > 1 && (
+        <Slider
+          label="Selected note"
+          value={noteIndex}
+          valueText={`${title}, ${description}`}
+          max={noteCount - 1}
+          onChange={selectNote}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  cardWithSlider: { paddingBottom: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,63 @@
+import { useRouter } from 'expo-router';
+import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import Star from 'lucide-react-native/icons/star';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import type { PracticeStore } from '../../state/practiceStore';
+import { IconButton } from '../../ui/IconButton';
+import { Chip } from '../../ui/Chip';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { StatusView } from '../../ui/StatusView';
+import { ChartEditorView } from './ChartEditorView';
+import { useChartEditor } from './useChartEditor';
+
+export function ReferenceEditor({ practiceStore }: { practiceStore: PracticeStore }): ReactNode {
+  const router = useRouter();
+  const { video, actions } = useStore(practiceStore);
+  const editor = useChartEditor(video.id);
+  const hasNotes = editor.chart.notes.length > 0;
+  const openTakes = (): void => router.dismissTo(`/videos/${video.id}/takes`);
+
+  const header = (
+    <ScreenHeader title="Reference notes">
+      {editor.hasUndo && (
+        <Chip
+          label="Undo"
+          icon={Undo2}
+          variant="tinted"
+          isDisabled={editor.isSaving}
+          onPress={editor.undoRemoval}
+        />
+      )}
+      {hasNotes && (
+        <IconButton
+          role="switch"
+          aria-checked={video.mirrored}
+          icon={FlipHorizontal2}
+          label="Mirror"
+          variant={video.mirrored ? 'accent' : 'raised'}
+          onPress={() => actions.updateVideo({ mirrored: !video.mirrored })}
+        />
+      )}
+    </ScreenHeader>
+  );
+
+  return (
+    <Screen isFullWidth header={header}>
+      {hasNotes ? (
+        <ChartEditorView video={video} editor={editor} onOpenTakes={openTakes} />
+      ) : (
+        <StatusView
+          status="empty"
+          icon={Star}
+          title="No reference notes"
+          message="Use a slow, clean take as the reference, and your other takes get hits, misses and combos."
+          actions={[{ label: 'Choose a take', onPress: openTakes }]}
+        />
+      )}
+    </Screen>
+  );
+}

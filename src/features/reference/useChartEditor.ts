@@ -1,0 +1,59 @@
+import { useMutation } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+
+import { removeReferenceNote } from '../../domain/analysis/chartEdits';
+import { EMPTY_REFERENCE_CHART, type ReferenceChart } from '../../domain/referenceChart';
+import { useReferenceChartQuery } from '../../state/queries';
+import { useRuntime } from '../../state/useRuntime';
+
+interface EditorSnapshot {
+  chart: ReferenceChart;
+  /** Index of the selected note; 0 for an empty chart. */
+  noteIndex: number;
+}
+
+export interface ChartEditor extends EditorSnapshot {
+  isSaving: boolean;
+  hasUndo: boolean;
+  selectNote: (noteIndex: number) => void;
+  removeSelectedNote: () => void;
+  removeAllNotes: () => void;
+  undoRemoval: () => void;
+}
+
+/** Each edit is stored before it is shown, so a failed write changes nothing. */
+export function useChartEditor(videoId: string): ChartEditor {
+  const { storage } = useRuntime();
+  const { data: chart = EMPTY_REFERENCE_CHART, refetch } = useReferenceChartQuery(videoId);
+  const [requestedIndex, setRequestedIndex] = useState(0);
+  const [undoStack, setUndoStack] = useState<EditorSnapshot[]>([]);
+  const noteIndex = Math.max(0, Math.min(requestedIndex, chart.notes.length - 1));
+
+  // Another screen can replace the notes, and a later undo would overwrite that change.
+  if (!useIsFocused() && undoStack.length > 0) setUndoStack([]);
+
+  const { mutate: saveEdit, isPending: isSaving } = useMutation({
+    mutationFn: async (edit: EditorSnapshot & { undoStack: EditorSnapshot[] }) => {
+      await storage.references.saveChart(videoId, edit.chart);
+      await refetch();
+      setRequestedIndex(edit.noteIndex);
+      setUndoStack(edit.undoStack);
+    },
+  });
+
+  function saveRemoval(editedChart: ReferenceChart): void {
+    saveEdit({ chart: editedChart, noteIndex, undoStack: [{ chart, noteIndex }, ...undoStack] });
+  }
+
+  return {
+    chart,
+    noteIndex,
+    isSaving,
+    hasUndo: undoStack.length > 0,
+    selectNote: setRequestedIndex,
+    removeSelectedNote: () => saveRemoval(removeReferenceNote(chart, noteIndex)),
+    removeAllNotes: () => saveRemoval(EMPTY_REFERENCE_CHART),
+    undoRemoval: () => saveEdit({ ...undoStack[0], undoStack: undoStack.slice(1) }),
+  };
+}
