@@ -9,8 +9,10 @@ import type { PlaybackController } from './PlaybackController';
 
 /** Real time, beyond the output latency. It covers the sample interval and a blocked JS thread. */
 const LOOK_AHEAD_MS = 250;
+/** While the clock settles, a shorter look-ahead gives each sound more samples. */
+const UNSETTLED_LOOK_AHEAD_MS = 100;
 /** A sound that starts within one render burst of the reported audio time may have begun. */
-const CANCEL_MARGIN_S = 0.025;
+const CANCEL_MARGIN_MS = 25;
 
 export interface SoundCue {
   channel: AudioChannel;
@@ -71,6 +73,10 @@ export class LookAheadScheduler {
 
   /** Replaces the queued sounds. Call it when `listCues` would return something else. */
   rescheduleSounds(): void {
+    const { hostClock, controller } = this.dependencies;
+    const earliestHostTimeMs = hostClock.getHostTimeMs() + this.outputLatencyMs + CANCEL_MARGIN_MS;
+    const earliestMs = controller.clock.getVideoTimeMs(earliestHostTimeMs);
+    this.windowStartMs = Math.min(this.windowStartMs, earliestMs);
     this.cancelSounds();
     this.scheduleWindow();
   }
@@ -108,8 +114,9 @@ export class LookAheadScheduler {
   private scheduleWindow(): void {
     const { hostClock, controller } = this.dependencies;
     if (controller.clock.segment.state !== 'running') return;
+    const lookAheadMs = controller.clock.isSettled ? LOOK_AHEAD_MS : UNSETTLED_LOOK_AHEAD_MS;
     const horizonHostTimeMs =
-      hostClock.getHostTimeMs() + LOOK_AHEAD_MS + Math.max(0, this.outputLatencyMs);
+      hostClock.getHostTimeMs() + lookAheadMs + Math.max(0, this.outputLatencyMs);
     const endMs = Math.min(
       controller.clock.getVideoTimeMs(horizonHostTimeMs),
       controller.getEndMs(),
@@ -133,7 +140,9 @@ export class LookAheadScheduler {
     const isLooping = cue.endVideoTimeMs !== undefined;
     const voice = audioMixer.playSound(cue.channel, Math.max(startAudioTimeS, audioTimeS));
     if (isLooping) voice.stop(latestAudioTimeS);
-    const expiryAudioTimeS = isLooping ? latestAudioTimeS : startAudioTimeS - CANCEL_MARGIN_S;
+    const expiryAudioTimeS = isLooping
+      ? latestAudioTimeS
+      : startAudioTimeS - CANCEL_MARGIN_MS / 1000;
     this.scheduledSounds.push({ cue, voice, expiryAudioTimeS });
   }
 

@@ -72,7 +72,9 @@ export class PassTimeline {
         ? null
         : this.findPlayedEntry(hostTimeMs - inputLatencyMs);
     const { segment, pass } = playedEntry ?? displayedEntry;
-    const isSpeedSettled = hostTimeMs - segment.speedChangeHostTimeMs >= SPEED_SETTLING_MS;
+    const isSpeedSettled = [segment, displayedEntry.segment].every(
+      ({ speedChangeHostTimeMs }) => hostTimeMs - speedChangeHostTimeMs >= SPEED_SETTLING_MS,
+    );
     return {
       pass,
       videoTimeMs: segment.mapping.getClockTimeMs(hostTimeMs),
@@ -89,14 +91,14 @@ export class PassTimeline {
   }
 
   private findEntry(hostTimeMs: number): TimelineEntry {
-    return this.entries.find((entry) => hostTimeMs < entry.endHostTimeMs) ?? this.entries[0];
+    return this.entries.find((entry) => hostTimeMs <= entry.endHostTimeMs) ?? this.entries[0];
   }
 
   /** Returns the running entry nearest to `hostTimeMs`, or null inside a stall. */
   private findPlayedEntry(hostTimeMs: number): TimelineEntry | null {
     const runningEntries = this.entries.filter((entry) => entry.segment.state === 'running');
-    const previous = runningEntries.findLast((entry) => entry.endHostTimeMs <= hostTimeMs);
-    const next = runningEntries.find((entry) => entry.endHostTimeMs > hostTimeMs);
+    const previous = runningEntries.findLast((entry) => entry.endHostTimeMs < hostTimeMs);
+    const next = runningEntries.find((entry) => entry.endHostTimeMs >= hostTimeMs);
     const previousDistanceMs = previous ? getDistanceMs(previous, hostTimeMs) : Infinity;
     const nextDistanceMs = next ? getDistanceMs(next, hostTimeMs) : Infinity;
 

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { clamp } from '../domain/clamp';
 import { Emitter, type Unsubscribe } from '../domain/Emitter';
@@ -12,8 +13,10 @@ import type { ReadonlyStore } from './ReadonlyStore';
 import { VideoClock } from './VideoClock';
 
 const DEFAULT_FRAME_RATE_HZ = 60;
-/** A player's last position can fall this far short of the container's duration. */
+/** A player can stop this far short of an end time. */
 const END_TOLERANCE_MS = 50;
+/** Half of the shortest loop. */
+const END_EVENT_TOLERANCE_MS = 500;
 
 export interface PlaybackControllerOptions {
   services: Pick<Services, 'hostClock' | 'audioDevice' | 'subscribeToAppState'>;
@@ -75,7 +78,7 @@ export class PlaybackController {
 
   /** True at or past the end of the loop, the stop time or the video. */
   get isAtEnd(): boolean {
-    return this.getVideoTimeMs() >= Math.min(this.getEndMs(), this.durationMs - END_TOLERANCE_MS);
+    return this.getVideoTimeMs() >= this.getEndMs() - END_TOLERANCE_MS;
   }
 
   /** Call it once. Until `status` is `'ready'`, play and seek commands are ignored. */
@@ -101,7 +104,7 @@ export class PlaybackController {
 
   play(): void {
     if (!this.isReady || this.isPlaying) return;
-    if (this.isAtEnd) this.seekToStart();
+    if (this.isAtEnd && this.stopTimeMs === null) this.seekToStart();
     this.options.services.audioDevice.activate().catch(this.options.onAudioError);
     this.stateStore.setState({ isPlaying: true });
     this.applyPlayState();
@@ -157,7 +160,9 @@ export class PlaybackController {
 
   /** Each repetition starts `preRollMs` of video before `range`. Null turns the loop off. */
   setLoop(range: TimeRange | null, preRollMs = 0): void {
-    this.loop = range && { ...range, startMs: Math.max(0, range.startMs - preRollMs) };
+    const loop = range && { ...range, startMs: Math.max(0, range.startMs - preRollMs) };
+    if (shallow(loop, this.loop)) return;
+    this.loop = loop;
     if (this.isPlaying) this.sampler.restart();
     this.returnToLoop();
   }
@@ -229,7 +234,7 @@ export class PlaybackController {
     if (this.clock.segment.state === 'paused') return;
     // The event can arrive after the clock has already timed a seek away from the end.
     const isStale =
-      this.clock.hasPendingSeek && this.getVideoTimeMs() < this.durationMs - END_TOLERANCE_MS;
+      !this.clock.isSettled && this.getVideoTimeMs() < this.durationMs - END_EVENT_TOLERANCE_MS;
     if (!isStale) this.finishRange();
     // iOS pauses itself at the end.
     this.applyPlayState();

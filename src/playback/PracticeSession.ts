@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import type { GestureListener } from '../domain/gestureEvent';
 import { getActiveLoopRange } from '../domain/loop';
 import { getEffectivePreRollS } from '../domain/speedTrainer';
@@ -88,6 +90,8 @@ export class PracticeSession {
     this.controller.setLoop(loopRange, preRollS * 1000);
     this.metronome.setOutputLatencyMs(getLatencyProfile(settings).outputLatencyMs);
     this.metronome.setGrid(video.isMetronomeEnabled ? grid : null);
+    // Passes of another loop do not count toward the next step.
+    if (!shallow(loopRange, getActiveLoopRange(previousVideo))) this.setTrainerActive(false);
     this.setTrainerActive(video.speedTrainer.isEnabled && loopRange !== null);
 
     if (hasTrainerRestarted(previousVideo, video)) {

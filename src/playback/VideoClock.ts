@@ -54,10 +54,6 @@ export class VideoClock {
     return this.segment.state === 'running' && this.remainingSettlingMs <= 0;
   }
 
-  get hasPendingSeek(): boolean {
-    return this.startDetector.hasPendingSeek;
-  }
-
   getVideoTimeMs(hostTimeMs = this.hostClock.getHostTimeMs()): number {
     return this.segment.mapping.getClockTimeMs(hostTimeMs);
   }
@@ -88,7 +84,7 @@ export class VideoClock {
     const positionMs = this.videoPlayer.getPositionMs();
     switch (this.segment.state) {
       case 'paused':
-        if (!this.hasPendingSeek) this.beginSegment('paused', 'state', positionMs);
+        if (!this.startDetector.hasPendingSeek) this.beginSegment('paused', 'state', positionMs);
         return;
       case 'waiting':
         return this.addWaitingSample(positionMs);
