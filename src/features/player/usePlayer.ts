@@ -3,8 +3,10 @@ import type { SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import type { PracticeSession } from '../../playback/PracticeSession';
+import type { RecordingState } from '../../playback/RecordingState';
 import type { PracticeActions, PracticeData, PracticeStore } from '../../state/practiceStore';
 import { useRequiredContext } from '../../state/useRequiredContext';
+import { isRecordingActive } from './recording/isRecordingActive';
 
 export type PlayerSheetName = 'metronome' | 'sections' | 'volume' | 'menu';
 
@@ -13,6 +15,7 @@ export interface PlayerContextValue {
   session: PracticeSession;
   practiceStore: PracticeStore;
   VideoSurface: ComponentType;
+  toggleRecording: () => void;
   playheadMs: SharedValue<number>;
   openSheet: (sheetName: PlayerSheetName) => void;
 }
@@ -35,10 +38,10 @@ export function useIsPlaying(): boolean {
   return useStore(usePlayer().session.controller.store, (state) => state.isPlaying);
 }
 
-/** True from the countdown to the end of a recording, while the take's conditions are locked. */
 export function useIsRecording(): boolean {
-  return useStore(
-    usePlayer().session.recording.store,
-    ({ status }) => status === 'countdown' || status === 'recording',
-  );
+  return useStore(usePlayer().session.recording.store, isRecordingActive);
+}
+
+export function useRecordingState(): RecordingState {
+  return useStore(usePlayer().session.recording.store);
 }

@@ -1,0 +1,33 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { selectTempoSettings } from '../../../state/practiceStore';
+import { OffsetMeter } from '../feedback/OffsetMeter';
+import { useIsPlaying, usePlayer, usePractice, useRecordingState } from '../usePlayer';
+
+/** Shows the early/late meter only when it is of use, because over the video it hides notes. */
+export function LiveMeter({ isOverVideo }: { isOverVideo: boolean }): ReactNode {
+  const { subscribeToLiveOffsets } = usePlayer().session;
+  const isPlaying = useIsPlaying();
+  const isRecording = useRecordingState().status === 'recording';
+  const hasBpm = usePractice((data) => selectTempoSettings(data).bpm !== null);
+  const [hasOffset, setHasOffset] = useState(false);
+
+  useEffect(() => subscribeToLiveOffsets(() => setHasOffset(true)), [subscribeToLiveOffsets]);
+
+  const isVisible = isOverVideo
+    ? isPlaying && (hasOffset || (hasBpm && isRecording))
+    : hasOffset || hasBpm;
+
+  // The meter stays mounted while hidden, so that it receives the first tap.
+  return (
+    <View aria-hidden={!isVisible} style={[styles.meter, !isVisible && styles.hidden]}>
+      <OffsetMeter subscribeToOffsets={subscribeToLiveOffsets} isOverVideo={isOverVideo} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: { flexShrink: 1, flexDirection: 'row', justifyContent: 'center', pointerEvents: 'none' },
+  hidden: { opacity: 0 },
+});

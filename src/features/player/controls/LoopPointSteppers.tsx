@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { getMaxLoopPointS, type LoopPointName } from '../../../domain/loop';
+import { formatDuration } from '../../../ui/formatTime';
+import { Stepper } from '../../../ui/Stepper';
+import { SPACING } from '../../../ui/tokens';
+import { useIsRecording, usePractice } from '../usePlayer';
+import { useLoopActions } from './useLoopActions';
+
+export function LoopPointSteppers({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+  return (
+    <View style={[styles.row, style]}>
+      <LoopPointStepper pointName="loopStartS" label="A" />
+      <LoopPointStepper pointName="loopEndS" label="B" />
+    </View>
+  );
+}
+
+interface LoopPointStepperProps {
+  pointName: LoopPointName;
+  label: string;
+}
+
+function LoopPointStepper({ pointName, label }: LoopPointStepperProps): ReactNode {
+  const { setPoint, setPointAtPlayhead } = useLoopActions();
+  const isRecording = useIsRecording();
+  const timeS = usePractice(({ video }) => video[pointName]);
+  const maxTimeS = usePractice(({ video }) => getMaxLoopPointS(video.durationMs));
+
+  return (
+    <Stepper
+      label={label}
+      valueText={timeS === null ? '–:––' : formatDuration(timeS * 1000)}
+      valueAction={{ label: `Set ${label}`, onPress: () => setPointAtPlayhead(pointName) }}
+      isAtMin={timeS === null || timeS === 0}
+      isAtMax={timeS === null || timeS === maxTimeS}
+      isDisabled={isRecording}
+      onStep={(direction) => setPoint(pointName, (timeS ?? 0) + direction)}
+      style={styles.stepper}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  stepper: { flex: 1 },
+});

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+
+import { MirrorButton } from '../../../components/MirrorButton';
+import type { IconButtonProps } from '../../../ui/IconButton';
+import { useIsRecording, usePractice, usePracticeActions } from '../usePlayer';
+
+export function MirrorControl({ variant }: Pick<IconButtonProps, 'variant'>): ReactNode {
+  const { updateVideo } = usePracticeActions();
+  const mirrored = usePractice(({ video }) => video.mirrored);
+  const isRecording = useIsRecording();
+  return (
+    <MirrorButton
+      isOn={mirrored}
+      onChange={(isOn) => updateVideo({ mirrored: isOn })}
+      isDisabled={isRecording}
+      variant={variant}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import Metronome from 'lucide-react-native/icons/metronome';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../../ui/Icon';
+import { Pressable } from '../../../ui/Pressable';
+import { Text } from '../../../ui/Text';
+import { COLORS, RADII, SPACING } from '../../../ui/tokens';
+import { useTheme } from '../../../ui/useTheme';
+import { useMetronomeControls } from '../controls/useMetronomeControls';
+import { overlayStyles } from './overlayStyles';
+
+export function MetronomePill(): ReactNode {
+  const { accent } = useTheme();
+  const { bpmText, toggleProps, bpmButtonProps } = useMetronomeControls();
+  const { label, isOn, isDisabled, onChange } = toggleProps;
+
+  return (
+    <View style={[overlayStyles.pill, overlayStyles.shrinkable]}>
+      <Pressable
+        role="switch"
+        aria-label={label}
+        aria-checked={isOn}
+        isDisabled={isDisabled}
+        onPress={() => onChange(!isOn)}
+      >
+        <View style={[styles.circle, isOn && { backgroundColor: accent }]}>
+          <Icon icon={Metronome} color={isOn ? COLORS.onAccent : accent} />
+        </View>
+      </Pressable>
+      <Pressable {...bpmButtonProps} style={styles.bpmButton}>
+        <Text weight="semibold" isCompact>
+          {`${bpmText ?? 'Set'} BPM`}
+        </Text>
+      </Pressable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    margin: SPACING.xs,
+    padding: SPACING.sm,
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.raised,
+  },
+  bpmButton: { flexShrink: 1, justifyContent: 'center', paddingLeft: SPACING.xs, paddingRight: 14 },
+});

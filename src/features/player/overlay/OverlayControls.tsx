@@ -1,0 +1,60 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GUTTER_PT, SPACING } from '../../../ui/tokens';
+import { useIsPlaying, useIsRecording, useRecordingState } from '../usePlayer';
+import { BottomBar } from './BottomBar';
+import { CollapsedBottomBar } from './CollapsedBottomBar';
+import { getOverlayWidthClass } from './getOverlayWidthClass';
+import { PausedTopBar } from './PausedTopBar';
+import { PlayingTopBar } from './PlayingTopBar';
+import { ProgressLine } from './ProgressLine';
+
+const MIN_FULL_GUTTER_SCREEN_PT = 375;
+
+/** The controls over a full-screen video. While it plays or records, they keep to the top edge. */
+export function OverlayControls(): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isPlaying = useIsPlaying();
+  const isRecording = useIsRecording();
+  const isShowingResult = useRecordingState().status === 'saved';
+  const [isCollapsed, setIsCollapsed] = useState(false);
+
+  const gutterPt = Math.min(width, height) < MIN_FULL_GUTTER_SCREEN_PT ? SPACING.sm : GUTTER_PT;
+  const padding = {
+    paddingTop: Math.max(insets.top, SPACING.md),
+    paddingBottom: Math.max(insets.bottom, gutterPt),
+    paddingLeft: Math.max(insets.left, gutterPt),
+    paddingRight: Math.max(insets.right, gutterPt),
+  };
+  const widthClass = getOverlayWidthClass(width - padding.paddingLeft - padding.paddingRight);
+
+  if (isShowingResult) return null;
+  if (isPlaying || isRecording) {
+    return (
+      <View style={[styles.overlay, padding]}>
+        <ProgressLine />
+        <PlayingTopBar widthClass={widthClass} />
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.overlay, padding]}>
+      <PausedTopBar widthClass={widthClass} />
+      <View style={styles.bottom}>
+        {isCollapsed ? (
+          <CollapsedBottomBar onExpand={() => setIsCollapsed(false)} />
+        ) : (
+          <BottomBar widthClass={widthClass} onCollapse={() => setIsCollapsed(true)} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, gap: SPACING.sm, pointerEvents: 'box-none' },
+  bottom: { marginTop: 'auto', pointerEvents: 'box-none' },
+});

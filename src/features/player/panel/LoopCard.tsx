@@ -1,0 +1,64 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getLoopRange } from '../../../domain/loop';
+import { findSelectedSection } from '../../../domain/loopSection';
+import { Chip } from '../../../ui/Chip';
+import { Toggle } from '../../../ui/Toggle';
+import { SPACING } from '../../../ui/tokens';
+import { useFormatter } from '../../../ui/useFormatter';
+import { LoopPointSteppers } from '../controls/LoopPointSteppers';
+import { useLoopActions } from '../controls/useLoopActions';
+import { useIsRecording, usePlayer, usePractice } from '../usePlayer';
+import { ControlCard } from './ControlCard';
+
+export function LoopCard(): ReactNode {
+  const { openSheet } = usePlayer();
+  const { formatSeconds } = useFormatter();
+  const { setEnabled } = useLoopActions();
+  const isRecording = useIsRecording();
+  const { video, sections } = usePractice((data) => data);
+  const range = getLoopRange(video);
+  const section = findSelectedSection(sections, video);
+
+  return (
+    <ControlCard
+      icon={Repeat}
+      title="Loop"
+      detail={range ? formatSeconds(range.endMs - range.startMs) : undefined}
+      accessory={
+        <View style={styles.accessory}>
+          <Chip
+            icon={Bookmark}
+            label={section?.name ?? 'Sections'}
+            aria-label={section ? `Sections, ${section.name}` : 'Sections'}
+            isDisabled={isRecording}
+            onPress={() => openSheet('sections')}
+            style={styles.chip}
+          />
+          <Toggle
+            label="Loop"
+            isOn={video.loopEnabled}
+            isDisabled={isRecording}
+            onChange={setEnabled}
+          />
+        </View>
+      }
+    >
+      <LoopPointSteppers />
+    </ControlCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  accessory: {
+    flex: 1,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+    marginLeft: SPACING.sm,
+  },
+  chip: { flexShrink: 1 },
+});

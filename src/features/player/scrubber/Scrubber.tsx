@@ -1,0 +1,91 @@
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { useVideoTime } from '../../../components/useVideoTime';
+import { formatDuration } from '../../../ui/formatTime';
+import { getAdjustableProps } from '../../../ui/getAdjustableProps';
+import { HorizontalDragDetector } from '../../../ui/HorizontalDragDetector';
+import { COLORS, RADII } from '../../../ui/tokens';
+import { useLayoutWidth } from '../../../ui/useLayoutWidth';
+import { usePlayer, usePractice } from '../usePlayer';
+import { LoopMarkers, MARKER_LABEL_HEIGHT_PT } from './LoopMarkers';
+import { ScrubberTrack } from './ScrubberTrack';
+
+const PLAYHEAD_WIDTH_PT = 3;
+const SCREEN_READER_STEP_MS = 1000;
+
+export function Scrubber({ heightPt }: { heightPt: number }): ReactNode {
+  const { session, playheadMs } = usePlayer();
+  const { controller } = session;
+  const durationMs = usePractice(({ video }) => video.durationMs);
+  const [widthPt, measureWidth] = useLayoutWidth();
+  const playheadStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: (playheadMs.get() / durationMs) * widthPt }],
+  }));
+
+  // A rotation during a drag unmounts the scrubber before the drag ends.
+  useEffect(() => () => controller.setScrubbing(false), [controller]);
+
+  function seekToPosition(xPt: number): void {
+    controller.seek((xPt / widthPt) * durationMs);
+  }
+
+  function endDrag(xPt: number): void {
+    // A player in scrubbing mode can drop seeks, so the final one follows the end of that mode.
+    controller.setScrubbing(false);
+    seekToPosition(xPt);
+  }
+
+  return (
+    <HorizontalDragDetector
+      onDragStart={() => controller.setScrubbing(true)}
+      onDrag={seekToPosition}
+      onDragEnd={endDrag}
+    >
+      <View
+        collapsable={false}
+        onLayout={measureWidth}
+        style={[styles.scrubber, { height: heightPt }]}
+      >
+        {widthPt > 0 && (
+          <>
+            <ScrubberTrack widthPt={widthPt} heightPt={heightPt - MARKER_LABEL_HEIGHT_PT} />
+            <LoopMarkers widthPt={widthPt} />
+          </>
+        )}
+        <Animated.View style={[styles.playhead, playheadStyle]} />
+        <AccessiblePosition durationMs={durationMs} />
+      </View>
+    </HorizontalDragDetector>
+  );
+}
+
+/** The scrubber as a screen reader sees it. It is a leaf because it re-renders every second. */
+function AccessiblePosition({ durationMs }: { durationMs: number }): ReactNode {
+  const { controller } = usePlayer().session;
+  const videoTimeMs = useVideoTime(controller, SCREEN_READER_STEP_MS);
+  return (
+    <View
+      {...getAdjustableProps({
+        label: 'Position',
+        valueText: `${formatDuration(videoTimeMs)} of ${formatDuration(durationMs)}`,
+        onStep: (direction) => controller.seek(videoTimeMs + direction * SCREEN_READER_STEP_MS),
+      })}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  scrubber: { justifyContent: 'flex-end' },
+  playhead: {
+    position: 'absolute',
+    top: MARKER_LABEL_HEIGHT_PT - 3,
+    bottom: 0,
+    left: -PLAYHEAD_WIDTH_PT / 2,
+    width: PLAYHEAD_WIDTH_PT,
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.thumb,
+  },
+});
