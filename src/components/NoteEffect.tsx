@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -7,8 +7,8 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { NoteStyle } from '../domain/noteStyle';
-import type { NoteEffectAnimation } from './NoteEffectAnimation';
 import { getGlowingShapeStyle, getOutlineStyle } from './noteShapeStyles';
+import { useNoteEffectAnimation, type NoteEffectHandle } from './useNoteEffectAnimation';
 
 /** Keeps a short tap effect visible until a hold or flick takes over. */
 const MIN_PRESSED_OPACITY = 0.35;
@@ -18,7 +18,7 @@ const FLICK_DISTANCE_RATIO = 1.25;
 const GROWTH_RATIO = 0.15;
 
 interface NoteEffectProps {
-  animation: NoteEffectAnimation;
+  ref: Ref<NoteEffectHandle>;
   noteStyle: NoteStyle;
   padSize: SharedValue<{ width: number; height: number }>;
 }
@@ -30,10 +30,14 @@ function easeOut(progress: number): number {
 
 /** One pooled effect. Only opacity and transforms animate, so a touch causes no layout. */
 export const NoteEffect = memo(function NoteEffect({
-  animation: { placement, fadeProgress, pulseProgress, isPressed },
+  ref,
   noteStyle,
   padSize,
 }: NoteEffectProps): ReactElement {
+  const { placement, fadeProgress, pulseProgress, isPressed } = useNoteEffectAnimation(
+    ref,
+    noteStyle,
+  );
   const isMotionReduced = useReducedMotion();
   const { type, sizePt } = noteStyle;
   const boundsPt = sizePt * BOUNDS_RATIO;

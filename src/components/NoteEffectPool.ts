@@ -1,65 +1,56 @@
+import { createRef, type RefObject } from 'react';
+
 import type { GestureEvent } from '../domain/gestureEvent';
-import type { NoteStyles, NoteType } from '../domain/noteStyle';
-import { NoteEffectAnimation } from './NoteEffectAnimation';
+import type { NoteType } from '../domain/noteStyle';
+import type { NoteEffectHandle } from './useNoteEffectAnimation';
 
 const FINGER_COUNT = 10;
 /** Covers 16 taps per second at the longest animation duration. */
 const TAP_EFFECT_COUNT = 16;
 
-interface ActiveEffect {
-  type: NoteType;
-  animation: NoteEffectAnimation;
+type EffectRef = RefObject<NoteEffectHandle | null>;
+
+function createEffectRefs(length: number): EffectRef[] {
+  return Array.from({ length }, () => createRef());
 }
 
-function createAnimations(length: number): NoteEffectAnimation[] {
-  return Array.from({ length }, () => new NoteEffectAnimation());
-}
-
-/** Assigns gestures to a fixed set of animations, reusing the oldest whose finger has lifted. */
+/** Assigns gestures to a fixed set of effects, reusing the oldest whose finger has lifted. */
 export class NoteEffectPool {
-  readonly animations: Record<NoteType, readonly NoteEffectAnimation[]> = {
-    tap: createAnimations(TAP_EFFECT_COUNT),
-    hold: createAnimations(FINGER_COUNT),
-    flick: createAnimations(FINGER_COUNT),
+  readonly effectRefs: Record<NoteType, readonly EffectRef[]> = {
+    tap: createEffectRefs(TAP_EFFECT_COUNT),
+    hold: createEffectRefs(FINGER_COUNT),
+    flick: createEffectRefs(FINGER_COUNT),
   };
   private readonly nextIndexes: Record<NoteType, number> = { tap: 0, hold: 0, flick: 0 };
-  private readonly effectsByGestureId = new Map<number, ActiveEffect>();
+  private readonly refsByGestureId = new Map<number, EffectRef>();
 
-  showGesture(event: GestureEvent, noteStyles: NoteStyles): void {
-    const { phase, gestureId, type } = event;
-    const effect = this.effectsByGestureId.get(gestureId);
-    if (phase === 'start' || phase === 'recognize') {
-      effect?.animation.hide();
-      const animation = this.acquireAnimation(type);
-      animation.start(event, noteStyles[type].animMs);
-      this.effectsByGestureId.set(gestureId, { type, animation });
-      return;
+  readonly showGesture = (event: GestureEvent): void => {
+    const effect = this.refsByGestureId.get(event.gestureId)?.current;
+    if (event.phase === 'move') {
+      effect?.moveTo(event);
+    } else if (event.phase === 'end') {
+      effect?.release();
+      this.refsByGestureId.delete(event.gestureId);
+    } else {
+      const nextRef = this.acquireEffect(event.type);
+      effect?.hide();
+      nextRef.current?.start(event);
+      this.refsByGestureId.set(event.gestureId, nextRef);
     }
-    if (effect === undefined) return;
-    if (phase === 'move') {
-      if (effect.type === 'hold') effect.animation.moveTo(event);
-      return;
-    }
-    effect.animation.release();
-    if (effect.type === 'hold') effect.animation.fadeOut(noteStyles.hold.animMs);
-    this.effectsByGestureId.delete(gestureId);
-  }
+  };
 
-  clear(): void {
-    this.effectsByGestureId.clear();
-    for (const animation of Object.values(this.animations).flat()) animation.hide();
-  }
+  readonly clear = (): void => {
+    this.refsByGestureId.clear();
+    for (const effectRef of Object.values(this.effectRefs).flat()) effectRef.current?.hide();
+  };
 
-  private acquireAnimation(type: NoteType): NoteEffectAnimation {
-    const animations = this.animations[type];
+  private acquireEffect(type: NoteType): EffectRef {
+    const refs = this.effectRefs[type];
     const nextIndex = this.nextIndexes[type];
-    const oldestFirst = [...animations.slice(nextIndex), ...animations.slice(0, nextIndex)];
-    const activeAnimations = [...this.effectsByGestureId.values()].map(
-      (effect) => effect.animation,
-    );
-    const animation =
-      oldestFirst.find((candidate) => !activeAnimations.includes(candidate)) ?? oldestFirst[0];
-    this.nextIndexes[type] = animations.indexOf(animation) + 1;
-    return animation;
+    const oldestFirst = [...refs.slice(nextIndex), ...refs.slice(0, nextIndex)];
+    const activeRefs = new Set(this.refsByGestureId.values());
+    const effectRef = oldestFirst.find((candidate) => !activeRefs.has(candidate)) ?? oldestFirst[0];
+    this.nextIndexes[type] = refs.indexOf(effectRef) + 1;
+    return effectRef;
   }
 }

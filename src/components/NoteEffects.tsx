@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
+import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -19,16 +19,7 @@ export function NoteEffects({ ref }: { ref: Ref<NoteEffectsHandle> }): ReactElem
   const [pool] = useState(() => new NoteEffectPool());
   const padSize = useSharedValue({ width: 0, height: 0 });
 
-  useImperativeHandle(
-    ref,
-    () => ({
-      showGesture: (event) => pool.showGesture(event, noteStyles),
-      clear: () => pool.clear(),
-    }),
-    [pool, noteStyles],
-  );
-  // A hold's pulse repeats on the UI thread until it is canceled.
-  useEffect(() => () => pool.clear(), [pool]);
+  useImperativeHandle(ref, () => pool, [pool]);
 
   return (
     <View
@@ -40,13 +31,8 @@ export function NoteEffects({ ref }: { ref: Ref<NoteEffectsHandle> }): ReactElem
       }
     >
       {NOTE_TYPES.map((type) =>
-        pool.animations[type].map((animation, index) => (
-          <NoteEffect
-            key={index}
-            animation={animation}
-            noteStyle={noteStyles[type]}
-            padSize={padSize}
-          />
+        pool.effectRefs[type].map((effectRef, index) => (
+          <NoteEffect key={index} ref={effectRef} noteStyle={noteStyles[type]} padSize={padSize} />
         )),
       )}
     </View>
