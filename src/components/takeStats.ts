@@ -3,6 +3,9 @@ import type { OffsetStatistics } from '../domain/analysis/offsetStatistics';
 import type { Formatter } from '../ui/createFormatter';
 import { getOffsetColor, getOffsetWord } from '../ui/offsetAppearance';
 
+export const UNTIMED_TAPS_MESSAGE =
+  'Taps made while paused, in the run-up or just after a speed change aren’t timed.';
+
 export interface TakeStat {
   value: string;
   label: string;

@@ -15,6 +15,8 @@ export type Subdivision = (typeof SUBDIVISIONS)[number];
 export const MIN_SUBDIVISION_TAP_COUNT = 8;
 /** A log-likelihood ratio that random tapping rarely reaches. */
 const MIN_SUBDIVISION_SCORE = 6;
+/** Passes repeat the same notes, so a chance fit to a wrong BPM also grows with the tap count. */
+const MIN_SUBDIVISION_SCORE_PER_TAP = 0.1;
 const MS_PER_MINUTE = 60_000;
 
 export function getBeatIntervalMs(bpm: number): number {
@@ -51,5 +53,9 @@ export function detectSubdivision(
   );
   const scores = SUBDIVISIONS.map((lineCount) => scoreSubdivision(bins, beatIntervalMs, lineCount));
   const bestScore = Math.max(...scores);
-  return bestScore >= MIN_SUBDIVISION_SCORE ? SUBDIVISIONS[scores.indexOf(bestScore)] : null;
+  const minScore = Math.max(
+    MIN_SUBDIVISION_SCORE,
+    MIN_SUBDIVISION_SCORE_PER_TAP * videoTimesMs.length,
+  );
+  return bestScore >= minScore ? SUBDIVISIONS[scores.indexOf(bestScore)] : null;
 }

@@ -25,3 +25,7 @@ export function listNotesInRange(chart: ReferenceChart, range: TimeRange): Refer
     countItemsBefore(chart.notes, range.endMs),
   );
 }
+
+export function isReferenceSource(chart: ReferenceChart, takeId: string): boolean {
+  return chart.ranges.some((range) => range.sourceTakeId === takeId);
+}

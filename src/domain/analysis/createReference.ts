@@ -10,7 +10,12 @@ import { getMedian } from '../statistics';
 import type { TakeConditions, TakeDetail, TakePass } from '../take';
 import { getBeatGrid } from '../tempoSettings';
 import { containsTime } from '../timeRange';
-import { correctEvents, getMatchWindowVideoMs, getScoredRange } from './passTiming';
+import {
+  correctEvents,
+  getMatchWindowVideoMs,
+  getScoredRange,
+  groupByPassIndex,
+} from './passTiming';
 
 const MAX_SNAP_DISTANCE_REAL_MS = 40;
 /** Of the line interval. A triplet lies a third of an interval from a 16th-note line. */
@@ -23,6 +28,14 @@ export interface PassReference {
 }
 
 type NoteTime = Pick<ReferenceNote, 'videoTimeMs' | 'isSnapped'>;
+
+/** Returns the index of the pass with the most timed events, which is the least likely to lack a note. */
+export function selectReferencePassIndex({ events }: TakeDetail): number {
+  const [bestEntry] = [...groupByPassIndex(events.filter((event) => event.hasValidTiming))].sort(
+    (left, right) => right[1].length - left[1].length,
+  );
+  return bestEntry?.[0] ?? 0;
+}
 
 /** Converts one pass to reference notes. Returns null when the pass has no scored event. */
 export function createReference(

@@ -10,14 +10,16 @@ export function summarizeTake(
   chart: ReferenceChart,
   hitWindowRealMs: number,
 ): TakeSummary {
-  const { statistics, bestJudgement } = analyzeTake(recordedTake, chart, hitWindowRealMs);
+  const { basis, statistics, bestJudgement } = analyzeTake(recordedTake, chart, hitWindowRealMs);
   // A full combo on notes that describe only part of the loop is no record for that loop.
   const loopRange = getLoopRange(recordedTake.take);
   const isLoopCovered = loopRange === null || coversRange(chart, loopRange);
+  // Offsets from a wrong BPM say nothing about accuracy, so they stay out of the trend.
+  const isComparable = statistics !== null && !(basis.kind === 'grid' && basis.isBpmMismatch);
   return {
     meanOffsetVideoMs: statistics?.video.meanMs ?? null,
     meanOffsetRealMs: statistics?.real.meanMs ?? null,
-    meanAbsoluteOffsetRealMs: statistics?.real.meanAbsoluteMs ?? null,
+    meanAbsoluteOffsetRealMs: isComparable ? statistics.real.meanAbsoluteMs : null,
     bestFullComboSpeedPct:
       isLoopCovered && bestJudgement?.isFullCombo ? bestJudgement.speedPct : null,
   };

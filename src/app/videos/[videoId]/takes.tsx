@@ -1,0 +1,1 @@
+export { TakesScreen as default } from '../../../features/takes/TakesScreen';

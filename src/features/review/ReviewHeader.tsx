@@ -1,0 +1,83 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TakeDialogs, type TakeAction } from '../../components/TakeDialogs';
+import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
+import { MenuSheet } from '../../ui/MenuSheet';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { SPACING } from '../../ui/tokens';
+import { useGoBack } from '../../ui/useGoBack';
+import { BasisChip } from './BasisChip';
+import { useReview } from './useReview';
+
+export function ReviewHeader({ isOverVideo }: { isOverVideo: boolean }): ReactNode {
+  const { take } = useReview().detail;
+  const goBack = useGoBack();
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const [action, setAction] = useState<TakeAction | null>(null);
+
+  const menuButton = (
+    <IconButton
+      icon={Ellipsis}
+      label="Take options"
+      variant={isOverVideo ? 'overVideo' : 'plain'}
+      onPress={() => setIsMenuVisible(true)}
+    />
+  );
+  return (
+    <>
+      {isOverVideo ? (
+        <View style={styles.overlay}>
+          <Button
+            variant="overVideo"
+            icon={ChevronLeft}
+            label={take.name}
+            aria-label="Back"
+            onPress={goBack}
+            style={styles.backButton}
+          />
+          {menuButton}
+        </View>
+      ) : (
+        <ScreenHeader title={take.name}>
+          <BasisChip />
+          {menuButton}
+        </ScreenHeader>
+      )}
+      <MenuSheet
+        isVisible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
+        title={take.name}
+        items={[
+          { title: 'Rename', icon: Pencil, onPress: () => setAction({ type: 'rename', take }) },
+          {
+            title: 'Delete',
+            icon: Trash,
+            isDestructive: true,
+            onPress: () => setAction({ type: 'delete', take }),
+          },
+        ]}
+      />
+      <TakeDialogs action={action} onClose={() => setAction(null)} onDeleted={goBack} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    top: SPACING.sm,
+    left: SPACING.sm,
+    right: SPACING.sm,
+    zIndex: 1,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  backButton: { flexShrink: 1 },
+});

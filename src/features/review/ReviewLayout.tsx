@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Card } from '../../ui/Card';
+import { Screen } from '../../ui/Screen';
+import { GUTTER_PT, RADII, READABLE_WIDTH_STYLE, SPACING } from '../../ui/tokens';
+import { useHasLargeText } from '../../ui/useHasLargeText';
+import { useIsLandscape } from '../../ui/useIsLandscape';
+import { BasisChip } from './BasisChip';
+import { ReplayControls } from './replay/ReplayControls';
+import { ReplayVideo } from './replay/ReplayVideo';
+import { BreakdownCards } from './results/BreakdownCards';
+import { FindingCard } from './results/FindingCard';
+import { GridNoticeCard } from './results/GridNoticeCard';
+import { ReferenceAction } from './results/ReferenceAction';
+import { ReferenceSettings } from './results/ReferenceSettings';
+import { SummaryCard } from './results/SummaryCard';
+import { ReviewHeader } from './ReviewHeader';
+import { ReviewStrip } from './strip/ReviewStrip';
+import { useReview } from './useReview';
+
+/** Of the window's height, in portrait. */
+const MAX_VIDEO_HEIGHT_FRACTION = 0.42;
+const PORTRAIT_STRIP_HEIGHT_PT = 124;
+const LANDSCAPE_STRIP_HEIGHT_FRACTION = 0.3;
+/** A narrower window has no room for the time between the controls. */
+const MIN_INLINE_TIME_WIDTH_PT = 375;
+const GAP_PT = 10;
+
+/** Both orientations share one tree, so that rotating does not remount the video. */
+export function ReviewLayout(): ReactNode {
+  const { practice, takeAnalysis, findings } = useReview();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
+  const hasLargeText = useHasLargeText();
+
+  const { widthPx, heightPx } = practice.video;
+  const videoHeightPt = Math.min((width * heightPx) / widthPx, height * MAX_VIDEO_HEIGHT_FRACTION);
+  const isTimeInline = !isLandscape && !hasLargeText && width >= MIN_INLINE_TIME_WIDTH_PT;
+  const isJudged = takeAnalysis.basis.kind === 'reference';
+  const hasStrip = isJudged || takeAnalysis.offsets.length > 0;
+
+  return (
+    <Screen isFullWidth>
+      <View style={[styles.fill, isLandscape && styles.columns]}>
+        <View style={isLandscape && styles.videoColumn}>
+          <ReviewHeader isOverVideo={isLandscape} />
+          <View style={isLandscape ? styles.landscapeVideo : { height: videoHeightPt }}>
+            <ReplayVideo hasTime={!isTimeInline} />
+          </View>
+          {isLandscape && hasStrip && (
+            <Card style={styles.stripCard}>
+              <ReviewStrip heightPt={height * LANDSCAPE_STRIP_HEIGHT_FRACTION} />
+            </Card>
+          )}
+        </View>
+        <View style={isLandscape ? styles.sideColumn : [styles.fill, READABLE_WIDTH_STYLE]}>
+          <View style={!isLandscape && styles.portraitControls}>
+            <ReplayControls hasTime={isTimeInline} />
+          </View>
+          <ScrollView
+            contentContainerStyle={[styles.results, !isLandscape && styles.portraitResults]}
+          >
+            {isLandscape && <BasisChip />}
+            <GridNoticeCard />
+            <SummaryCard>
+              {!isLandscape && hasStrip && <ReviewStrip heightPt={PORTRAIT_STRIP_HEIGHT_PT} />}
+            </SummaryCard>
+            {findings.map((finding) => (
+              <FindingCard key={`${finding.kind}-${finding.range.startMs}`} finding={finding} />
+            ))}
+            <BreakdownCards />
+            {isJudged && <ReferenceSettings />}
+            <ReferenceAction />
+          </ScrollView>
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  columns: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
+  videoColumn: { flex: 1, gap: GAP_PT },
+  landscapeVideo: { flex: 1, borderRadius: RADII.control, overflow: 'hidden' },
+  stripCard: { paddingVertical: SPACING.sm },
+  sideColumn: {
+    width: '42%',
+    minWidth: 244,
+    maxWidth: 400,
+    flexDirection: 'column-reverse',
+    gap: GAP_PT,
+  },
+  portraitControls: { paddingHorizontal: GUTTER_PT, paddingVertical: GAP_PT },
+  results: { gap: GAP_PT },
+  portraitResults: { paddingHorizontal: GUTTER_PT, paddingBottom: GUTTER_PT },
+});

@@ -1,0 +1,49 @@
+import { useRouter } from 'expo-router';
+import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+
+import { useTakeAnalysis } from '../../components/useTakeAnalysis';
+import { filterAnalysisByPass } from '../../domain/analysis/analyzeTake';
+import { listFindings } from '../../domain/analysis/findings';
+import { useTakeReplayer } from './replay/useTakeReplayer';
+import { ReviewContext, type ReviewInputs } from './useReview';
+
+export function ReviewProvider({
+  children,
+  ...inputs
+}: PropsWithChildren<ReviewInputs>): ReactNode {
+  const { detail, chart, practice, playback } = inputs;
+  const router = useRouter();
+  const [selectedPassIndex, setSelectedPassIndex] = useState<number | null>(null);
+  const [isMirrored, setIsMirrored] = useState(practice.video.mirrored);
+  const [isOverlayVisible, setIsOverlayVisible] = useState(true);
+
+  const takeAnalysis = useTakeAnalysis(detail, chart);
+  const findings = useMemo(() => listFindings(takeAnalysis), [takeAnalysis]);
+  const analysis = useMemo(
+    () => filterAnalysisByPass(takeAnalysis, selectedPassIndex),
+    [takeAnalysis, selectedPassIndex],
+  );
+  const replayer = useTakeReplayer(playback.controller, detail, selectedPassIndex, isMirrored);
+  if (replayer === null) return null;
+
+  return (
+    <ReviewContext
+      value={{
+        ...inputs,
+        replayer,
+        takeAnalysis,
+        analysis,
+        findings,
+        selectedPassIndex,
+        selectPass: setSelectedPassIndex,
+        isMirrored,
+        setIsMirrored,
+        isOverlayVisible,
+        setIsOverlayVisible,
+        openPlayer: () => router.dismissTo(`/videos/${practice.video.id}`),
+      }}
+    >
+      {children}
+    </ReviewContext>
+  );
+}

@@ -1,0 +1,108 @@
+import VideoOff from 'lucide-react-native/icons/video-off';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { NoteEffects, type NoteEffectsHandle } from '../../../components/NoteEffects';
+import { TimeReadout } from '../../../components/TimeReadout';
+import { VideoViewport } from '../../../components/VideoViewport';
+import { useServices } from '../../../state/useServices';
+import { Icon } from '../../../ui/Icon';
+import { Text } from '../../../ui/Text';
+import {
+  COLORS,
+  MAX_COMPACT_FONT_SCALE,
+  OVER_VIDEO_STYLE,
+  RADII,
+  SPACING,
+} from '../../../ui/tokens';
+import { useFormatter } from '../../../ui/useFormatter';
+import { useReview } from '../useReview';
+import { ReferenceOverlay } from './ReferenceOverlay';
+
+export function ReplayVideo({ hasTime }: { hasTime: boolean }): ReactNode {
+  const {
+    detail,
+    practice: { video },
+    playback: { controller, VideoSurface },
+    replayer,
+    analysis,
+    isMirrored,
+    isOverlayVisible,
+  } = useReview();
+  const services = useServices();
+  const { formatNumber } = useFormatter();
+  const { status, isPlaying } = useStore(controller.store);
+  const { passIndex } = useStore(replayer.store);
+  const effectsRef = useRef<NoteEffectsHandle>(null);
+
+  useEffect(
+    () => replayer.subscribeToGestures((gesture) => effectsRef.current?.showGesture(gesture)),
+    [replayer],
+  );
+  useEffect(() => (isPlaying ? services.keepScreenAwake() : undefined), [isPlaying, services]);
+
+  if (status === 'failed') {
+    return (
+      <View style={styles.failure}>
+        <Icon icon={VideoOff} sizePt={28} />
+        <Text
+          color={COLORS.textSecondary}
+          align="center"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
+          The video file is missing or can’t be played. Your results are still here.
+        </Text>
+      </View>
+    );
+  }
+  const hasPassNumber = detail.passes.length > 1;
+  return (
+    <>
+      <VideoViewport
+        VideoSurface={VideoSurface}
+        aspectRatio={video.widthPx / video.heightPx}
+        mirrored={isMirrored}
+      >
+        {isOverlayVisible && analysis.basis.kind === 'reference' && <ReferenceOverlay />}
+        <NoteEffects ref={effectsRef} />
+      </VideoViewport>
+      {(hasTime || hasPassNumber) && (
+        <View style={[styles.position, hasTime ? styles.bottomEdge : styles.topEdge]}>
+          {hasTime && <TimeReadout controller={controller} />}
+          {hasPassNumber && (
+            <Text
+              variant="caption"
+              color={COLORS.textSecondary}
+              isCompact
+            >{`Pass ${formatNumber(passIndex + 1)}`}</Text>
+          )}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  failure: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xxl,
+    backgroundColor: COLORS.surface,
+  },
+  position: {
+    ...OVER_VIDEO_STYLE,
+    position: 'absolute',
+    left: SPACING.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: 24,
+    paddingHorizontal: 10,
+    borderRadius: RADII.pill,
+  },
+  topEdge: { top: SPACING.sm },
+  bottomEdge: { bottom: SPACING.xs },
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { HIT_WINDOWS_REAL_MS } from '../../../domain/settings';
+import { usePreferenceActions, usePreferences } from '../../../state/usePreferences';
+import { Card } from '../../../ui/Card';
+import { ListRow } from '../../../ui/ListRow';
+import { SectionLabel } from '../../../ui/SectionLabel';
+import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { Toggle } from '../../../ui/Toggle';
+import { useFormatter } from '../../../ui/useFormatter';
+import { useReview } from '../useReview';
+
+export function ReferenceSettings(): ReactNode {
+  const { isOverlayVisible, setIsOverlayVisible } = useReview();
+  const { formatMs } = useFormatter();
+  const { updateSettings } = usePreferenceActions();
+  const hitWindowRealMs = usePreferences(({ settings }) => settings.hitWindowRealMs);
+
+  return (
+    <>
+      <View>
+        <SectionLabel isInset>A hit is within</SectionLabel>
+        <SegmentedControl
+          label="A hit is within"
+          options={HIT_WINDOWS_REAL_MS.map((value) => ({ value, label: formatMs(value) }))}
+          value={hitWindowRealMs}
+          onChange={(value) => updateSettings({ hitWindowRealMs: value })}
+        />
+      </View>
+      <Card isList>
+        <ListRow
+          title="Show reference notes"
+          subtitle="Dashed rings over the replay"
+          trailing={
+            <Toggle
+              label="Show reference notes"
+              isOn={isOverlayVisible}
+              onChange={setIsOverlayVisible}
+            />
+          }
+        />
+      </Card>
+    </>
+  );
+}

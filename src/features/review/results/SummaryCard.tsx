@@ -1,0 +1,133 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  getJudgementTitle,
+  listJudgementStats,
+  listOffsetStats,
+  UNTIMED_TAPS_MESSAGE,
+  type TakeStat,
+} from '../../../components/takeStats';
+import { coversRange } from '../../../domain/analysis/chartQueries';
+import type { PassJudgement } from '../../../domain/analysis/judgePass';
+import type { OffsetStatistics } from '../../../domain/analysis/offsetStatistics';
+import { NORMAL_SPEED_PCT } from '../../../domain/speed';
+import { Card } from '../../../ui/Card';
+import { Stat } from '../../../ui/Stat';
+import { StatRow } from '../../../ui/StatRow';
+import { Text } from '../../../ui/Text';
+import { COLORS, SPACING } from '../../../ui/tokens';
+import { useFormatter } from '../../../ui/useFormatter';
+import { useTheme } from '../../../ui/useTheme';
+import { useReview } from '../useReview';
+import { PassFilter } from './PassFilter';
+
+/** The figures of the selected passes. `children` follow the first row of figures. */
+export function SummaryCard({ children }: PropsWithChildren): ReactNode {
+  const {
+    detail,
+    analysis: { bestJudgement, statistics },
+  } = useReview();
+  const offsetFigures =
+    statistics === null ? <TapCount /> : <OffsetFigures statistics={statistics} />;
+  return (
+    <Card style={styles.card}>
+      {bestJudgement === null ? offsetFigures : <JudgementFigures judgement={bestJudgement} />}
+      {children}
+      {bestJudgement !== null && offsetFigures}
+      {detail.passes.length > 1 && <PassFilter />}
+    </Card>
+  );
+}
+
+function JudgementFigures({ judgement }: { judgement: PassJudgement }): ReactNode {
+  const {
+    chart,
+    analysis: { judgements, range },
+  } = useReview();
+  const formatter = useFormatter();
+  const { accent } = useTheme();
+  return (
+    <View style={styles.group}>
+      <View style={styles.titleRow}>
+        <Text
+          role="heading"
+          weight="semibold"
+          color={judgement.isFullCombo ? accent : COLORS.textPrimary}
+        >
+          {getJudgementTitle(judgement, formatter)}
+        </Text>
+        {judgements.length > 1 && (
+          <Caption text={`Best: pass ${formatter.formatNumber(judgement.passIndex + 1)}`} />
+        )}
+      </View>
+      <Stats stats={listJudgementStats(judgement, formatter)} />
+      {!coversRange(chart, range) && (
+        <Caption text="Only the part with reference notes is judged." />
+      )}
+    </View>
+  );
+}
+
+function OffsetFigures({ statistics }: { statistics: OffsetStatistics }): ReactNode {
+  const { detail, selectedPassIndex } = useReview();
+  const formatter = useFormatter();
+  const speedsPct = detail.passes
+    .filter(({ passIndex }) => selectedPassIndex === null || passIndex === selectedPassIndex)
+    .map(({ speedPct }) => speedPct);
+  const speedBoundsPct = [...new Set([Math.min(...speedsPct), Math.max(...speedsPct)])];
+  const speedText = speedBoundsPct.map(formatter.formatPercent).join('–');
+  const realMeanText = formatter.formatOffset(statistics.real.meanMs).toLowerCase();
+  return (
+    <View style={styles.group}>
+      <Stats stats={listOffsetStats(statistics, formatter)} />
+      {speedsPct.some((speedPct) => speedPct !== NORMAL_SPEED_PCT) && (
+        <Caption text={`Played at ${speedText}: ${realMeanText} in real time`} />
+      )}
+    </View>
+  );
+}
+
+function TapCount(): ReactNode {
+  const { detail, selectedPassIndex, analysis } = useReview();
+  const { formatNumber } = useFormatter();
+  const tapCount = detail.events.filter(
+    ({ passIndex }) => selectedPassIndex === null || passIndex === selectedPassIndex,
+  ).length;
+  return (
+    <View style={styles.group}>
+      <Stats stats={[{ value: formatNumber(tapCount), label: tapCount === 1 ? 'Tap' : 'Taps' }]} />
+      {analysis.basis.kind === 'grid' && tapCount > 0 && <Caption text={UNTIMED_TAPS_MESSAGE} />}
+    </View>
+  );
+}
+
+function Stats({ stats }: { stats: readonly TakeStat[] }): ReactNode {
+  return (
+    <StatRow>
+      {stats.map((stat) => (
+        <Stat key={stat.label} {...stat} />
+      ))}
+    </StatRow>
+  );
+}
+
+function Caption({ text }: { text: string }): ReactNode {
+  return (
+    <Text variant="small" color={COLORS.textTertiary}>
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm },
+  group: { gap: 6 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});

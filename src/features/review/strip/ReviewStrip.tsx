@@ -1,0 +1,88 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { describeOffsets } from '../../../components/describeOffsets';
+import { OffsetPlot } from '../../../components/OffsetPlot';
+import { usePlotScale } from '../../../components/usePlotScale';
+import { getAdjustableProps, type StepDirection } from '../../../ui/getAdjustableProps';
+import { HorizontalDragDetector } from '../../../ui/HorizontalDragDetector';
+import { SPACING } from '../../../ui/tokens';
+import { useFormatter } from '../../../ui/useFormatter';
+import { useReview } from '../useReview';
+import { StripAxis } from './StripAxis';
+import { StripBands } from './StripBands';
+import { StripPlayhead } from './StripPlayhead';
+import { findNearestPoint, listStripPoints, type StripPoint } from './stripPoints';
+import { StripSelection } from './StripSelection';
+
+/** The offset strip with its axis and playhead. Selecting a dot shows its offset and seeks to it. */
+export function ReviewStrip({ heightPt }: { heightPt: number }): ReactNode {
+  const {
+    detail,
+    analysis,
+    findings,
+    playback: { controller },
+    replayer,
+  } = useReview();
+  const formatter = useFormatter();
+  const [scale, onLayout] = usePlotScale(analysis, heightPt);
+  const points = useMemo(() => listStripPoints(analysis), [analysis]);
+  const summary = useMemo(() => describeOffsets(analysis, formatter), [analysis, formatter]);
+  const [lastSelectedPoint, setLastSelectedPoint] = useState<StripPoint | null>(null);
+  // The pass filter can remove the selected point.
+  const selectedIndex = lastSelectedPoint === null ? -1 : points.indexOf(lastSelectedPoint);
+  const selectedPoint = selectedIndex < 0 ? null : lastSelectedPoint;
+
+  function selectPoint(point: StripPoint | null): void {
+    if (point === null) return;
+    setLastSelectedPoint(point);
+    controller.pause();
+    replayer.seekToEvent(point);
+  }
+
+  function stepSelection(direction: StepDirection): void {
+    selectPoint(points[selectedIndex + direction] ?? null);
+  }
+
+  function describePoint({ passIndex, videoTimeMs, offsetVideoMs }: StripPoint): string {
+    const offsetText = offsetVideoMs === null ? 'Missed' : formatter.formatOffset(offsetVideoMs);
+    const passText =
+      detail.passes.length > 1 ? `, pass ${formatter.formatNumber(passIndex + 1)}` : '';
+    return `${offsetText} at ${formatter.formatVideoTime(videoTimeMs)}${passText}`;
+  }
+
+  const valueText = selectedPoint === null ? 'No tap selected' : describePoint(selectedPoint);
+  return (
+    <View style={[styles.strip, { height: heightPt }]}>
+      <StripAxis limitMs={scale.limitMs} />
+      <HorizontalDragDetector
+        onDragStart={() => controller.setScrubbing(true)}
+        onDrag={(xPt, yPt) => selectPoint(findNearestPoint(points, scale, { xPt, yPt }))}
+        onDragEnd={() => controller.setScrubbing(false)}
+      >
+        <View
+          {...getAdjustableProps({ label: summary, valueText, onStep: stepSelection })}
+          onLayout={onLayout}
+          style={styles.plot}
+        >
+          <StripBands
+            scale={scale}
+            ranges={findings.filter(({ kind }) => kind === 'offsetRange').map(({ range }) => range)}
+          />
+          <View style={StyleSheet.absoluteFill}>
+            <OffsetPlot analysis={analysis} scale={scale} />
+          </View>
+          <StripPlayhead controller={controller} scale={scale} />
+          {selectedPoint && (
+            <StripSelection point={selectedPoint} scale={scale} label={valueText} />
+          )}
+        </View>
+      </HorizontalDragDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', gap: SPACING.xs },
+  plot: { flex: 1, pointerEvents: 'box-only' },
+});

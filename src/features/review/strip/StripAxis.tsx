@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../../ui/Text';
+import { COLORS } from '../../../ui/tokens';
+import { useFormatter } from '../../../ui/useFormatter';
+
+export function StripAxis({ limitMs }: { limitMs: number }): ReactNode {
+  const { formatMs, formatNumber } = useFormatter();
+  return (
+    <View aria-hidden style={styles.axis}>
+      <View>
+        <AxisLabel text="Early" color={COLORS.early} />
+        <AxisLabel text={`−${formatNumber(limitMs)}`} />
+      </View>
+      <AxisLabel text={formatMs(0)} />
+      <View>
+        <AxisLabel text={`+${formatNumber(limitMs)}`} />
+        <AxisLabel text="Late" color={COLORS.late} />
+      </View>
+    </View>
+  );
+}
+
+function AxisLabel({
+  text,
+  color = COLORS.textTertiary,
+}: {
+  text: string;
+  color?: string;
+}): ReactNode {
+  return (
+    <Text variant="caption" color={color} isCompact>
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  axis: { justifyContent: 'space-between' },
+});

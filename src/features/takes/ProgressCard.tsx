@@ -1,0 +1,65 @@
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '../../ui/Badge';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { COLORS, SPACING } from '../../ui/tokens';
+import { useFormatter } from '../../ui/useFormatter';
+import { TrendChart } from './TrendChart';
+
+interface ProgressCardProps {
+  /** Oldest first. */
+  trendRealMs: readonly number[];
+  bestFullComboSpeedPct: number | null;
+}
+
+export function ProgressCard({ trendRealMs, bestFullComboSpeedPct }: ProgressCardProps): ReactNode {
+  const { formatPercent } = useFormatter();
+  const hasTrend = trendRealMs.length >= 2;
+  if (!hasTrend && bestFullComboSpeedPct === null) return null;
+  return (
+    <Card style={styles.card}>
+      {hasTrend && <Trend valuesMs={trendRealMs} />}
+      {bestFullComboSpeedPct !== null && (
+        <Badge icon={Trophy} label={`Best full combo at ${formatPercent(bestFullComboSpeedPct)}`} />
+      )}
+    </Card>
+  );
+}
+
+function Trend({ valuesMs }: { valuesMs: readonly number[] }): ReactNode {
+  const { formatCount, formatMs } = useFormatter();
+  const firstMs = Math.round(valuesMs[0]);
+  const latestMs = Math.round(valuesMs[valuesMs.length - 1]);
+  const direction = latestMs < firstMs ? 'down' : 'up';
+  const change = latestMs === firstMs ? 'unchanged' : `${direction} from ${formatMs(firstMs)}`;
+  const title = 'Mean absolute offset, real time';
+  const caption = `${change} in ${formatCount(valuesMs.length, 'take')}`;
+
+  return (
+    <View accessible role="img" aria-label={`${title}: ${formatMs(latestMs)}, ${caption}`}>
+      <Text variant="label" color={COLORS.textTertiary}>
+        {title}
+      </Text>
+      <View style={styles.headline}>
+        <Text variant="display">{formatMs(latestMs)}</Text>
+        <Text variant="small" color={COLORS.textSecondary}>
+          {caption}
+        </Text>
+      </View>
+      <TrendChart values={valuesMs} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md, marginBottom: 10 },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
+});

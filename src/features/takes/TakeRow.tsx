@@ -1,0 +1,125 @@
+import { useRouter } from 'expo-router';
+import Star from 'lucide-react-native/icons/star';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { TakeAction } from '../../components/TakeDialogs';
+import { isReferenceSource } from '../../domain/analysis/chartQueries';
+import { getLoopRange } from '../../domain/loop';
+import type { ReferenceChart } from '../../domain/referenceChart';
+import type { Take } from '../../domain/take';
+import { useServices } from '../../state/useServices';
+import { Badge } from '../../ui/Badge';
+import { Card } from '../../ui/Card';
+import { formatTimeRange } from '../../ui/formatTime';
+import { getOffsetColor } from '../../ui/offsetAppearance';
+import { Pressable } from '../../ui/Pressable';
+import { SwipeableRow } from '../../ui/SwipeableRow';
+import { Text } from '../../ui/Text';
+import { COLORS, SPACING } from '../../ui/tokens';
+import { useFormatter } from '../../ui/useFormatter';
+import { TakeRowStrip } from './TakeRowStrip';
+
+interface TakeRowProps {
+  take: Take;
+  chart: ReferenceChart;
+  onAction: (action: TakeAction) => void;
+}
+
+export function TakeRow({ take, chart, onAction }: TakeRowProps): ReactNode {
+  const router = useRouter();
+  const { hostClock } = useServices();
+  const { formatCount, formatOffset, formatPercent, formatRelativeDateTime } = useFormatter();
+  const { meanOffsetVideoMs, meanOffsetRealMs, bestFullComboSpeedPct } = take.summary;
+
+  const fullComboBadge =
+    bestFullComboSpeedPct === null ? null : { icon: Trophy, label: 'Full combo' };
+  const badge = isReferenceSource(chart, take.id)
+    ? { icon: Star, label: 'Reference' }
+    : fullComboBadge;
+  const unmeasuredText = take.bpm === null ? 'No BPM' : 'Not timed';
+  const offsetText = meanOffsetVideoMs === null ? unmeasuredText : formatOffset(meanOffsetVideoMs);
+  const realOffsetText = meanOffsetRealMs === null ? offsetText : formatOffset(meanOffsetRealMs);
+  const realTimeText = realOffsetText === offsetText ? null : `${realOffsetText} in real time`;
+  const dateText = formatRelativeDateTime(take.createdAt, hostClock.getUnixTimeMs());
+  const details = [
+    formatCount(take.eventCount, 'tap'),
+    formatTimeRange(getLoopRange(take) ?? take),
+    formatPercent(take.speedPct),
+  ];
+  const labelParts = [take.name, badge?.label, offsetText, realTimeText, ...details, dateText];
+
+  return (
+    <View style={styles.row}>
+      <SwipeableRow
+        itemId={take.id}
+        onRename={() => onAction({ type: 'rename', take })}
+        onDelete={() => onAction({ type: 'delete', take })}
+      >
+        {(rowActionProps) => (
+          <Pressable
+            aria-label={labelParts.filter(Boolean).join(', ')}
+            onPress={() => router.navigate(`/takes/${take.id}`)}
+            {...rowActionProps}
+          >
+            <Card style={styles.card}>
+              <View style={styles.line}>
+                <View style={styles.title}>
+                  <Text variant="heading" numberOfLines={2}>
+                    {take.name}
+                  </Text>
+                  {badge && <Badge {...badge} size="small" />}
+                </View>
+                <Text
+                  variant="heading"
+                  color={
+                    meanOffsetVideoMs === null
+                      ? COLORS.textTertiary
+                      : getOffsetColor(meanOffsetVideoMs)
+                  }
+                >
+                  {offsetText}
+                </Text>
+              </View>
+              <View style={styles.line}>
+                <Text variant="small" color={COLORS.textSecondary}>
+                  {details.join(' · ')}
+                </Text>
+                <Text variant="small" color={COLORS.textSecondary}>
+                  {dateText}
+                </Text>
+              </View>
+              {meanOffsetVideoMs !== null && <TakeRowStrip takeId={take.id} chart={chart} />}
+              {realTimeText !== null && (
+                <Text variant="small" color={COLORS.textTertiary} align="right">
+                  {realTimeText}
+                </Text>
+              )}
+            </Card>
+          </Pressable>
+        )}
+      </SwipeableRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: 10 },
+  card: { gap: 3 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  title: {
+    flexGrow: 1,
+    flexBasis: 130,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+});
