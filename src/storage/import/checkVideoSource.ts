@@ -19,6 +19,7 @@ export async function checkVideoSource(
   source: VideoSource,
   sizeBytes: number,
 ): Promise<{ status: 'accepted'; durationMs: number } | VideoRejection> {
+  if (sizeBytes === 0) return { status: 'unreadable' };
   const durationMs = await mediaInspector.readVideoDurationMs(source.uri);
   if (durationMs === null) return { status: 'unreadable' };
   if (durationMs < MIN_VIDEO_DURATION_MS) return { status: 'tooShort' };

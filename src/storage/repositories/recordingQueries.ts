@@ -1,4 +1,4 @@
-import { and, eq, inArray, max } from 'drizzle-orm';
+import { and, eq, inArray, max, sql } from 'drizzle-orm';
 
 import { summarizeTake } from '../../domain/analysis/summarizeTake';
 import type { Take, TakeConditions, TakePass, TakeSummary, TapEvent } from '../../domain/take';
@@ -47,6 +47,28 @@ export async function insertUnfinishedTake(
     .onConflictDoNothing();
 }
 
+/**
+ * Passes the events as one JSON parameter, which SQLite unpacks on its own thread. Drizzle's insert
+ * builder does work on the JS thread for every value, and this runs while the user is tapping.
+ */
+async function insertEvents(
+  session: Session,
+  takeId: string,
+  events: readonly TapEvent[],
+): Promise<void> {
+  await session.run(sql`
+    insert into ${tapEvents} (
+      take_id, pass_index, type, video_time_ms,
+      duration_ms, x, y, flick_angle_deg, has_valid_timing
+    )
+    select
+      ${takeId}, value ->> 'passIndex', value ->> 'type', value ->> 'videoTimeMs',
+      value ->> 'durationMs', value ->> 'x', value ->> 'y', value ->> 'flickAngleDeg',
+      value ->> 'hasValidTiming'
+    from json_each(${JSON.stringify(events)})
+  `);
+}
+
 export async function insertBatch(
   session: Session,
   takeId: string,
@@ -59,9 +81,7 @@ export async function insertBatch(
       .where(and(eq(takePasses.takeId, takeId), inArray(takePasses.passIndex, passIndexes)));
     await session.insert(takePasses).values(chunk.map((pass) => ({ ...pass, takeId })));
   }
-  for (const chunk of splitIntoChunks(events)) {
-    await session.insert(tapEvents).values(chunk.map((event) => ({ ...event, takeId })));
-  }
+  await insertEvents(session, takeId, events);
 }
 
 function getEnclosingRange(ranges: readonly TimeRange[]): TimeRange {
