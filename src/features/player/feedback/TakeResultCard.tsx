@@ -3,18 +3,14 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ButtonGroup } from '../../../ui/ButtonGroup';
+import { QueryStatusView } from '../../../components/QueryStatusView';
+import { useReferenceChartQuery, useTakeDetailQuery } from '../../../state/queries';
 import { Dialog } from '../../../ui/Dialog';
 import { IconButton } from '../../../ui/IconButton';
-import { StatusView } from '../../../ui/StatusView';
-import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
 import { useDismissalAction } from '../../../ui/useDismissalAction';
-import { useFormatter } from '../../../ui/useFormatter';
 import { usePractice } from '../usePlayer';
-import { CalibrationOffer } from './CalibrationOffer';
-import { TakeResultSummary } from './TakeResultSummary';
-import { useTakeResult } from './useTakeResult';
+import { TakeResultContent, type TakeResultActions } from './TakeResultContent';
 
 const CARD_WIDTH_PT = 480;
 
@@ -43,7 +39,7 @@ export function TakeResultCard({ takeId, onAgain, onClose }: TakeResultCardProps
       onDismissed={runDeferredAction}
     >
       {takeId !== null && (
-        <TakeResultContent
+        <TakeResultLoader
           takeId={takeId}
           onCalibrate={() => closeWithAction(() => router.push('/calibration'))}
           onReview={() => closeWithAction(() => router.push(`/takes/${takeId}`))}
@@ -61,43 +57,18 @@ export function TakeResultCard({ takeId, onAgain, onClose }: TakeResultCardProps
   );
 }
 
-interface TakeResultContentProps extends Pick<TakeResultCardProps, 'onAgain'> {
-  takeId: string;
-  onCalibrate: () => void;
-  onReview: () => void;
-}
-
-function TakeResultContent({
+function TakeResultLoader({
   takeId,
-  onCalibrate,
-  onReview,
-  onAgain,
-}: TakeResultContentProps): ReactNode {
-  const { formatPercent } = useFormatter();
-  const isTrainerEnabled = usePractice(({ video }) => video.speedTrainer.isEnabled);
-  const result = useTakeResult(takeId);
-  if (result.status === 'loading') return <StatusView status="loading" label="Loading result" />;
+  ...actions
+}: TakeResultActions & { takeId: string }): ReactNode {
+  const videoId = usePractice(({ video }) => video.id);
+  const detailQuery = useTakeDetailQuery(takeId);
+  const chartQuery = useReferenceChartQuery(videoId);
 
-  // The speed trainer chooses the next speed itself.
-  const nextSpeedPct = result.status === 'ready' && !isTrainerEnabled ? result.nextSpeedPct : null;
-  const againLabel = nextSpeedPct === null ? 'Again' : `Again at ${formatPercent(nextSpeedPct)}`;
-  return (
-    <>
-      {result.status === 'ready' ? (
-        <TakeResultSummary {...result} />
-      ) : (
-        <Text>Your take is saved, but its result couldn’t be loaded. Try Review.</Text>
-      )}
-      <CalibrationOffer onPress={onCalibrate} />
-      <ButtonGroup
-        direction="row"
-        actions={[
-          { label: 'Review', variant: 'secondary', onPress: onReview },
-          { label: againLabel, variant: 'primary', onPress: () => onAgain(nextSpeedPct) },
-        ]}
-      />
-    </>
-  );
+  if (!detailQuery.data || !chartQuery.data) {
+    return <QueryStatusView queries={[detailQuery, chartQuery]} subject="your result" />;
+  }
+  return <TakeResultContent detail={detailQuery.data} chart={chartQuery.data} {...actions} />;
 }
 
 const styles = StyleSheet.create({

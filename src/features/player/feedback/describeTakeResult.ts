@@ -1,19 +1,19 @@
+import {
+  getJudgementTitle,
+  listJudgementStats,
+  listOffsetStats,
+  UNTIMED_TAPS_MESSAGE,
+  type TakeStat,
+} from '../../../components/takeStats';
 import { filterAnalysisByPass, type TakeAnalysis } from '../../../domain/analysis/analyzeTake';
 import type { PassJudgement } from '../../../domain/analysis/judgePass';
 import { MAX_SPEED_PCT, SPEED_STEP_PCT } from '../../../domain/speed';
 import type { Take } from '../../../domain/take';
 import type { Formatter } from '../../../ui/createFormatter';
-import { getOffsetColor, getOffsetWord } from '../../../ui/offsetAppearance';
-
-interface ResultStat {
-  value: string;
-  label: string;
-  color?: string;
-}
 
 export interface TakeResultDescription {
   title: string;
-  stats: ResultStat[];
+  stats: TakeStat[];
   /** Sentences that qualify the figures. */
   captions: string[];
   /** What the figures describe: the best pass of a judged take, or else the whole take. */
@@ -35,7 +35,7 @@ export function describeTakeResult(
     };
     return {
       title: 'Take saved',
-      stats: [...listOffsetStats(analysis, formatter), tapCountStat],
+      stats: [...listOffsetStats(analysis.statistics, formatter).slice(0, 2), tapCountStat],
       captions: [...listGridCaptions(analysis), ...listRealTimeCaptions(analysis, formatter)],
       analysis,
       nextSpeedPct: null,
@@ -46,7 +46,7 @@ export function describeTakeResult(
   const passAnalysis = filterAnalysisByPass(analysis, passIndex);
   return {
     title: getJudgementTitle(bestJudgement, formatter),
-    stats: listJudgementStats(bestJudgement, listOffsetStats(passAnalysis, formatter), formatter),
+    stats: listPassStats(bestJudgement, passAnalysis, formatter),
     captions: [
       ...listPassCaptions(bestJudgement, judgements.length, formatter),
       ...listRealTimeCaptions(passAnalysis, formatter),
@@ -56,53 +56,21 @@ export function describeTakeResult(
   };
 }
 
-function getJudgementTitle(
-  { isFullCombo, isComplete, missCount, speedPct }: PassJudgement,
-  { formatCount, formatPercent }: Formatter,
-): string {
-  if (isFullCombo) return `Full combo at ${formatPercent(speedPct)}`;
-  if (!isComplete) return 'Take saved';
-  if (missCount === 0) return 'Too many extra taps';
-  return `${formatCount(missCount, 'note')} from a full combo`;
-}
-
-function listOffsetStats({ statistics }: TakeAnalysis, formatter: Formatter): ResultStat[] {
-  if (statistics === null) return [];
-  const { meanMs, meanAbsoluteMs } = statistics.video;
-  const offsetWord = getOffsetWord(meanMs);
-  return [
-    {
-      value: formatter.formatSignedMs(meanMs),
-      label: offsetWord === null ? 'Mean' : `Mean, ${offsetWord}`,
-      color: getOffsetColor(meanMs),
-    },
-    { value: formatter.formatMs(meanAbsoluteMs), label: 'Mean absolute' },
-  ];
-}
-
-function listJudgementStats(
-  { isFullCombo, hitCount, noteCount, longestCombo, extraCount }: PassJudgement,
-  offsetStats: readonly ResultStat[],
-  { formatNumber }: Formatter,
-): ResultStat[] {
-  const hitStat = {
-    value: `${formatNumber(hitCount)} / ${formatNumber(noteCount)}`,
-    label: 'Notes hit',
-  };
-  if (isFullCombo) return [...offsetStats, hitStat];
-  return [
-    hitStat,
-    { value: formatNumber(longestCombo), label: 'Longest combo' },
-    { value: formatNumber(extraCount), label: extraCount === 1 ? 'Extra tap' : 'Extra taps' },
-    ...offsetStats.slice(0, 1),
-  ];
+function listPassStats(
+  judgement: PassJudgement,
+  { statistics }: TakeAnalysis,
+  formatter: Formatter,
+): TakeStat[] {
+  const offsetStats = listOffsetStats(statistics, formatter);
+  const [hitStat, ...comboStats] = listJudgementStats(judgement, formatter);
+  return judgement.isFullCombo
+    ? [...offsetStats.slice(0, 2), hitStat]
+    : [hitStat, ...comboStats, ...offsetStats.slice(0, 1)];
 }
 
 function listGridCaptions({ basis, offsets }: TakeAnalysis): string[] {
   if (basis.kind !== 'grid') return ['Set the song’s BPM to see how early or late you tap.'];
-  if (offsets.length === 0) {
-    return ['Taps made while paused, in the run-up or just after a speed change aren’t timed.'];
-  }
+  if (offsets.length === 0) return [UNTIMED_TAPS_MESSAGE];
   return basis.isBpmMismatch ? ['Your taps don’t follow this BPM. Check it in Metronome.'] : [];
 }
 
