@@ -1,0 +1,26 @@
+/** A long computation that yields after each step of about a millisecond. */
+export type SlicedTask<Result> = Generator<void, Result, void>;
+
+export interface SliceScheduler {
+  getHostTimeMs(): number;
+  /** Resolves once other work, such as touches and timers, has had the JS thread. */
+  waitForNextSlice(): Promise<void>;
+}
+
+/** Leaves most of a 16 ms frame for the step that crosses the limit and for other work. */
+const SLICE_DURATION_MS = 5;
+
+/** Runs `task` to its end without blocking the JS thread for more than a slice at a time. */
+export async function runInTimeSlices<Result>(
+  task: SlicedTask<Result>,
+  scheduler: SliceScheduler,
+): Promise<Result> {
+  while (true) {
+    await scheduler.waitForNextSlice();
+    const deadlineMs = scheduler.getHostTimeMs() + SLICE_DURATION_MS;
+    do {
+      const step = task.next();
+      if (step.done) return step.value;
+    } while (scheduler.getHostTimeMs() < deadlineMs);
+  }
+}

@@ -1,0 +1,78 @@
+import { getBeatIntervalMs, getBeatTimeMs, type BeatGrid } from '../beatGrid';
+import type { SlicedTask } from '../runInTimeSlices';
+import { findPeakIndexes } from './findPeakIndexes';
+import { foldOnsets } from './foldOnsets';
+import { getContrast } from './getContrast';
+import { interpolateValue } from './interpolateValue';
+import { measureSpectralChange } from './measureSpectralChange';
+import { getDurationMs, getFramePosition, type RhythmFeatures } from './rhythmFeatures';
+
+interface BeatPhase {
+  /** Its first beat is the earliest one in the audio. */
+  grid: BeatGrid;
+  /** The evidence for this grid over the one half a beat away; 0 means none. */
+  offBeatMargin: number;
+}
+
+const BIN_WIDTH_MS = 1;
+/** Weaker peaks of the folded onsets than this fraction of the strongest are not candidates. */
+const MIN_PEAK_RATIO = 0.5;
+/** Accent contrasts are typically a third of spectral change contrasts. */
+const ACCENT_WEIGHT = 3;
+
+/** Returns the root mean square of the spectral flux on the beats of `grid`. */
+function* measureAccent(features: RhythmFeatures, grid: BeatGrid): SlicedTask<number> {
+  const beatCount = Math.floor(getDurationMs(features) / getBeatIntervalMs(grid.bpm));
+  let squaredFluxSum = 0;
+  for (let beatIndex = 0; beatIndex < beatCount; beatIndex += 1) {
+    const position = getFramePosition(features, getBeatTimeMs(grid, beatIndex));
+    // Frames overlap, so an attack raises the level over two of them.
+    const flux =
+      interpolateValue(features.spectralFlux, position - 0.25) +
+      interpolateValue(features.spectralFlux, position + 0.75);
+    squaredFluxSum += flux * flux;
+    yield;
+  }
+  return Math.sqrt(squaredFluxSum / Math.max(beatCount, 1));
+}
+
+/** Returns the times, within the audio's first half beat, at which onsets recur each half beat. */
+function* findOnsetPhasesMs(features: RhythmFeatures, halfBeatMs: number): SlicedTask<number[]> {
+  const profile = yield* foldOnsets(features, halfBeatMs, BIN_WIDTH_MS);
+  const binCount = profile.length;
+  const minStrength = Math.max(...profile) * MIN_PEAK_RATIO;
+  // The profile is circular, so its peaks are those of the middle of three copies.
+  const repeatedProfile = Float32Array.of(...profile, ...profile, ...profile);
+  const peakIndexes = yield* findPeakIndexes(repeatedProfile, binCount / 4);
+  return peakIndexes
+    .map((index) => index - binCount)
+    .filter((binIndex) => binIndex >= 0 && binIndex < binCount && profile[binIndex] >= minStrength)
+    .map((binIndex) => features.startMs + (binIndex / binCount) * halfBeatMs);
+}
+
+/**
+ * Positions the beats of `bpm`. Onsets give the exact times of the half beats, accents rule out
+ * the sixteenths between them, and accents and spectral change choose the beat over the off-beat.
+ */
+export function* findBeatPhase(features: RhythmFeatures, bpm: number): SlicedTask<BeatPhase> {
+  const halfBeatMs = getBeatIntervalMs(bpm) / 2;
+  let best = { firstBeatMs: features.startMs, beatAccent: 0, offBeatAccent: 0 };
+  for (const firstBeatMs of yield* findOnsetPhasesMs(features, halfBeatMs)) {
+    const beatAccent = yield* measureAccent(features, { bpm, firstBeatMs });
+    const offBeatAccent = yield* measureAccent(features, {
+      bpm,
+      firstBeatMs: firstBeatMs + halfBeatMs,
+    });
+    if (beatAccent + offBeatAccent > best.beatAccent + best.offBeatAccent) {
+      best = { firstBeatMs, beatAccent, offBeatAccent };
+    }
+  }
+
+  const { firstBeatMs, beatAccent, offBeatAccent } = best;
+  const changeContrast = yield* measureSpectralChange(features, { bpm, firstBeatMs });
+  const margin = ACCENT_WEIGHT * getContrast(beatAccent, offBeatAccent) + changeContrast;
+  return {
+    grid: { bpm, firstBeatMs: margin >= 0 ? firstBeatMs : firstBeatMs + halfBeatMs },
+    offBeatMargin: Math.abs(margin),
+  };
+}

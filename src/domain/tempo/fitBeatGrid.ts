@@ -1,0 +1,28 @@
+import type { TempoEstimate } from '../audioAnalysis';
+import type { SlicedTask } from '../runInTimeSlices';
+import { findBeatPhase } from './findBeatPhase';
+import { measureGridFit } from './measureGridFit';
+import { getDurationMs, type RhythmFeatures } from './rhythmFeatures';
+
+const MIN_OFF_BEAT_MARGIN = 0.25;
+/** Below this, attacks are too soft or too loosely played to position a grid within 10 ms. */
+const MIN_OVERALL_FIT = 0.5;
+const MIN_WINDOW_FIT_RATIO = 0.15;
+/** Shorter audio reaches the minimums by chance more easily, so they are raised for it. */
+const FULL_EVIDENCE_DURATION_MS = 30_000;
+
+/** Positions a grid of `bpm` on the audio, and decides whether it can be trusted throughout. */
+export function* fitBeatGrid(features: RhythmFeatures, bpm: number): SlicedTask<TempoEstimate> {
+  const { grid, offBeatMargin } = yield* findBeatPhase(features, bpm);
+  const { overallFit, minWindowFit } = yield* measureGridFit(features, bpm);
+  const evidenceRatio = Math.min(1, getDurationMs(features) / FULL_EVIDENCE_DURATION_MS);
+
+  const isOnBeat = offBeatMargin * Math.sqrt(evidenceRatio) >= MIN_OFF_BEAT_MARGIN;
+  const isPrecise = overallFit * evidenceRatio >= MIN_OVERALL_FIT;
+  const isSteady = minWindowFit >= overallFit * MIN_WINDOW_FIT_RATIO;
+  return {
+    bpm,
+    firstBeatMs: Math.round(grid.firstBeatMs),
+    isConfident: isOnBeat && isPrecise && isSteady,
+  };
+}

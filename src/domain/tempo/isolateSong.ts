@@ -1,0 +1,65 @@
+import type { SlicedTask } from '../runInTimeSlices';
+import type { TimeRange } from '../timeRange';
+import { sliceFeatures, type RhythmFeatures } from './rhythmFeatures';
+import { BAND_COUNT, FRAME_INTERVAL_MS } from './SpectrumAnalyzer';
+import { sumValues } from './sumValues';
+
+/** About 28 dB below the mean level. */
+const SILENCE_LEVEL_RATIO = 0.2;
+/** Longer than a rest in a song, shorter than a loading screen. */
+const MIN_SILENCE_DURATION_MS = 1200;
+/** A run of sound shorter than this fraction of the longest is a menu or a results screen. */
+const MIN_SONG_PART_RATIO = 0.25;
+const MIN_SONG_DURATION_MS = 2000;
+/** A steady tone beats against the frame rate, periodically but faintly. Music measures about 0.1. */
+const MIN_MEAN_FLUX = 0.03;
+
+function getLengthMs({ startMs, endMs }: TimeRange): number {
+  return endMs - startMs;
+}
+
+function* findAudibleRanges({ startMs, bandLevels }: RhythmFeatures): SlicedTask<TimeRange[]> {
+  const frameLevels = new Float32Array(bandLevels.length / BAND_COUNT);
+  for (let frameIndex = 0; frameIndex < frameLevels.length; frameIndex += 1) {
+    const startIndex = frameIndex * BAND_COUNT;
+    frameLevels[frameIndex] = sumValues(bandLevels.subarray(startIndex, startIndex + BAND_COUNT));
+    yield;
+  }
+  const silenceLevel = (sumValues(frameLevels) / frameLevels.length) * SILENCE_LEVEL_RATIO;
+
+  const ranges: TimeRange[] = [];
+  for (let frameIndex = 0; frameIndex < frameLevels.length; frameIndex += 1) {
+    if (frameLevels[frameIndex] <= silenceLevel) continue;
+    const timeMs = startMs + frameIndex * FRAME_INTERVAL_MS;
+    const lastRange = ranges.at(-1);
+    if (lastRange !== undefined && timeMs - lastRange.endMs < MIN_SILENCE_DURATION_MS) {
+      lastRange.endMs = timeMs + FRAME_INTERVAL_MS;
+    } else {
+      ranges.push({ startMs: timeMs - FRAME_INTERVAL_MS, endMs: timeMs + FRAME_INTERVAL_MS });
+    }
+    yield;
+  }
+  return ranges;
+}
+
+/**
+ * Returns the song within `range`, without the menu sounds and menu music that silence separates
+ * from it. Null for silence, a steady tone, or too little sound to have a tempo.
+ */
+export function* isolateSong(
+  features: RhythmFeatures,
+  range: TimeRange | null,
+): SlicedTask<RhythmFeatures | null> {
+  const audibleRanges = yield* findAudibleRanges(
+    range === null ? features : sliceFeatures(features, range),
+  );
+  if (audibleRanges.length === 0) return null;
+  const minLengthMs = Math.max(...audibleRanges.map(getLengthMs)) * MIN_SONG_PART_RATIO;
+  const parts = audibleRanges.filter((audibleRange) => getLengthMs(audibleRange) >= minLengthMs);
+  const songRange = { startMs: parts[0].startMs, endMs: parts[parts.length - 1].endMs };
+  if (getLengthMs(songRange) < MIN_SONG_DURATION_MS) return null;
+
+  const song = sliceFeatures(features, songRange);
+  const meanFlux = sumValues(song.spectralFlux) / song.spectralFlux.length;
+  return meanFlux >= MIN_MEAN_FLUX ? song : null;
+}
