@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useCallback, useLayoutEffect, useState, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -41,29 +41,29 @@ export function SwipeableRow({
   isCompact = false,
   children,
 }: SwipeableRowProps): ReactNode {
-  const [swipeable, setSwipeable] = useState<SwipeableMethods | null>(null);
+  const swipeableRef = useRef<SwipeableMethods>(null);
   const [openItemId, setOpenItemId] = useState<string | null>(null);
   const isOpenForOtherItem = openItemId !== null && openItemId !== itemId;
 
   useLayoutEffect(() => {
     if (!isOpenForOtherItem) return;
     // `reset` skips the animation, but only `close` stops the row from intercepting the next tap.
-    swipeable?.reset();
-    swipeable?.close();
-  }, [isOpenForOtherItem, swipeable]);
+    swipeableRef.current?.reset();
+    swipeableRef.current?.close();
+  }, [isOpenForOtherItem]);
 
-  // Swipeable rebuilds its gestures and its ref value whenever these change.
+  // Swipeable rebuilds its gestures whenever these change.
   const markOpen = useCallback(() => setOpenItemId(itemId), [itemId]);
   const markClosed = useCallback(() => setOpenItemId(null), []);
 
   function runAction(action: () => void): void {
-    swipeable?.close();
+    swipeableRef.current?.close();
     action();
   }
 
   return (
     <Swipeable
-      ref={setSwipeable}
+      ref={swipeableRef}
       overshootRight={false}
       onSwipeableWillOpen={markOpen}
       onSwipeableWillClose={markClosed}
@@ -85,16 +85,24 @@ export function SwipeableRow({
         </ActionPanel>
       )}
     >
-      {children({
-        accessibilityActions: ACCESSIBILITY_ACTIONS,
-        onAccessibilityAction: ({ nativeEvent: { actionName } }) => {
+      <RowContent
+        renderRow={children}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) => {
           if (actionName === 'rename') onRename();
           if (actionName === 'delete') onDelete();
-        },
-        onLongPress: () => swipeable?.openRight(),
-      })}
+        }}
+        onLongPress={() => swipeableRef.current?.openRight()}
+      />
     </Swipeable>
   );
+}
+
+function RowContent({
+  renderRow,
+  ...rowActionProps
+}: RowActionProps & { renderRow: SwipeableRowProps['children'] }): ReactNode {
+  return renderRow(rowActionProps);
 }
 
 interface ActionPanelProps {
