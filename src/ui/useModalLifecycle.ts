@@ -15,6 +15,9 @@ interface ModalLifecycle {
   finishDismissal: () => void;
 }
 
+/** iOS reports no dismissal for a modal that it never presented, such as one on a covered screen. */
+const DISMISSAL_TIMEOUT_MS = 1000;
+
 /** Opens a modal after its siblings have gone, and dismisses it after its nested modals. */
 export function useModalLifecycle(isVisible: boolean): ModalLifecycle {
   const modalId = useId();
@@ -41,6 +44,12 @@ export function useModalLifecycle(isVisible: boolean): ModalLifecycle {
     const timeoutId = setTimeout(() => setIsDismissing(true), ANIMATION_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [shouldDismiss]);
+
+  useEffect(() => {
+    if (!isDismissing) return undefined;
+    const timeoutId = setTimeout(() => queue.removeModal(modalId), DISMISSAL_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isDismissing, modalId, queue]);
 
   if (isDismissing && !isPresented) setIsDismissing(false);
 
