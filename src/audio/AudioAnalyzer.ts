@@ -1,8 +1,7 @@
 import { Mutex } from 'async-mutex';
 
-import type { TempoEstimate } from '../domain/audioAnalysis';
+import { isTooLongToAnalyze, type TempoEstimate } from '../domain/audioAnalysis';
 import { Emitter } from '../domain/Emitter';
-import { MAX_ANALYSIS_DURATION_MS } from '../domain/limits';
 import { readAudioStartMs } from '../domain/readAudioStartMs';
 import { runInTimeSlices, type SlicedTask } from '../domain/runInTimeSlices';
 import { alignBpm } from '../domain/tempo/alignBpm';
@@ -16,10 +15,6 @@ import type { Storage } from '../storage/Storage';
 
 export type TempoDetection =
   { status: 'detected'; estimate: TempoEstimate } | { status: 'noBeat' | 'tooLong' };
-
-function isTooLong(video: Video): boolean {
-  return video.durationMs > MAX_ANALYSIS_DURATION_MS;
-}
 
 /** Analyzes videos' audio in time slices, one job at a time, so that decoded audio never adds up. */
 export class AudioAnalyzer {
@@ -51,7 +46,7 @@ export class AudioAnalyzer {
 
   /** Stores the video's waveform and tempo once, and applies a confident grid. */
   async analyzeVideo(video: Video): Promise<void> {
-    if (isTooLong(video)) return;
+    if (isTooLongToAnalyze(video.durationMs)) return;
     const { audioAnalyses, videos } = this.storage;
     await this.runJob(video, async () => {
       if ((await audioAnalyses.getAnalysis(video.id)) !== null) return;
@@ -66,14 +61,14 @@ export class AudioAnalyzer {
 
   /** Detects the tempo of `range`, or of the whole video if it is null. Stores nothing. */
   async detectTempo(video: Video, range: TimeRange | null): Promise<TempoDetection> {
-    if (isTooLong(video)) return { status: 'tooLong' };
+    if (isTooLongToAnalyze(video.durationMs)) return { status: 'tooLong' };
     const estimate = await this.runFeatureJob(video, (features) => estimateTempo(features, range));
     return estimate === null ? { status: 'noBeat' } : { status: 'detected', estimate };
   }
 
   /** Returns the `firstBeatMs` that fits `bpm` to the audio, or null unless the fit is confident. */
   async alignBpm(video: Video, bpm: number, range: TimeRange | null): Promise<number | null> {
-    if (isTooLong(video)) return null;
+    if (isTooLongToAnalyze(video.durationMs)) return null;
     return this.runFeatureJob(video, (features) => alignBpm(features, bpm, range));
   }
 

@@ -1,4 +1,5 @@
 import type { BeatGrid } from './beatGrid';
+import { MAX_ANALYSIS_DURATION_MS } from './limits';
 import type { TimeRange } from './timeRange';
 
 export interface TempoEstimate extends BeatGrid {
@@ -16,6 +17,10 @@ export interface AudioAnalysis {
 
 export const WAVEFORM_PEAK_INTERVAL_MS = 5;
 export const MAX_WAVEFORM_PEAK = 255;
+
+export function isTooLongToAnalyze(durationMs: number): boolean {
+  return durationMs > MAX_ANALYSIS_DURATION_MS;
+}
 
 /**
  * Reduces `range` of `waveform` to `barCount` heights in [0, 1], scaled so that the tallest is 1.

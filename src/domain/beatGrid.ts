@@ -17,7 +17,7 @@ export const MIN_SUBDIVISION_TAP_COUNT = 8;
 const MIN_SUBDIVISION_SCORE = 6;
 /** Passes repeat the same notes, so a chance fit to a wrong BPM also grows with the tap count. */
 const MIN_SUBDIVISION_SCORE_PER_TAP = 0.1;
-const MS_PER_MINUTE = 60_000;
+export const MS_PER_MINUTE = 60_000;
 
 export function getBeatIntervalMs(bpm: number): number {
   return MS_PER_MINUTE / bpm;

@@ -1,6 +1,9 @@
 import type { BeatGrid } from './beatGrid';
 
-/** Origin of a stored beat grid. Automatic detection replaces only `'default'`. */
+/**
+ * Origin of a stored beat grid. Automatic detection replaces only `'default'`. A typed BPM becomes
+ * `'detected'` once it has been aligned to the audio.
+ */
 export type GridSource = 'default' | 'detected' | 'user';
 
 /** The beat grid columns that a Video and a LoopSection share. */

@@ -1,4 +1,5 @@
 import type { TempoEstimate } from '../audioAnalysis';
+import { getGridOffsetVideoMs, type BeatGrid } from '../beatGrid';
 import type { SlicedTask } from '../runInTimeSlices';
 import { findBeatPhase } from './findBeatPhase';
 import { measureGridFit } from './measureGridFit';
@@ -10,6 +11,19 @@ const MIN_OVERALL_FIT = 0.5;
 const MIN_WINDOW_FIT_RATIO = 0.15;
 /** Shorter audio reaches the minimums by chance more easily, so they are raised for it. */
 const FULL_EVIDENCE_DURATION_MS = 30_000;
+const ON_BEAT_TOLERANCE_MS = 10;
+
+/** Returns the first beat that has an onset of above-average strength. */
+function findFirstAudibleBeatMs({ onsets }: RhythmFeatures, grid: BeatGrid): number {
+  const meanStrength = onsets.reduce((sum, { strength }) => sum + strength, 0) / onsets.length;
+  for (const { timeMs, strength } of onsets) {
+    const offsetMs = getGridOffsetVideoMs(grid, timeMs, 1);
+    if (strength >= meanStrength && Math.abs(offsetMs) <= ON_BEAT_TOLERANCE_MS) {
+      return Math.max(timeMs - offsetMs, grid.firstBeatMs);
+    }
+  }
+  return grid.firstBeatMs;
+}
 
 /** Positions a grid of `bpm` on the audio, and decides whether it can be trusted throughout. */
 export function* fitBeatGrid(features: RhythmFeatures, bpm: number): SlicedTask<TempoEstimate> {
@@ -22,7 +36,7 @@ export function* fitBeatGrid(features: RhythmFeatures, bpm: number): SlicedTask<
   const isSteady = minWindowFit >= overallFit * MIN_WINDOW_FIT_RATIO;
   return {
     bpm,
-    firstBeatMs: Math.round(grid.firstBeatMs),
+    firstBeatMs: Math.round(findFirstAudibleBeatMs(features, grid)),
     isConfident: isOnBeat && isPrecise && isSteady,
   };
 }

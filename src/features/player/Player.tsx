@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { usePlayhead } from '../../components/usePlayhead';
 import type { PracticeStore } from '../../state/practiceStore';
+import { MetronomeSheet } from './metronome/MetronomeSheet';
 import type { PlayerSession } from './openPlayerSession';
 import { PlayerMenu } from './overlay/PlayerMenu';
 import { PlayerLayout } from './PlayerLayout';
@@ -33,6 +34,7 @@ export function Player({ playerSession, practiceStore }: PlayerProps): ReactNode
   return (
     <PlayerContext value={contextValue}>
       {hasFailed ? <UnplayableVideo /> : <PlayerLayout />}
+      <MetronomeSheet isVisible={sheetName === 'metronome'} onClose={closeSheet} />
       <SectionsSheet isVisible={sheetName === 'sections'} onClose={closeSheet} />
       <VolumeSheet isVisible={sheetName === 'volume'} onClose={closeSheet} />
       <PlayerMenu isVisible={sheetName === 'menu'} onClose={closeSheet} />

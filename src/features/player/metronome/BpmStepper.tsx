@@ -1,0 +1,84 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BpmDialog } from '../../../components/BpmDialog';
+import { MAX_BPM, MIN_BPM, roundBpm } from '../../../domain/bpm';
+import { clamp } from '../../../domain/clamp';
+import { usePreferences } from '../../../state/usePreferences';
+import { Icon } from '../../../ui/Icon';
+import { Pressable } from '../../../ui/Pressable';
+import { StepButton } from '../../../ui/StepButton';
+import { Text } from '../../../ui/Text';
+import { COLORS, SPACING } from '../../../ui/tokens';
+import { useFormatter } from '../../../ui/useFormatter';
+
+interface BpmStepperProps {
+  bpm: number | null;
+  onChange: (bpm: number) => void;
+}
+
+const PENCIL_SIZE_PT = 14;
+
+/** The first step sets the default BPM while `bpm` is null. Pressing the value opens the keypad. */
+export function BpmStepper({ bpm, onChange }: BpmStepperProps): ReactNode {
+  const { formatBpm, formatNumber } = useFormatter();
+  const defaultBpm = usePreferences(({ settings }) => settings.defaultBpm);
+  const [isTyping, setIsTyping] = useState(false);
+
+  function stepBpm(direction: number): void {
+    onChange(bpm === null ? defaultBpm : clamp(roundBpm(bpm + direction), MIN_BPM, MAX_BPM));
+  }
+
+  return (
+    <View style={styles.row}>
+      <StepButton
+        icon={Minus}
+        label="Decrease BPM"
+        variant="raised"
+        isDisabled={bpm === MIN_BPM}
+        onStep={() => stepBpm(-1)}
+      />
+      <Pressable
+        aria-label={bpm === null ? 'Type BPM' : `Type BPM, ${formatBpm(bpm)}`}
+        onPress={() => setIsTyping(true)}
+        style={styles.value}
+      >
+        <Text
+          variant="hero"
+          color={bpm === null ? COLORS.textTertiary : COLORS.textPrimary}
+          isCompact
+          maxFontSizeMultiplier={1}
+        >
+          {bpm === null ? 'BPM' : formatNumber(bpm)}
+        </Text>
+        <View style={styles.pencil}>
+          <Icon icon={Pencil} sizePt={PENCIL_SIZE_PT} />
+        </View>
+      </Pressable>
+      <StepButton
+        icon={Plus}
+        label="Increase BPM"
+        variant="raised"
+        isDisabled={bpm === MAX_BPM}
+        onStep={() => stepBpm(1)}
+      />
+      <BpmDialog
+        isVisible={isTyping}
+        onClose={() => setIsTyping(false)}
+        title="Song tempo"
+        bpm={bpm}
+        onSubmit={onChange}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', marginTop: SPACING.xs },
+  value: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  // The negative margin keeps the number centered.
+  pencil: { marginLeft: SPACING.xs, marginRight: -PENCIL_SIZE_PT - SPACING.xs },
+});

@@ -1,0 +1,61 @@
+import { useMutation } from '@tanstack/react-query';
+import ChartScatter from 'lucide-react-native/icons/chart-scatter';
+import type { ReactNode } from 'react';
+
+import { useTakeListQuery } from '../../../state/queries';
+import { useRuntime } from '../../../state/useRuntime';
+import { Chip } from '../../../ui/Chip';
+import { ListRow } from '../../../ui/ListRow';
+import { useFormatter } from '../../../ui/useFormatter';
+import { usePractice } from '../usePlayer';
+import { listGovernedTakes, selectGridOwner } from './gridOwner';
+
+/** Stays when the takes are up to date, so that an edit does not move the controls above it. */
+export function EarlierTakesRow(): ReactNode {
+  const { storage } = useRuntime();
+  const { formatCount } = useFormatter();
+  const practiceData = usePractice((data) => data);
+  const { data: takes = [] } = useTakeListQuery(practiceData.video.id);
+
+  const { bpm, firstBeatMs } = selectGridOwner(practiceData);
+  const { subdivision } = practiceData.video;
+  const governedTakes = listGovernedTakes(practiceData, takes);
+  const outdatedTakeIds = governedTakes
+    .filter(
+      (take) =>
+        take.bpm !== bpm || take.firstBeatMs !== firstBeatMs || take.subdivision !== subdivision,
+    )
+    .map((take) => take.id);
+  const applyMutation = useMutation({
+    mutationFn: () => storage.takes.applyGrid(outdatedTakeIds, { bpm, firstBeatMs, subdivision }),
+  });
+
+  if (governedTakes.length === 0) return null;
+  if (bpm === null || outdatedTakeIds.length === 0) {
+    return (
+      <ListRow
+        icon={ChartScatter}
+        title={formatCount(governedTakes.length, 'earlier take')}
+        subtitle={
+          bpm === null ? 'Can be measured once there is a BPM' : 'Measured against this beat'
+        }
+      />
+    );
+  }
+  return (
+    <ListRow
+      icon={ChartScatter}
+      title={formatCount(outdatedTakeIds.length, 'earlier take')}
+      subtitle="Not measured against this beat"
+      trailing={
+        <Chip
+          label="Apply"
+          aria-label="Apply to earlier takes"
+          variant="tinted"
+          isDisabled={applyMutation.isPending}
+          onPress={() => applyMutation.mutate()}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import Pointer from 'lucide-react-native/icons/pointer';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { isValidBpm, roundBpm } from '../../../domain/bpm';
+import { Chip } from '../../../ui/Chip';
+import { SPACING } from '../../../ui/tokens';
+import { usePractice } from '../usePlayer';
+import { BpmStepper } from './BpmStepper';
+import { EstimateCard } from './EstimateCard';
+import type { GridEditor } from './GridEditor';
+import { selectGridOwner } from './gridOwner';
+import { GridStatusLine } from './GridStatusLine';
+import { useGridActivity } from './useGridActivity';
+import { useTapTempo } from './useTapTempo';
+
+const OCTAVE_STEPS = [
+  { ratio: 1 / 2, text: '÷2', label: 'Halve BPM' },
+  { ratio: 2, text: '×2', label: 'Double BPM' },
+];
+
+export function TempoControls({ editor }: { editor: GridEditor }): ReactNode {
+  const owner = usePractice(selectGridOwner);
+  const activity = useGridActivity(editor);
+  const { isTapping, addTap } = useTapTempo((bpm) => editor.setBpm(bpm));
+
+  return (
+    <>
+      {/* A bottom sheet grows upward, so a card above the controls does not move them. */}
+      <EstimateCard editor={editor} activity={activity} />
+      <BpmStepper bpm={owner.bpm} onChange={(bpm) => editor.setBpm(bpm)} />
+      <GridStatusLine tempo={owner} status={isTapping ? 'tapping' : activity.status} />
+      <View style={styles.chips}>
+        {OCTAVE_STEPS.map(({ ratio, text, label }) => {
+          const bpm = roundBpm((owner.bpm ?? 0) * ratio);
+          return (
+            <Chip
+              key={label}
+              label={text}
+              aria-label={label}
+              isDisabled={!isValidBpm(bpm)}
+              onPress={() => editor.setBpm(bpm)}
+            />
+          );
+        })}
+        <Chip
+          label="Tap tempo"
+          icon={Pointer}
+          variant={isTapping ? 'tinted' : 'raised'}
+          onPress={addTap}
+        />
+        <Chip
+          label="Detect"
+          icon={WandSparkles}
+          isDisabled={activity.status === 'detecting'}
+          onPress={() => editor.detectTempo()}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.sm,
+    marginTop: SPACING.sm,
+  },
+});

@@ -1,0 +1,28 @@
+import { findGridSection, type LoopSection } from '../../../domain/loopSection';
+import type { Take } from '../../../domain/take';
+import type { TempoSettings } from '../../../domain/tempoSettings';
+import type { Video } from '../../../domain/video';
+import type { PracticeData } from '../../../state/practiceStore';
+
+/** The section or video whose beat grid is in force, and which the metronome sheet edits. */
+export type GridOwner = LoopSection | Video;
+
+export function selectGridOwner({ video, sections }: PracticeData): GridOwner {
+  return findGridSection(sections, video) ?? video;
+}
+
+export function hasUserFirstBeat({ gridSource, isGridAligned }: TempoSettings): boolean {
+  return gridSource === 'user' && isGridAligned;
+}
+
+/** Returns the takes that would get the grid in force if they were recorded again. */
+export function listGovernedTakes(data: PracticeData, takes: readonly Take[]): Take[] {
+  const gridSection = findGridSection(data.sections, data.video);
+  return takes.filter(
+    (take) => findGridSection(data.sections, { ...take, loopEnabled: true }) === gridSection,
+  );
+}
+
+export function isSection(owner: GridOwner): owner is LoopSection {
+  return 'videoId' in owner;
+}
