@@ -85,6 +85,15 @@ function evaluateSubdivision(): Row[] {
     const timesMs = noteTimesMs.map(() => random.sampleUniform(range.startMs, range.endMs));
     return detectSubdivision(grid, timesMs) === null;
   });
+  const formatMismatchShare = (getBpmRatio: () => number, deviationMs: number): string =>
+    formatShare(
+      windows.map(({ grid, noteTimesMs }) => {
+        const timesMs = noteTimesMs.flatMap((timeMs) =>
+          Array.from({ length: 6 }, () => random.sampleNormal(timeMs, deviationMs)),
+        );
+        return detectSubdivision({ ...grid, bpm: grid.bpm * getBpmRatio() }, timesMs) === null;
+      }),
+    );
   return [
     {
       figure: 'Mean absolute offset within 3 ms, 10 s',
@@ -98,6 +107,14 @@ function evaluateSubdivision(): Row[] {
       baseline: `nearest beat: ${formatMean(beatErrorsMs)}`,
     },
     { figure: 'Random tapping fits no subdivision, 10 s', result: formatShare(rejections) },
+    {
+      figure: 'BPM 3-30% too high rejected, 6 passes',
+      result: formatMismatchShare(() => random.sampleUniform(1.03, 1.3), 12),
+    },
+    ...[12, 20, 28].map((deviationMs) => ({
+      figure: `Right BPM rejected, 6 passes, ${deviationMs} ms deviation`,
+      result: formatMismatchShare(() => 1, deviationMs),
+    })),
   ];
 }
 

@@ -5,6 +5,7 @@ import type { Take } from '../domain/take';
 import { useRuntime } from '../state/useRuntime';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { RenameDialog } from '../ui/RenameDialog';
+import { useDismissalAction } from '../ui/useDismissalAction';
 import { useFormatter } from '../ui/useFormatter';
 
 export interface TakeAction {
@@ -22,6 +23,8 @@ interface TakeDialogsProps {
 export function TakeDialogs({ action, onClose, onDeleted }: TakeDialogsProps): ReactNode {
   const { storage } = useRuntime();
   const { formatCount } = useFormatter();
+  // Deleting can remove the screen that presents the dialog, so it waits for the dismissal.
+  const { deferAction, runDeferredAction } = useDismissalAction();
   const deletion = useMutation({
     mutationFn: (takeId: string) => storage.takes.deleteTake(takeId),
     onSuccess: onDeleted,
@@ -47,7 +50,8 @@ export function TakeDialogs({ action, onClose, onDeleted }: TakeDialogsProps): R
         }
         confirmLabel="Delete take"
         isDestructive
-        onConfirm={() => take && deletion.mutate(take.id)}
+        onConfirm={() => take && deferAction(() => deletion.mutate(take.id))}
+        onDismissed={runDeferredAction}
         onClose={onClose}
       />
     </>

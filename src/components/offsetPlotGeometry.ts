@@ -7,9 +7,9 @@ import { getOffsetColor } from '../ui/offsetAppearance';
 /** Keeps a marker at the limit of either axis inside the plot. */
 const PLOT_INSET_PT = 5;
 const MAX_DOT_RADIUS_PT = 3.2;
-const MIN_DOT_RADIUS_PT = 0.8;
+const MIN_DOT_RADIUS_PT = 1.1;
 /** Share of the plot's area that the dots may cover before they shrink. */
-const MAX_DOT_COVERAGE = 0.06;
+const MAX_DOT_COVERAGE = 0.09;
 /** Gives a diamond about the area of a circle. */
 const DIAMOND_RADIUS_RATIO = 1.4;
 const CROSS_SIZE_PT = 8;

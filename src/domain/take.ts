@@ -23,6 +23,7 @@ export interface TakeConditions extends LoopPoints {
 export interface TakeSummary {
   meanOffsetVideoMs: number | null;
   meanOffsetRealMs: number | null;
+  /** Also null when the taps do not follow the take's BPM. */
   meanAbsoluteOffsetRealMs: number | null;
   /** Highest speed among the complete passes that were a full combo. */
   bestFullComboSpeedPct: number | null;

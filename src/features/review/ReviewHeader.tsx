@@ -12,10 +12,15 @@ import { MenuSheet } from '../../ui/MenuSheet';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SPACING } from '../../ui/tokens';
 import { useGoBack } from '../../ui/useGoBack';
-import { BasisChip } from './BasisChip';
 import { useReview } from './useReview';
 
-export function ReviewHeader({ isOverVideo }: { isOverVideo: boolean }): ReactNode {
+interface ReviewHeaderProps {
+  isOverVideo: boolean;
+  /** Shown beside the title. */
+  accessory: ReactNode;
+}
+
+export function ReviewHeader({ isOverVideo, accessory }: ReviewHeaderProps): ReactNode {
   const { take } = useReview().detail;
   const goBack = useGoBack();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
@@ -45,7 +50,7 @@ export function ReviewHeader({ isOverVideo }: { isOverVideo: boolean }): ReactNo
         </View>
       ) : (
         <ScreenHeader title={take.name}>
-          <BasisChip />
+          {accessory}
           {menuButton}
         </ScreenHeader>
       )}

@@ -23,8 +23,8 @@ import { useReview } from './useReview';
 const MAX_VIDEO_HEIGHT_FRACTION = 0.42;
 const PORTRAIT_STRIP_HEIGHT_PT = 124;
 const LANDSCAPE_STRIP_HEIGHT_FRACTION = 0.3;
-/** A narrower window has no room for the time between the controls. */
-const MIN_INLINE_TIME_WIDTH_PT = 375;
+/** A narrower window has no room for the time between the controls, or a chip beside the title. */
+const MIN_WIDE_WINDOW_PT = { portrait: 375, landscape: 780 };
 const GAP_PT = 10;
 
 /** Both orientations share one tree, so that rotating does not remount the video. */
@@ -36,7 +36,9 @@ export function ReviewLayout(): ReactNode {
 
   const { widthPx, heightPx } = practice.video;
   const videoHeightPt = Math.min((width * heightPx) / widthPx, height * MAX_VIDEO_HEIGHT_FRACTION);
-  const isTimeInline = !isLandscape && !hasLargeText && width >= MIN_INLINE_TIME_WIDTH_PT;
+  const isWide = width >= MIN_WIDE_WINDOW_PT[isLandscape ? 'landscape' : 'portrait'];
+  const isTimeInline = isWide && !hasLargeText;
+  const isBasisInHeader = isTimeInline && !isLandscape;
   const isJudged = takeAnalysis.basis.kind === 'reference';
   const hasStrip = isJudged || takeAnalysis.offsets.length > 0;
 
@@ -44,7 +46,7 @@ export function ReviewLayout(): ReactNode {
     <Screen isFullWidth>
       <View style={[styles.fill, isLandscape && styles.columns]}>
         <View style={isLandscape && styles.videoColumn}>
-          <ReviewHeader isOverVideo={isLandscape} />
+          <ReviewHeader isOverVideo={isLandscape} accessory={isBasisInHeader && <BasisChip />} />
           <View style={isLandscape ? styles.landscapeVideo : { height: videoHeightPt }}>
             <ReplayVideo hasTime={!isTimeInline} />
           </View>
@@ -54,14 +56,20 @@ export function ReviewLayout(): ReactNode {
             </Card>
           )}
         </View>
-        <View style={isLandscape ? styles.sideColumn : [styles.fill, READABLE_WIDTH_STYLE]}>
+        <View
+          style={
+            isLandscape
+              ? [styles.sideColumn, isWide && styles.wideSideColumn]
+              : [styles.fill, READABLE_WIDTH_STYLE]
+          }
+        >
           <View style={!isLandscape && styles.portraitControls}>
             <ReplayControls hasTime={isTimeInline} />
           </View>
           <ScrollView
             contentContainerStyle={[styles.results, !isLandscape && styles.portraitResults]}
           >
-            {isLandscape && <BasisChip />}
+            {!isBasisInHeader && <BasisChip />}
             <GridNoticeCard />
             <SummaryCard>
               {!isLandscape && hasStrip && <ReviewStrip heightPt={PORTRAIT_STRIP_HEIGHT_PT} />}
@@ -69,9 +77,10 @@ export function ReviewLayout(): ReactNode {
             {findings.map((finding) => (
               <FindingCard key={`${finding.kind}-${finding.range.startMs}`} finding={finding} />
             ))}
+            {!isJudged && <ReferenceAction />}
             <BreakdownCards />
             {isJudged && <ReferenceSettings />}
-            <ReferenceAction />
+            {isJudged && <ReferenceAction />}
           </ScrollView>
         </View>
       </View>
@@ -92,12 +101,13 @@ const styles = StyleSheet.create({
   landscapeVideo: { flex: 1, borderRadius: RADII.control, overflow: 'hidden' },
   stripCard: { paddingVertical: SPACING.sm },
   sideColumn: {
-    width: '42%',
+    width: '40%',
     minWidth: 244,
     maxWidth: 400,
     flexDirection: 'column-reverse',
     gap: GAP_PT,
   },
+  wideSideColumn: { minWidth: 334 },
   portraitControls: { paddingHorizontal: GUTTER_PT, paddingVertical: GAP_PT },
   results: { gap: GAP_PT },
   portraitResults: { paddingHorizontal: GUTTER_PT, paddingBottom: GUTTER_PT },

@@ -13,12 +13,12 @@ import { useServices } from '../../state/useServices';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { formatTimeRange } from '../../ui/formatTime';
-import { getOffsetColor } from '../../ui/offsetAppearance';
 import { Pressable } from '../../ui/Pressable';
 import { SwipeableRow } from '../../ui/SwipeableRow';
 import { Text } from '../../ui/Text';
 import { COLORS, SPACING } from '../../ui/tokens';
 import { useFormatter } from '../../ui/useFormatter';
+import { describeMeanOffset } from './describeMeanOffset';
 import { TakeRowStrip } from './TakeRowStrip';
 
 interface TakeRowProps {
@@ -30,25 +30,23 @@ interface TakeRowProps {
 export function TakeRow({ take, chart, onAction }: TakeRowProps): ReactNode {
   const router = useRouter();
   const { hostClock } = useServices();
-  const { formatCount, formatOffset, formatPercent, formatRelativeDateTime } = useFormatter();
-  const { meanOffsetVideoMs, meanOffsetRealMs, bestFullComboSpeedPct } = take.summary;
+  const formatter = useFormatter();
+  const { formatCount, formatPercent, formatRelativeDateTime } = formatter;
+  const { meanOffsetVideoMs, bestFullComboSpeedPct } = take.summary;
 
   const fullComboBadge =
     bestFullComboSpeedPct === null ? null : { icon: Trophy, label: 'Full combo' };
   const badge = isReferenceSource(chart, take.id)
     ? { icon: Star, label: 'Reference' }
     : fullComboBadge;
-  const unmeasuredText = take.bpm === null ? 'No BPM' : 'Not timed';
-  const offsetText = meanOffsetVideoMs === null ? unmeasuredText : formatOffset(meanOffsetVideoMs);
-  const realOffsetText = meanOffsetRealMs === null ? offsetText : formatOffset(meanOffsetRealMs);
-  const realTimeText = realOffsetText === offsetText ? null : `${realOffsetText} in real time`;
+  const mean = describeMeanOffset(take, formatter);
   const dateText = formatRelativeDateTime(take.createdAt, hostClock.getUnixTimeMs());
   const details = [
     formatCount(take.eventCount, 'tap'),
     formatTimeRange(getLoopRange(take) ?? take),
     formatPercent(take.speedPct),
   ];
-  const labelParts = [take.name, badge?.label, offsetText, realTimeText, ...details, dateText];
+  const labelParts = [take.name, badge?.label, mean.text, mean.caption, ...details, dateText];
 
   return (
     <View style={styles.row}>
@@ -71,15 +69,8 @@ export function TakeRow({ take, chart, onAction }: TakeRowProps): ReactNode {
                   </Text>
                   {badge && <Badge {...badge} size="small" />}
                 </View>
-                <Text
-                  variant="heading"
-                  color={
-                    meanOffsetVideoMs === null
-                      ? COLORS.textTertiary
-                      : getOffsetColor(meanOffsetVideoMs)
-                  }
-                >
-                  {offsetText}
+                <Text variant="heading" color={mean.color}>
+                  {mean.text}
                 </Text>
               </View>
               <View style={styles.line}>
@@ -91,9 +82,9 @@ export function TakeRow({ take, chart, onAction }: TakeRowProps): ReactNode {
                 </Text>
               </View>
               {meanOffsetVideoMs !== null && <TakeRowStrip takeId={take.id} chart={chart} />}
-              {realTimeText !== null && (
+              {mean.caption !== null && (
                 <Text variant="small" color={COLORS.textTertiary} align="right">
-                  {realTimeText}
+                  {mean.caption}
                 </Text>
               )}
             </Card>

@@ -17,6 +17,7 @@ import {
   SPACING,
 } from '../../../ui/tokens';
 import { useFormatter } from '../../../ui/useFormatter';
+import { useIsLandscape } from '../../../ui/useIsLandscape';
 import { useReview } from '../useReview';
 import { ReferenceOverlay } from './ReferenceOverlay';
 
@@ -32,6 +33,7 @@ export function ReplayVideo({ hasTime }: { hasTime: boolean }): ReactNode {
   } = useReview();
   const services = useServices();
   const { formatNumber } = useFormatter();
+  const isLandscape = useIsLandscape();
   const { status, isPlaying } = useStore(controller.store);
   const { passIndex } = useStore(replayer.store);
   const effectsRef = useRef<NoteEffectsHandle>(null);
@@ -68,7 +70,7 @@ export function ReplayVideo({ hasTime }: { hasTime: boolean }): ReactNode {
         <NoteEffects ref={effectsRef} />
       </VideoViewport>
       {(hasTime || hasPassNumber) && (
-        <View style={[styles.position, hasTime ? styles.bottomEdge : styles.topEdge]}>
+        <View style={[styles.position, isLandscape ? styles.bottomEdge : styles.topEdge]}>
           {hasTime && <TimeReadout controller={controller} />}
           {hasPassNumber && (
             <Text

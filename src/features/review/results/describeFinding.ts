@@ -18,7 +18,7 @@ export function describeFinding(
     const { note, missCount, nearbyNoteCount } = finding;
     const side = getSide(isMirrored ? 1 - note.x : note.x);
     const nearbyText =
-      nearbyNoteCount > 0 ? `, and often ${formatCount(nearbyNoteCount, 'note')} near it` : '';
+      nearbyNoteCount > 0 ? `, plus ${formatCount(nearbyNoteCount, 'note')} nearby` : '';
     return {
       title: `The ${side} ${note.type} at ${formatVideoTime(note.videoTimeMs)}`,
       detail: `Missed ${formatPassShare(missCount)}${nearbyText}`,
