@@ -100,7 +100,7 @@ export async function createPracticeStore(
   );
 }
 
-/** Returns the tempo settings in force: those of the looped section, or else the video's. */
-export function selectTempoSettings({ video, sections }: PracticeData): TempoSettings {
+/** Returns the owner of the tempo settings in force: the looped section, or else the video. */
+export function selectTempoSettings({ video, sections }: PracticeData): LoopSection | Video {
   return findGridSection(sections, video) ?? video;
 }

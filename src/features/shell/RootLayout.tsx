@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createNoticeStore } from '../../state/noticeStore';
 import { NoticeContext } from '../../state/useNotice';
@@ -30,16 +31,18 @@ export function RootLayout(): ReactNode {
   if (isLoadingFonts) return null;
   return (
     <GestureHandlerRootView style={styles.root}>
-      <NoticeContext value={noticeStore}>
-        {startup.status === 'ready' ? (
-          <RuntimeProvider runtime={startup.runtime}>
-            <RootStack />
-            <NoticeHost />
-          </RuntimeProvider>
-        ) : (
-          <StartupScreen status={startup.status} onRetry={retryStartup} />
-        )}
-      </NoticeContext>
+      <SafeAreaProvider>
+        <NoticeContext value={noticeStore}>
+          {startup.status === 'ready' ? (
+            <RuntimeProvider runtime={startup.runtime}>
+              <RootStack />
+              <NoticeHost />
+            </RuntimeProvider>
+          ) : (
+            <StartupScreen status={startup.status} onRetry={retryStartup} />
+          )}
+        </NoticeContext>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

@@ -1,4 +1,4 @@
-import { useRouter, type ErrorBoundaryProps } from 'expo-router';
+import { useCanGoBack, useRouter, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { ButtonProps } from '../../ui/Button';
@@ -8,6 +8,7 @@ import { StatusView } from '../../ui/StatusView';
 /** Replaces a screen that threw while rendering. The rest of the stack stays mounted. */
 export function ScreenErrorView({ retry }: ErrorBoundaryProps): ReactNode {
   const router = useRouter();
+  const canGoBack = useCanGoBack();
   const retryAction: ButtonProps = { label: 'Try again', onPress: () => void retry() };
   const backAction: ButtonProps = {
     label: 'Go back',
@@ -21,7 +22,7 @@ export function ScreenErrorView({ retry }: ErrorBoundaryProps): ReactNode {
         status="error"
         title="This screen stopped working"
         message="Your videos and saved takes are safe."
-        actions={router.canGoBack() ? [retryAction, backAction] : [retryAction]}
+        actions={canGoBack ? [retryAction, backAction] : [retryAction]}
       />
     </Screen>
   );
