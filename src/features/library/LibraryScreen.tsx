@@ -4,11 +4,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { QueryStatusView } from '../../components/QueryStatusView';
 import { useVideoListQuery } from '../../state/queries';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { ButtonGroup } from '../../ui/ButtonGroup';
 import { Screen } from '../../ui/Screen';
-import { StatusView } from '../../ui/StatusView';
 import { useIsLandscape } from '../../ui/useIsLandscape';
 import { LibraryAds } from './ads/LibraryAds';
 import { LibraryGuide } from './guide/LibraryGuide';
@@ -69,14 +69,8 @@ export function LibraryScreen(): ReactNode {
             </>
           }
         >
-          {videosQuery.isPending && <StatusView status="loading" label="Loading your library" />}
-          {videosQuery.isLoadingError && (
-            <StatusView
-              status="error"
-              title="Couldn’t load your library"
-              message="Your videos and takes are still on this phone."
-              actions={[{ label: 'Try again', onPress: videosQuery.refetch }]}
-            />
+          {videos === undefined && (
+            <QueryStatusView queries={[videosQuery]} subject="your library" />
           )}
           {isEmpty && <LibraryGuide>{!isTallWindow && moreAppsButton}</LibraryGuide>}
           {hasVideos && (

@@ -25,9 +25,6 @@ const STEPS = [
 export function GuideSteps(): ReactNode {
   return (
     <View style={styles.steps}>
-      <Text role="heading" variant="title" style={styles.headline}>
-        Turn the hard part{'\n'}into the easy part
-      </Text>
       {STEPS.map(({ icon, title, text }) => (
         <View key={title} accessible style={styles.step}>
           <IconBadge icon={icon} />
@@ -43,7 +40,6 @@ export function GuideSteps(): ReactNode {
 
 const styles = StyleSheet.create({
   steps: { gap: SPACING.lg },
-  headline: { fontSize: 26, lineHeight: 31 },
   step: { flexDirection: 'row', gap: 14 },
   texts: { flex: 1 },
 });

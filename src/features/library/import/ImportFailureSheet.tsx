@@ -1,8 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { useShowNotice } from '../../../state/useNotice';
-import { useServices } from '../../../state/useServices';
+import { useOpenSystemSettings } from '../../../state/useOpenSystemSettings';
 import { Message } from '../../../ui/Message';
 import { Sheet } from '../../../ui/Sheet';
 import { useDismissalAction } from '../../../ui/useDismissalAction';
@@ -22,21 +20,12 @@ export function ImportFailureSheet({
   onChooseVideo,
   onClose,
 }: ImportFailureSheetProps): ReactNode {
-  const services = useServices();
   const formatter = useFormatter();
-  const showNotice = useShowNotice();
   const { deferAction, runDeferredAction } = useDismissalAction();
-  const { mutate: openSystemSettings } = useMutation({
-    mutationFn: () => services.openSystemSettings(),
-    onError: () =>
-      showNotice({
-        type: 'error',
-        message: 'Settings didn’t open. Open it from your home screen.',
-      }),
-  });
+  const openSystemSettings = useOpenSystemSettings();
   const nextStep =
     failure?.status === 'denied'
-      ? { label: 'Open Settings', action: () => openSystemSettings() }
+      ? { label: 'Open Settings', action: openSystemSettings }
       : { label: 'Choose another video', action: onChooseVideo };
 
   function startNextStep(): void {
