@@ -12,6 +12,7 @@ import { NoteTimeline } from './NoteTimeline';
 import type { ChartEditor } from './useChartEditor';
 
 const MAX_PORTRAIT_VIDEO_HEIGHT_FRACTION = 0.45;
+const TIMELINE_HEIGHT_FRACTION = 0.15;
 
 interface ChartEditorViewProps {
   video: Video;
@@ -29,12 +30,16 @@ export function ChartEditorView({ video, editor, onOpenTakes }: ChartEditorViewP
   );
   const timeline = (
     <Card>
-      <NoteTimeline editor={editor} mirrored={video.mirrored} heightPt={isLandscape ? 56 : 96} />
+      <NoteTimeline
+        editor={editor}
+        mirrored={video.mirrored}
+        heightPt={height * TIMELINE_HEIGHT_FRACTION}
+      />
     </Card>
   );
 
   return (
-    <View style={[styles.fill, isLandscape && styles.columns]}>
+    <View style={[styles.layout, isLandscape && styles.columns]}>
       <View style={isLandscape && styles.videoColumn}>
         <View style={isLandscape ? styles.landscapeVideo : { height: portraitVideoHeightPt }}>
           <NoteFrame video={video} editor={editor} />
@@ -42,7 +47,7 @@ export function ChartEditorView({ video, editor, onOpenTakes }: ChartEditorViewP
         {isLandscape && timeline}
       </View>
       <ScrollView
-        style={styles.fill}
+        style={isLandscape && styles.sideColumn}
         contentContainerStyle={[styles.controls, !isLandscape && styles.portraitControls]}
       >
         <NoteStepper editor={editor} mirrored={video.mirrored} />
@@ -54,9 +59,10 @@ export function ChartEditorView({ video, editor, onOpenTakes }: ChartEditorViewP
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  layout: { flex: 1, paddingTop: SPACING.xs },
   columns: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: GUTTER_PT },
-  videoColumn: { flex: 1.3, gap: SPACING.sm, paddingBottom: SPACING.sm },
+  videoColumn: { flex: 1, gap: SPACING.sm, paddingBottom: SPACING.sm },
+  sideColumn: { flexGrow: 0, width: '43%', maxWidth: 380 },
   landscapeVideo: { flex: 1, overflow: 'hidden', borderRadius: RADII.card },
   controls: { ...READABLE_WIDTH_STYLE, gap: SPACING.sm, paddingBottom: SPACING.sm },
   portraitControls: { paddingTop: SPACING.md, paddingHorizontal: GUTTER_PT },

@@ -1,13 +1,12 @@
 import { useRouter } from 'expo-router';
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
 import Star from 'lucide-react-native/icons/star';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { MirrorButton } from '../../components/MirrorButton';
 import type { PracticeStore } from '../../state/practiceStore';
 import { IconButton } from '../../ui/IconButton';
-import { Chip } from '../../ui/Chip';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { StatusView } from '../../ui/StatusView';
@@ -17,29 +16,24 @@ import { useChartEditor } from './useChartEditor';
 export function ReferenceEditor({ practiceStore }: { practiceStore: PracticeStore }): ReactNode {
   const router = useRouter();
   const { video, actions } = useStore(practiceStore);
-  const editor = useChartEditor(video.id);
+  const editor = useChartEditor(video);
   const hasNotes = editor.chart.notes.length > 0;
   const openTakes = (): void => router.dismissTo(`/videos/${video.id}/takes`);
 
   const header = (
     <ScreenHeader title="Reference notes">
       {editor.hasUndo && (
-        <Chip
+        <IconButton
           label="Undo"
           icon={Undo2}
-          variant="tinted"
           isDisabled={editor.isSaving}
           onPress={editor.undoRemoval}
         />
       )}
       {hasNotes && (
-        <IconButton
-          role="switch"
-          aria-checked={video.mirrored}
-          icon={FlipHorizontal2}
-          label="Mirror"
-          variant={video.mirrored ? 'accent' : 'raised'}
-          onPress={() => actions.updateVideo({ mirrored: !video.mirrored })}
+        <MirrorButton
+          isOn={video.mirrored}
+          onChange={(mirrored) => actions.updateVideo({ mirrored })}
         />
       )}
     </ScreenHeader>

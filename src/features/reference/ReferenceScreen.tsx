@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { QueryStatusView } from '../../components/QueryStatusView';
 import { useReferenceChartQuery } from '../../state/queries';
 import { usePracticeStoreQuery } from '../../state/usePracticeStoreQuery';
 import { Screen } from '../../ui/Screen';
@@ -17,38 +18,17 @@ export function ReferenceScreen(): ReactNode {
     return <ReferenceEditor practiceStore={practiceQuery.data} />;
   }
 
-  function renderStatus(): ReactNode {
-    const failedQueries = [practiceQuery, chartQuery].filter((query) => query.isError);
-    if (failedQueries.length > 0) {
-      return (
-        <StatusView
-          status="error"
-          title="Couldn’t load the notes"
-          message="They are still on this phone."
-          actions={[
-            {
-              label: 'Try again',
-              onPress: () => failedQueries.forEach(({ refetch }) => refetch()),
-            },
-          ]}
-        />
-      );
-    }
-    if (practiceQuery.data === null) {
-      return (
+  return (
+    <Screen isFullWidth header={<ScreenHeader title="Reference notes" />}>
+      {practiceQuery.data === null ? (
         <StatusView
           status="error"
           title="Video not found"
-          message="It is no longer in your library. Go back and choose another."
+          message="It is no longer in your Library. Go back and choose another."
         />
-      );
-    }
-    return <StatusView status="loading" label="Loading reference notes" />;
-  }
-
-  return (
-    <Screen isFullWidth header={<ScreenHeader title="Reference notes" />}>
-      {renderStatus()}
+      ) : (
+        <QueryStatusView queries={[practiceQuery, chartQuery]} subject="the notes" />
+      )}
     </Screen>
   );
 }

@@ -3,7 +3,10 @@ import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
 import { removeReferenceNote } from '../../domain/analysis/chartEdits';
+import { countItemsBefore } from '../../domain/countItemsBefore';
+import { getActiveLoopRange } from '../../domain/loop';
 import { EMPTY_REFERENCE_CHART, type ReferenceChart } from '../../domain/referenceChart';
+import type { Video } from '../../domain/video';
 import { useReferenceChartQuery } from '../../state/queries';
 import { useRuntime } from '../../state/useRuntime';
 
@@ -23,10 +26,12 @@ export interface ChartEditor extends EditorSnapshot {
 }
 
 /** Each edit is stored before it is shown, so a failed write changes nothing. */
-export function useChartEditor(videoId: string): ChartEditor {
+export function useChartEditor(video: Video): ChartEditor {
   const { storage } = useRuntime();
-  const { data: chart = EMPTY_REFERENCE_CHART, refetch } = useReferenceChartQuery(videoId);
-  const [requestedIndex, setRequestedIndex] = useState(0);
+  const { data: chart = EMPTY_REFERENCE_CHART, refetch } = useReferenceChartQuery(video.id);
+  const [requestedIndex, setRequestedIndex] = useState(() =>
+    countItemsBefore(chart.notes, getActiveLoopRange(video)?.startMs ?? 0),
+  );
   const [undoStack, setUndoStack] = useState<EditorSnapshot[]>([]);
   const noteIndex = Math.max(0, Math.min(requestedIndex, chart.notes.length - 1));
 
@@ -35,7 +40,7 @@ export function useChartEditor(videoId: string): ChartEditor {
 
   const { mutate: saveEdit, isPending: isSaving } = useMutation({
     mutationFn: async (edit: EditorSnapshot & { undoStack: EditorSnapshot[] }) => {
-      await storage.references.saveChart(videoId, edit.chart);
+      await storage.references.saveChart(video.id, edit.chart);
       await refetch();
       setRequestedIndex(edit.noteIndex);
       setUndoStack(edit.undoStack);

@@ -8,15 +8,7 @@ import { DividedList } from '../../../ui/DividedList';
 import { ListRow } from '../../../ui/ListRow';
 import { useFormatter } from '../../../ui/useFormatter';
 
-interface LatencyProfileListProps {
-  onSelected: () => void;
-  onCalibrate: () => void;
-}
-
-export function LatencyProfileList({
-  onSelected,
-  onCalibrate,
-}: LatencyProfileListProps): ReactNode {
+export function LatencyProfileList({ onCalibrate }: { onCalibrate: () => void }): ReactNode {
   const { formatMs } = useFormatter();
   const { updateSettings } = usePreferenceActions();
   const activeRoute = usePreferences(({ settings }) => settings.audioRoute);
@@ -28,11 +20,6 @@ export function LatencyProfileList({
     return `Tap delay ${formatMs(profile.inputLatencyMs)} · sound delay ${formatMs(profile.outputLatencyMs)}`;
   }
 
-  function selectRoute(audioRoute: AudioRoute): void {
-    updateSettings({ audioRoute });
-    onSelected();
-  }
-
   return (
     <DividedList>
       {AUDIO_ROUTES.map((audioRoute) => (
@@ -42,7 +29,7 @@ export function LatencyProfileList({
           title={AUDIO_ROUTE_LABELS[audioRoute]}
           subtitle={describeProfile(audioRoute)}
           isSelected={audioRoute === activeRoute}
-          onPress={() => selectRoute(audioRoute)}
+          onPress={() => updateSettings({ audioRoute })}
         />
       ))}
       <ListRow icon={Crosshair} title="Calibrate timing" hasChevron onPress={onCalibrate} />

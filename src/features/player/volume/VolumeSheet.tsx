@@ -1,9 +1,11 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
+import { Chip } from '../../../ui/Chip';
 import { Sheet } from '../../../ui/Sheet';
 import { useDismissalAction } from '../../../ui/useDismissalAction';
 import { LatencyProfileList } from './LatencyProfileList';
+import { MuteLiveSoundsRow } from './MuteLiveSoundsRow';
 import { VolumeList } from './VolumeList';
 
 interface VolumeSheetProps {
@@ -17,8 +19,6 @@ export function VolumeSheet({ isVisible, onClose }: VolumeSheetProps): ReactNode
   const [isChoosingProfile, setIsChoosingProfile] = useState(false);
   if (isChoosingProfile && !isVisible) setIsChoosingProfile(false);
 
-  const showVolumes = (): void => setIsChoosingProfile(false);
-
   function openCalibration(): void {
     deferAction(() => router.navigate('/calibration'));
     onClose();
@@ -27,15 +27,21 @@ export function VolumeSheet({ isVisible, onClose }: VolumeSheetProps): ReactNode
   return (
     <Sheet
       isVisible={isVisible}
-      onClose={isChoosingProfile ? showVolumes : onClose}
+      onClose={onClose}
       onDismissed={runDeferredAction}
       title={isChoosingProfile ? 'Listening on' : 'Volume'}
+      accessory={
+        isChoosingProfile && (
+          <Chip label="Done" variant="tinted" onPress={() => setIsChoosingProfile(false)} />
+        )
+      }
     >
       {isChoosingProfile ? (
-        <LatencyProfileList onSelected={showVolumes} onCalibrate={openCalibration} />
+        <LatencyProfileList onCalibrate={openCalibration} />
       ) : (
         <VolumeList onChooseProfile={() => setIsChoosingProfile(true)} />
       )}
+      <MuteLiveSoundsRow />
     </Sheet>
   );
 }

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { hasHighOutputLatency } from '../../../domain/padSoundMuting';
+import { selectActiveLatencyProfile } from '../../../state/preferencesStore';
+import { usePreferenceActions, usePreferences } from '../../../state/usePreferences';
+import { Divider } from '../../../ui/Divider';
+import { ListRow } from '../../../ui/ListRow';
+import { Toggle } from '../../../ui/Toggle';
+
+const LABEL = 'Mute live tap sounds';
+
+/** Continues a list. It is empty unless the active profile's output latency is high. */
+export function MuteLiveSoundsRow(): ReactNode {
+  const { updateSettings } = usePreferenceActions();
+  const isMuteEnabled = usePreferences(({ settings }) => settings.shouldMuteDelayedPadSounds);
+  const profile = usePreferences(selectActiveLatencyProfile);
+
+  if (!hasHighOutputLatency(profile)) return null;
+  return (
+    <>
+      <Divider />
+      <ListRow
+        title={LABEL}
+        subtitle="You hear them late on this output, which can pull you off the beat."
+        trailing={
+          <Toggle
+            label={LABEL}
+            isOn={isMuteEnabled}
+            onChange={(isOn) => updateSettings({ shouldMuteDelayedPadSounds: isOn })}
+          />
+        }
+      />
+    </>
+  );
+}
