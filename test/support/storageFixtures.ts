@@ -1,5 +1,6 @@
 import type { CustomSound } from '../../src/domain/customSound';
 import type { LoopSection } from '../../src/domain/loopSection';
+import type { Preferences } from '../../src/domain/settings';
 import type { Take, TakeConditions, TakePass, TapEvent } from '../../src/domain/take';
 import { UNSET_TEMPO_SETTINGS } from '../../src/domain/tempoSettings';
 import type { Video } from '../../src/domain/video';
@@ -96,4 +97,10 @@ export async function insertCustomSound(
   services.fileStore.addFile(sound.fileUri, buildSoundFile(sound.durationMs));
   await storage.customSounds.insertSound(sound);
   return sound;
+}
+
+/** Reads as a restart does, so it closes the connection of a running app. */
+export async function readStoredPreferences(services: FakeServices): Promise<Preferences> {
+  const { storage } = await openTestStorage(services);
+  return storage.preferences.getPreferences();
 }
