@@ -10,15 +10,10 @@ import { useRuntime } from '../state/useRuntime';
 import { NoteEffects, type NoteEffectsHandle } from './NoteEffects';
 import { usePadGestures } from './usePadGestures';
 
-interface TapPadProps {
-  onGesture?: GestureListener;
-  isMuted?: boolean;
-}
-
 /** Covers its parent with a transparent surface that plays a sound and an effect for each gesture. */
-export function TapPad({ onGesture, isMuted = false }: TapPadProps): ReactElement {
+export function TapPad({ onGesture }: { onGesture: GestureListener }): ReactElement {
   const { audioMixer, errorReporter } = useRuntime();
-  const isMutedForLatency = usePreferences(shouldMutePadSounds);
+  const isMuted = usePreferences(shouldMutePadSounds);
   const [soundPlayer] = useState(() => new GestureSoundPlayer(audioMixer));
   const effectsRef = useRef<NoteEffectsHandle>(null);
 
@@ -28,9 +23,9 @@ export function TapPad({ onGesture, isMuted = false }: TapPadProps): ReactElemen
   useFocusEffect(activateAudio);
 
   const padProps = usePadGestures((event) => {
-    soundPlayer.playGesture(event, isMuted || isMutedForLatency);
+    soundPlayer.playGesture(event, isMuted);
     effectsRef.current?.showGesture(event);
-    onGesture?.(event);
+    onGesture(event);
     // The audio context does not resume by itself after an interruption.
     if (event.phase === 'start') activateAudio();
   });

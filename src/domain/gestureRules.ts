@@ -1,5 +1,5 @@
 const FLICK_DISTANCE_PT = 30;
-export const FLICK_WINDOW_MS = 150;
+const FLICK_WINDOW_MS = 150;
 export const HOLD_THRESHOLD_MS = 200;
 
 interface TouchSample {

@@ -8,7 +8,6 @@ interface AudioGraphParam {
   value: number;
   setValueAtTime(value: number, audioTimeS: number): unknown;
   linearRampToValueAtTime(value: number, audioTimeS: number): unknown;
-  setTargetAtTime(value: number, audioTimeS: number, timeConstantS: number): unknown;
   cancelScheduledValues(audioTimeS: number): unknown;
 }
 

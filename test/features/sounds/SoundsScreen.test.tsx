@@ -2,14 +2,15 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DEFAULT_NOTE_STYLES } from '../../../src/domain/noteStyle';
 import { buildSoundFile } from '../../fakes/FakeFile';
+import { incrementSlider } from '../../support/incrementSlider';
 import { tapPad } from '../../support/padTouches';
+import { pressControl } from '../../support/pressControl';
+import { advanceTime, createPlatformServices, renderApp } from '../../support/renderApp';
 import {
-  advanceTime,
-  createPlatformServices,
-  flushUpdates,
-  renderApp,
-} from '../../support/renderApp';
-import { insertCustomSound, openTestStorage } from '../../support/storageFixtures';
+  insertCustomSound,
+  openTestStorage,
+  readStoredPreferences,
+} from '../../support/storageFixtures';
 
 const MODAL_TRANSITION_MS = 250;
 
@@ -19,21 +20,18 @@ async function renderSounds(seedStorage = async () => {}) {
   await seedStorage(fixture);
   await renderApp(services, '/sounds');
 
-  async function pressControl(role, name) {
-    await fireEvent.press(screen.getByRole(role, { name }));
+  async function pressAndSettle(name, role) {
+    await pressControl(name, role);
     await advanceTime(services, MODAL_TRANSITION_MS);
   }
   async function addSound(originName) {
-    await pressControl('button', /Change$/);
-    await pressControl('button', 'Add sound');
-    await pressControl('button', originName);
+    await pressAndSettle(/Change$/);
+    await pressAndSettle('Add sound');
+    await pressAndSettle(originName);
   }
-  async function readStoredStyles() {
-    const { storage } = await openTestStorage(services);
-    return (await storage.preferences.getPreferences()).noteStyles;
-  }
+  const readStoredStyles = async () => (await readStoredPreferences(services)).noteStyles;
   const getLastSoundUri = () => services.audioDevice.listPlayedSounds().at(-1).uri;
-  return { services, pressControl, addSound, readStoredStyles, getLastSoundUri };
+  return { services, pressAndSettle, addSound, readStoredStyles, getLastSoundUri };
 }
 
 async function assignCustomTapSound(fixture) {
@@ -42,11 +40,11 @@ async function assignCustomTapSound(fixture) {
 }
 
 test('stores style changes for the selected tab only', async () => {
-  const { pressControl, readStoredStyles } = await renderSounds();
+  const { pressAndSettle, readStoredStyles } = await renderSounds();
 
-  await pressControl('tab', 'Hold');
-  await pressControl('radio', 'Yellow');
-  await pressControl('radio', 'Square');
+  await pressAndSettle('Hold', 'tab');
+  await pressAndSettle('Yellow', 'radio');
+  await pressAndSettle('Square', 'radio');
 
   expect(await readStoredStyles()).toEqual({
     ...DEFAULT_NOTE_STYLES,
@@ -63,51 +61,48 @@ test.each([
     storage.preferences.updateNoteStyle('tap', initial),
   );
 
-  await fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'increment' },
-  });
-  await flushUpdates();
+  await incrementSlider(name);
 
   expect((await readStoredStyles()).tap).toMatchObject(expected);
 });
 
 test('resets the selected tab only', async () => {
-  const { pressControl, readStoredStyles } = await renderSounds(async ({ storage }) => {
+  const { pressAndSettle, readStoredStyles } = await renderSounds(async ({ storage }) => {
     await storage.preferences.updateNoteStyle('tap', { sizePt: 20 });
     await storage.preferences.updateNoteStyle('flick', { sizePt: 20 });
   });
 
-  await pressControl('button', 'Reset');
-  await pressControl('button', 'Reset tap');
+  await pressAndSettle('Reset');
+  await pressAndSettle('Reset tap');
 
   expect(await readStoredStyles()).toMatchObject({ tap: { sizePt: 64 }, flick: { sizePt: 20 } });
 });
 
 test('assigns a built-in sound', async () => {
-  const { pressControl, readStoredStyles } = await renderSounds();
+  const { pressAndSettle, readStoredStyles } = await renderSounds();
 
-  await pressControl('button', 'Tick, Change');
-  await pressControl('radio', /^Drum/);
+  await pressAndSettle('Tick, Change');
+  await pressAndSettle(/^Drum/, 'radio');
 
   expect((await readStoredStyles()).tap.soundRef).toBe('tap-drum');
 });
 
 test('auditions a sound without selecting it', async () => {
-  const { pressControl, getLastSoundUri } = await renderSounds();
+  const { pressAndSettle, getLastSoundUri } = await renderSounds();
 
-  await pressControl('button', 'Tick, Change');
-  await pressControl('button', 'Play Drum');
+  await pressAndSettle('Tick, Change');
+  await pressAndSettle('Play Drum');
 
   expect(getLastSoundUri()).toMatch(/tap-drum\.wav$/);
   expect(screen.getByRole('radio', { name: /^Tick/ })).toBeChecked();
 });
 
 test('plays an added sound on the pad', async () => {
-  const { services, pressControl, addSound, getLastSoundUri } = await renderSounds();
+  const { services, pressAndSettle, addSound, getLastSoundUri } = await renderSounds();
   services.soundPicker.queueSound('Cowbell.wav');
 
   await addSound('Files');
-  await pressControl('button', 'Close sheet');
+  await pressAndSettle('Close sheet');
   await tapPad(services);
 
   expect(getLastSoundUri()).toMatch(/sounds\/id-1\.wav$/);
@@ -146,35 +141,35 @@ test('reports a sound that could not be written', async () => {
 });
 
 test('offers the file picker when music access is denied', async () => {
-  const { services, pressControl, addSound } = await renderSounds();
+  const { services, pressAndSettle, addSound } = await renderSounds();
   services.soundPicker.queueResult({ status: 'denied' });
 
   await addSound('Music library');
-  await pressControl('button', 'Choose a file');
+  await pressAndSettle('Choose a file');
 
   expect(services.soundPicker.openedSources).toEqual(['musicLibrary', 'files']);
 });
 
 test('renames a custom sound', async () => {
-  const { pressControl } = await renderSounds(assignCustomTapSound);
+  const { pressAndSettle } = await renderSounds(assignCustomTapSound);
 
-  await pressControl('button', 'Cowbell, Change');
-  await pressControl('button', 'Rename or delete Cowbell');
-  await pressControl('button', 'Rename');
+  await pressAndSettle('Cowbell, Change');
+  await pressAndSettle('Rename or delete Cowbell');
+  await pressAndSettle('Rename');
   await fireEvent.changeText(screen.getByLabelText('Name'), 'Rimshot');
-  await pressControl('button', 'Save');
+  await pressAndSettle('Save');
 
   expect(screen.getByRole('radio', { name: /^Rimshot/ })).toBeChecked();
 });
 
 test('plays the default sound after the assigned one is deleted', async () => {
-  const { services, pressControl, getLastSoundUri } = await renderSounds(assignCustomTapSound);
+  const { services, pressAndSettle, getLastSoundUri } = await renderSounds(assignCustomTapSound);
 
-  await pressControl('button', 'Cowbell, Change');
-  await pressControl('button', 'Rename or delete Cowbell');
-  await pressControl('button', 'Delete');
-  await pressControl('button', 'Delete sound');
-  await pressControl('button', 'Close sheet');
+  await pressAndSettle('Cowbell, Change');
+  await pressAndSettle('Rename or delete Cowbell');
+  await pressAndSettle('Delete');
+  await pressAndSettle('Delete sound');
+  await pressAndSettle('Close sheet');
   await tapPad(services);
 
   expect(getLastSoundUri()).toMatch(/tap-tick\.wav$/);

@@ -96,6 +96,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     paddingHorizontal: SPACING.sm,
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.overVideo,
+    backgroundColor: COLORS.backdrop,
   },
 });

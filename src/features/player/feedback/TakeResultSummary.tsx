@@ -17,6 +17,8 @@ export function TakeResultSummary({
   analysis,
   isPersonalBest,
 }: TakeResultDescription & { isPersonalBest: boolean }): ReactNode {
+  const statViews = stats.map((stat) => <Stat key={stat.label} {...stat} />);
+
   return (
     <View style={styles.summary}>
       <View style={styles.header}>
@@ -26,9 +28,13 @@ export function TakeResultSummary({
         {isPersonalBest && <Badge icon={Star} label="Your best" />}
       </View>
       <StatRow>
-        {stats.map((stat) => (
-          <Stat key={stat.label} {...stat} />
-        ))}
+        {statViews.slice(0, 2)}
+        {/* The remaining figures wrap together, so four become two rows of two. */}
+        {stats.length > 2 && (
+          <View style={[styles.statGroup, { flexGrow: stats.length - 2 }]}>
+            <StatRow>{statViews.slice(2)}</StatRow>
+          </View>
+        )}
       </StatRow>
       {analysis.offsets.length > 0 && <OffsetStrip analysis={analysis} />}
       {captions.length > 0 && (
@@ -42,6 +48,7 @@ export function TakeResultSummary({
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.md },
+  statGroup: { maxWidth: '100%' },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
