@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { useCallback, type ReactNode } from 'react';
 
+import { QueryStatusView } from '../../components/QueryStatusView';
 import { useDisposable } from '../../components/useDisposable';
 import type { PracticeStore } from '../../state/practiceStore';
 import { usePracticeStoreQuery } from '../../state/usePracticeStoreQuery';
@@ -22,15 +23,7 @@ export function PlayerScreen(): ReactNode {
   if (query.data) return <PlayerSessionLoader key={videoId} practiceStore={query.data} />;
   return (
     <Screen header={<ScreenHeader title="Player" />}>
-      {query.isPending && <StatusView status="loading" />}
-      {query.isError && (
-        <StatusView
-          status="error"
-          title="Couldn’t open this video"
-          message="Its settings couldn’t be read. Nothing was lost."
-          actions={[{ label: 'Try again', onPress: () => void query.refetch() }]}
-        />
-      )}
+      {!query.isSuccess && <QueryStatusView queries={[query]} subject="this video" />}
       {query.isSuccess && (
         <StatusView
           status="empty"

@@ -16,17 +16,19 @@ const MAX_BPM_LENGTH_WITH_ICON = 3;
 
 export function MetronomeCard(): ReactNode {
   const { bpmText, toggleProps, bpmButtonProps } = useMetronomeControls();
-  const valueText = bpmText ?? 'Set';
+  const hasIcon = bpmText === null || bpmText.length <= MAX_BPM_LENGTH_WITH_ICON;
 
   return (
     <ControlCard title="Metronome" accessory={<Toggle {...toggleProps} />}>
       <Pressable {...bpmButtonProps} style={styles.button}>
-        {valueText.length <= MAX_BPM_LENGTH_WITH_ICON && <Icon icon={Metronome} />}
+        {hasIcon && <Icon icon={Metronome} />}
         <Text variant="heading" align="center" isCompact adjustsFontSizeToFit style={styles.value}>
-          {valueText}
-          <Text variant="small" weight="semibold" color={COLORS.textSecondary} isCompact>
-            {' BPM'}
-          </Text>
+          {bpmText ?? 'Set BPM'}
+          {bpmText !== null && (
+            <Text variant="small" weight="semibold" color={COLORS.textSecondary} isCompact>
+              {'  BPM'}
+            </Text>
+          )}
         </Text>
         <Icon icon={ChevronRight} sizePt={18} />
       </Pressable>
