@@ -34,6 +34,7 @@ export class BrowserVideoPlayer
   implements NativeVideoPlayer
 {
   readonly element = document.createElement('video');
+  readonly videoTrack = null;
   audioMixingMode: AudioMixingMode = 'auto';
   scrubbingModeOptions: ScrubbingModeOptions = {};
   /** A video element preserves the pitch by default. */

@@ -5,6 +5,8 @@ export interface FakeVideoTrack {
   widthPx: number;
   heightPx: number;
   frameRateHz: number | null;
+  /** Defaults to `'full'`. */
+  decoderSupport?: 'full' | 'aboveLimits' | 'none';
 }
 
 /** A file with neither track is unreadable as media. */

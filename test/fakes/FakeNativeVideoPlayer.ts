@@ -1,4 +1,9 @@
-import type { AudioMixingMode, ScrubbingModeOptions, VideoPlayerEvents } from 'expo-video';
+import type {
+  AudioMixingMode,
+  ScrubbingModeOptions,
+  VideoPlayerEvents,
+  VideoTrack,
+} from 'expo-video';
 import { EventEmitter } from 'node:events';
 
 import { clamp } from '../../src/domain/clamp';
@@ -26,6 +31,7 @@ export class FakeNativeVideoPlayer implements NativeVideoPlayer {
   audioMixingMode: AudioMixingMode = 'auto';
   preservesPitch: boolean;
   volume = 1;
+  videoTrack: VideoTrack | null = null;
   uri: string | null = null;
   /** Whether playback is requested. It stays true during a seek or a stall. */
   isPlaying = false;
@@ -134,8 +140,10 @@ export class FakeNativeVideoPlayer implements NativeVideoPlayer {
       this.events.emit('sourceLoad', { videoSource: null, availableVideoTracks: [] });
       this.events.emit('statusChange', readyPayload);
     }
-    const availableVideoTracks = [{ frameRate: track.frameRateHz, isSupported: true }];
-    this.events.emit('sourceLoad', { videoSource: { uri }, availableVideoTracks });
+    const { frameRateHz, decoderSupport = 'full' } = track;
+    const nativeTrack = { frameRate: frameRateHz, isSupported: decoderSupport === 'full' };
+    this.videoTrack = decoderSupport === 'none' ? null : (nativeTrack as VideoTrack);
+    this.events.emit('sourceLoad', { videoSource: { uri }, availableVideoTracks: [nativeTrack] });
     if (this.platform === 'android') this.events.emit('statusChange', readyPayload);
   }
 

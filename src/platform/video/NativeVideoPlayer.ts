@@ -11,6 +11,7 @@ export interface NativeVideoPlayer extends Pick<
   | 'preservesPitch'
   | 'release'
   | 'scrubbingModeOptions'
+  | 'videoTrack'
   | 'volume'
 > {
   replaceAsync(uri: string): Promise<void>;

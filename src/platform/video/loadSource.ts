@@ -15,22 +15,27 @@ export interface SourceLoad {
 export function loadSource(player: NativeVideoPlayer, uri: string): SourceLoad {
   let cancel = (): void => {};
   const videoTrack = new Promise<VideoTrack | null>((resolve) => {
-    let loadedTrack: VideoTrack | null = null;
+    let availableTracks: VideoTrack[] | null = null;
     let isReady = false;
 
     const subscriptions = [
       player.addListener('sourceLoad', ({ videoSource, availableVideoTracks }) => {
         // iOS also emits this for the empty source of a new player.
-        if (!videoSource) return;
-        loadedTrack = availableVideoTracks.find((track) => track.isSupported) ?? null;
-        if (loadedTrack === null || isReady) finishLoad(loadedTrack);
+        if (videoSource) availableTracks = availableVideoTracks;
+        finishLoadIfReady();
       }),
       player.addListener('statusChange', ({ status }) => {
         isReady ||= status === 'readyToPlay';
         if (status === 'error') finishLoad(null);
-        else if (isReady && loadedTrack !== null) finishLoad(loadedTrack);
+        else finishLoadIfReady();
       }),
     ];
+
+    function finishLoadIfReady(): void {
+      if (!isReady || availableTracks === null) return;
+      // Android marks a track above the decoder's advertised limits as unsupported, yet plays it.
+      finishLoad(availableTracks.find((track) => track.isSupported) ?? player.videoTrack ?? null);
+    }
 
     function finishLoad(track: VideoTrack | null): void {
       subscriptions.splice(0).forEach((subscription) => subscription.remove());

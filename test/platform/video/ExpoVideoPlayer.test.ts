@@ -13,7 +13,7 @@ describe.each(FAKE_PLATFORMS)('ExpoVideoPlayer on %s', (platform) => {
     const events = [];
     videoPlayer.subscribe((event) => events.push(event));
     const loadResult = await videoPlayer.load(uri);
-    return { hostClock, uri, videoPlayer, nativePlayer, events, loadResult };
+    return { hostClock, fileStore, uri, videoPlayer, nativePlayer, events, loadResult };
   }
 
   test('reports the frame rate of a loaded video', async () => {
@@ -27,6 +27,16 @@ describe.each(FAKE_PLATFORMS)('ExpoVideoPlayer on %s', (platform) => {
 
     expect(await videoPlayer.load('file:///missing.mp4')).toEqual({ status: 'unreadable' });
     expect(events).toEqual([]);
+  });
+
+  test.each([
+    ['aboveLimits', 'loaded'],
+    ['none', 'unreadable'],
+  ])('reports a track whose decoder support is %s as %s', async (decoderSupport, status) => {
+    const { videoPlayer, fileStore } = await createPlayerFixture();
+    const uri = fileStore.addFile('b.mp4', buildVideoFile({ decoderSupport }));
+
+    expect(await videoPlayer.load(uri)).toMatchObject({ status });
   });
 
   test('emits failed for an error after loading', async () => {
