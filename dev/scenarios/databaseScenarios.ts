@@ -20,7 +20,7 @@ const failFirstTakeSave: Scenario = (services) => {
   let hasInsertedEvents = false;
   let hasFailed = false;
   return interceptStatements((sql) => {
-    hasInsertedEvents ||= sql.startsWith('insert into "tap_events"');
+    hasInsertedEvents ||= sql.includes('insert into "tap_events"');
     if (hasFailed || !hasInsertedEvents || !sql.startsWith('update "takes"')) return null;
     hasFailed = true;
     throw new Error('database or disk is full');
