@@ -8,11 +8,11 @@ type TouchEventName = 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel';
 export async function sendPadTouch(
   services: FakeServices,
   eventName: TouchEventName,
-  { identifier = 0, pageX = 100, pageY = 100 } = {},
+  { identifier = 0, pageX = 100, pageY = 100, padLabel = /^Tap pad$/ } = {},
 ) {
   const timestamp = services.hostClock.getHostTimeMs();
   const touch = { identifier, pageX, pageY, timestamp, target: 1 };
-  await fireEvent(screen.getByLabelText('Tap pad'), eventName, {
+  await fireEvent(screen.getByLabelText(padLabel), eventName, {
     nativeEvent: { ...touch, changedTouches: [touch] },
   });
 }

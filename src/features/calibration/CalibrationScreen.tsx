@@ -42,7 +42,6 @@ export function CalibrationScreen(): ReactNode {
           route={stage.route}
           initialProfile={stage.profile}
           isMeasured={stage.isMeasured}
-          onCancel={() => setStage({ name: 'intro' })}
         />
       )}
     </Screen>

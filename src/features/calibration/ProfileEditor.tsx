@@ -21,14 +21,12 @@ interface ProfileEditorProps {
   route: AudioRoute;
   initialProfile: LatencyProfile;
   isMeasured: boolean;
-  onCancel: () => void;
 }
 
 export function ProfileEditor({
   route,
   initialProfile,
   isMeasured,
-  onCancel,
 }: ProfileEditorProps): ReactNode {
   const { storage } = useRuntime();
   const { setLatencyProfile, updateSettings } = usePreferenceActions();
@@ -62,7 +60,6 @@ export function ProfileEditor({
           // A callback passed to mutate does not run once the user has left the screen.
           onPress: () => saveMutation.mutate(undefined, { onSuccess: goBack }),
         },
-        { label: isMeasured ? 'Discard' : 'Cancel', onPress: onCancel },
       ]}
     >
       <Instructions

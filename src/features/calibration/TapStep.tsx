@@ -45,6 +45,7 @@ export function TapStep({ route, source, onComplete }: TapStepProps): ReactNode 
             <Badge
               icon={AUDIO_ROUTE_ICONS[route]}
               label={AUDIO_ROUTE_LABELS[route]}
+              variant="raised"
               size="medium"
             />
             <Text variant="label" color={COLORS.textTertiary}>

@@ -11,7 +11,7 @@ interface StepText {
 
 const PURPOSE_MESSAGES: Record<ClickSource, string> = {
   video: 'This step measures how long after the video’s sound your taps arrive.',
-  metronome: 'This step lines the metronome up with the video’s sound.',
+  metronome: 'This step lines the metronome’s clicks up with the sound of your videos.',
 };
 
 const COMPLETION_TEXTS: Record<ClickSource, Omit<StepText, 'padHint'>> = {
