@@ -1,10 +1,8 @@
+import { CLICK_INTERVAL_MS, CLICK_TRACK_DURATION_MS } from '../../src/domain/calibration';
 import { convertToSampleCount, mixSamples } from './audio/signal';
 import { renderMetronomeClick } from './sounds/renderSound';
 
-const CLICK_INTERVAL_MS = 800;
-
 export const CLICK_TRACK_PATH = 'assets/videos/calibration-clicks.mp4';
-export const CLICK_TRACK_DURATION_MS = 60_000;
 export const CLICK_TIMES_MS = Array.from(
   { length: CLICK_TRACK_DURATION_MS / CLICK_INTERVAL_MS - 1 },
   (_, index) => (index + 1) * CLICK_INTERVAL_MS,

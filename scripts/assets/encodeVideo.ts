@@ -48,7 +48,7 @@ function buildFfmpegArguments(
       '-bf',
       '3',
       '-crf',
-      '28.5',
+      '31.5',
       '-aq-mode',
       '3',
     ],
@@ -56,7 +56,7 @@ function buildFfmpegArguments(
     ['-g', `${frameRateHz}`, '-sc_threshold', '0'],
     // The output of x264 depends on its thread count.
     ['-threads', '2'],
-    ['-c:a', 'aac', '-b:a', '96k', '-movflags', '+faststart', '-bitexact', outputPath],
+    ['-c:a', 'aac', '-b:a', '80k', '-movflags', '+faststart', '-bitexact', outputPath],
   ].flat();
 }
 

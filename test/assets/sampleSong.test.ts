@@ -1,9 +1,11 @@
 import { readFileSync } from 'node:fs';
 
-import { parsePattern, SAMPLE_SONG_NOTES } from '../../scripts/assets/sampleSong/chart';
+import {
+  parsePattern,
+  SAMPLE_SONG_NOTES,
+  SAMPLE_SONG_PATH,
+} from '../../scripts/assets/sampleSong/chart';
 import { SCORE } from '../../scripts/assets/sampleSong/score';
-
-const SAMPLE_SONG_PATH = 'assets/videos/sample-song.mp4';
 
 test('the file is under 3 MB', () => {
   expect(readFileSync(SAMPLE_SONG_PATH).length).toBeLessThan(3_000_000);
