@@ -10,7 +10,6 @@ import { RuntimeContext } from '../../src/state/useRuntime';
 const HIDDEN = { includeHiddenElements: true };
 const FRAME_DURATION_MS = 17;
 
-/** Renders without the router, whose testing library replaces Reanimated with a static mock. */
 async function renderEffects(tapStyle = {}) {
   jest.useFakeTimers();
   const noteStyles = { ...DEFAULT_NOTE_STYLES, tap: { ...DEFAULT_NOTE_STYLES.tap, ...tapStyle } };
