@@ -14,7 +14,7 @@ import {
 } from './passTiming';
 
 /** What the offsets are measured against. */
-export type OffsetBasis = { kind: 'none' } | GridBasis | { kind: 'reference' };
+type OffsetBasis = { kind: 'none' } | GridBasis | { kind: 'reference' };
 
 export interface TakeAnalysis {
   basis: OffsetBasis;

@@ -16,7 +16,7 @@ import {
 /** More extra taps than this fraction of the notes forfeit a full combo. */
 const MAX_EXTRA_FRACTION = 0.1;
 
-export interface NoteVerdict {
+interface NoteVerdict {
   note: ReferenceNote;
   isHit: boolean;
   /** Null when no event matched. A match outside the hit window is a miss with an offset. */
