@@ -38,6 +38,8 @@ export function ImportProgressSheet({ progress, onCancel }: ImportProgressSheetP
 function StepProgress({ step, title, sizeBytes }: VideoImportProgress): ReactNode {
   const { formatBytes } = useFormatter();
   const stepNumber = VIDEO_IMPORT_STEPS.indexOf(step) + 1;
+  // A step reports no progress of its own, so the bar shows its midpoint.
+  const fraction = (stepNumber - 0.5) / VIDEO_IMPORT_STEPS.length;
   return (
     <>
       <View accessible aria-live="polite" style={styles.row}>
@@ -54,7 +56,7 @@ function StepProgress({ step, title, sizeBytes }: VideoImportProgress): ReactNod
           {stepNumber} of {VIDEO_IMPORT_STEPS.length}
         </Text>
       </View>
-      <ProgressBar label="Import progress" fraction={stepNumber / VIDEO_IMPORT_STEPS.length} />
+      <ProgressBar label="Import progress" fraction={fraction} />
     </>
   );
 }

@@ -47,7 +47,7 @@ export function describeImportFailure(
       return {
         icon: HardDrive,
         title: 'Not enough space',
-        message: `This video needs ${formatBytes(failure.requiredBytes)} and your phone has ${formatBytes(failure.freeBytes)} free. Nothing was imported.`,
+        message: `This video needs ${formatBytes(failure.requiredBytes)} and your phone has ${formatBytes(failure.freeBytes)} free. Nothing was imported. Free some space, then try again.`,
       };
     case 'pickerOutOfSpace':
       return {

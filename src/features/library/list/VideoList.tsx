@@ -60,7 +60,7 @@ export function VideoList({
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        ListEmptyComponentStyle={styles.noResults}
         renderItem={({ item: video }) => (
           <VideoRow
             video={video}
@@ -96,6 +96,6 @@ export function VideoList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER_PT, paddingBottom: SPACING.sm },
-  moreApps: { marginTop: 10 },
+  noResults: { padding: SPACING.xxl },
+  moreApps: { marginVertical: 10, marginHorizontal: GUTTER_PT },
 });

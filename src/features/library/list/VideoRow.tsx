@@ -7,7 +7,7 @@ import { formatDuration } from '../../../ui/formatTime';
 import { Pressable } from '../../../ui/Pressable';
 import { SwipeableRow } from '../../../ui/SwipeableRow';
 import { Text } from '../../../ui/Text';
-import { COLORS } from '../../../ui/tokens';
+import { COLORS, GUTTER_PT } from '../../../ui/tokens';
 import { useFormatter } from '../../../ui/useFormatter';
 import { VideoThumbnail } from './VideoThumbnail';
 
@@ -72,7 +72,8 @@ export function VideoRow({
 }
 
 const styles = StyleSheet.create({
-  spacing: { paddingVertical: 10 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  spacing: { paddingVertical: 10, paddingRight: GUTTER_PT },
+  // The left gutter is inside the row, so that a swipe slides it to the edge of the screen.
+  row: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingLeft: GUTTER_PT },
   texts: { flex: 1, gap: 2 },
 });
