@@ -1,15 +1,9 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
-import { useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { Icon } from './Icon';
-import { Pressable } from './Pressable';
-import { Text } from './Text';
-import { COLORS, RADII, SPACING } from './tokens';
+import { Emitter } from '../domain/Emitter';
+import { SwipeActions } from './SwipeActions';
 
 /** Spread onto the row's pressable: they offer the actions without the swipe. */
 type RowActionProps = Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> & {
@@ -26,12 +20,13 @@ interface SwipeableRowProps {
   children: (rowActionProps: RowActionProps) => ReactNode;
 }
 
-const ACTION_WIDTH_PT = 72;
-const ACTIONS_WIDTH_PT = 2 * (ACTION_WIDTH_PT + SPACING.sm);
 const ACCESSIBILITY_ACTIONS = [
   { name: 'rename', label: 'Rename' },
   { name: 'delete', label: 'Delete' },
 ];
+
+/** Emits when a row opens, so that the previously open row closes. */
+const rowOpenings = new Emitter();
 
 /** Reveals Rename and Delete on a left swipe or a long press. */
 export function SwipeableRow({
@@ -43,7 +38,14 @@ export function SwipeableRow({
 }: SwipeableRowProps): ReactNode {
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [openItemId, setOpenItemId] = useState<string | null>(null);
-  const isOpenForOtherItem = openItemId !== null && openItemId !== itemId;
+  const isOpen = openItemId === itemId;
+  const isOpenForOtherItem = openItemId !== null && !isOpen;
+
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    rowOpenings.emit();
+    return rowOpenings.subscribe(() => swipeableRef.current?.close());
+  }, [isOpen]);
 
   useLayoutEffect(() => {
     if (!isOpenForOtherItem) return;
@@ -68,21 +70,13 @@ export function SwipeableRow({
       onSwipeableWillOpen={markOpen}
       onSwipeableWillClose={markClosed}
       renderRightActions={(_progress, translationPt) => (
-        <ActionPanel translationPt={translationPt} isOpen={openItemId === itemId}>
-          <Action
-            icon={Pencil}
-            label="Rename"
-            isCompact={isCompact}
-            onPress={() => runAction(onRename)}
-          />
-          <Action
-            icon={Trash}
-            label="Delete"
-            isCompact={isCompact}
-            isDestructive
-            onPress={() => runAction(onDelete)}
-          />
-        </ActionPanel>
+        <SwipeActions
+          translationPt={translationPt}
+          isOpen={isOpen}
+          isCompact={isCompact}
+          onRename={() => runAction(onRename)}
+          onDelete={() => runAction(onDelete)}
+        />
       )}
     >
       <RowContent
@@ -104,61 +98,3 @@ function RowContent({
 }: RowActionProps & { renderRow: SwipeableRowProps['children'] }): ReactNode {
   return renderRow(rowActionProps);
 }
-
-interface ActionPanelProps {
-  translationPt: SharedValue<number>;
-  isOpen: boolean;
-  children: ReactNode;
-}
-
-/** Moves with the row, so the row needs no opaque background to hide it. */
-function ActionPanel({ translationPt, isOpen, children }: ActionPanelProps): ReactNode {
-  const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: translationPt.get() + ACTIONS_WIDTH_PT }],
-  }));
-  return (
-    <Animated.View aria-hidden={!isOpen} style={[styles.panel, slideStyle]}>
-      {children}
-    </Animated.View>
-  );
-}
-
-interface ActionProps {
-  icon: LucideIcon;
-  label: string;
-  isCompact: boolean;
-  isDestructive?: boolean;
-  onPress: () => void;
-}
-
-function Action({ icon, label, isCompact, isDestructive, onPress }: ActionProps): ReactNode {
-  const color = isDestructive ? COLORS.onDestructive : undefined;
-  return (
-    <Pressable
-      aria-label={label}
-      onPress={onPress}
-      style={[styles.action, isDestructive && styles.destructive, isCompact && styles.compact]}
-    >
-      <Icon icon={icon} color={color} />
-      {!isCompact && (
-        <Text variant="small" weight="semibold" color={color} isCompact>
-          {label}
-        </Text>
-      )}
-    </Pressable>
-  );
-}
-
-const styles = StyleSheet.create({
-  panel: { flexDirection: 'row', gap: SPACING.sm, paddingLeft: SPACING.sm },
-  action: {
-    width: ACTION_WIDTH_PT,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xs,
-    borderRadius: RADII.control,
-    backgroundColor: COLORS.raised,
-  },
-  destructive: { backgroundColor: COLORS.destructive },
-  compact: { marginVertical: 3 },
-});

@@ -42,7 +42,7 @@ export const RADII = { control: 14, card: 20, sheet: 28, pill: 999 } as const;
 
 export const GUTTER_PT = 16;
 export const MIN_TOUCH_TARGET_PT = 44;
-export const MAX_CONTENT_WIDTH_PT = 640;
+const MAX_CONTENT_WIDTH_PT = 640;
 export const ANIMATION_DURATION_MS = 200;
 
 /** Largest text scale inside a control that shares a row with others and cannot wrap. */
