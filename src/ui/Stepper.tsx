@@ -73,7 +73,12 @@ export function Stepper({
             {valueAction.label}
           </Text>
         )}
-        <Text variant={variant === 'raised' ? 'heading' : 'body'} weight="semibold" isCompact>
+        <Text
+          variant={variant === 'raised' ? 'heading' : 'body'}
+          weight="semibold"
+          isCompact
+          adjustsFontSizeToFit
+        >
           {prefix !== undefined && (
             <Text variant="small" weight="semibold" color={COLORS.textSecondary} isCompact>
               {`${prefix}\u2002`}

@@ -44,7 +44,7 @@ export function PausedTopBar({ widthClass }: { widthClass: OverlayWidthClass }):
         </View>
         <View style={[row, trailing]}>
           {widthClass !== 'narrow' && settings}
-          <TakesPill />
+          <TakesPill isIconOnly={widthClass === 'medium'} />
           <IconButton
             icon={Ellipsis}
             label="More"
@@ -58,11 +58,16 @@ export function PausedTopBar({ widthClass }: { widthClass: OverlayWidthClass }):
   );
 }
 
-function TakesPill(): ReactNode {
+function TakesPill({ isIconOnly }: { isIconOnly: boolean }): ReactNode {
   const { takeCountText, openTakes } = useTakesLink();
+  const label = takeCountText === undefined ? 'Takes' : `Takes, ${takeCountText}`;
+
+  if (isIconOnly) {
+    return <IconButton icon={ChartScatter} label={label} variant="overVideo" onPress={openTakes} />;
+  }
   return (
     <Pressable
-      aria-label={takeCountText === undefined ? 'Takes' : `Takes, ${takeCountText}`}
+      aria-label={label}
       onPress={openTakes}
       style={[overlayStyles.pill, overlayStyles.pillButton]}
     >
