@@ -11,7 +11,7 @@ export function createWhoosh(): Signal {
   const sampleNoise = createNoise(2);
   const applyBandpass = createFilter('bandpass', 2.5);
   return (timeS) => {
-    const centerHz = 5200 - 3900 * sampleDecay(0.05, timeS);
+    const centerHz = 5200 - 3600 * sampleDecay(0.05, timeS);
     const tone = 0.12 * sampleSweep(900, 2600, 0.05, timeS);
     return (applyBandpass(sampleNoise(), centerHz) + tone) * Math.exp(-((timeS / 0.05) ** 1.5));
   };
