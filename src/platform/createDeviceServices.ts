@@ -13,7 +13,7 @@ import { getNetworkStateAsync } from 'expo-network';
 import * as SplashScreen from 'expo-splash-screen';
 import * as Sqlite from 'expo-sqlite';
 import * as ExpoVideo from 'expo-video';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import * as AudioApi from 'react-native-audio-api';
 
 import type { MusicLibrary } from '../../modules/music-library/MusicLibrary';
@@ -28,6 +28,7 @@ import { createTouchHandlers } from './createTouchHandlers';
 import { openSqlConnection } from './openSqlConnection';
 import { createSoundPicker } from './pickers/createSoundPicker';
 import { createVideoPicker } from './pickers/createVideoPicker';
+import { waitForPickerDismissal } from './pickers/waitForPickerDismissal';
 import promotedApps from './promotedApps.json';
 import { systemHostClock } from './systemHostClock';
 import { createVideoPlayerBinding } from './video/createVideoPlayerBinding';
@@ -74,14 +75,16 @@ function keepScreenAwake(): Unsubscribe {
 export function createDeviceServices(): Services {
   SplashScreen.preventAutoHideAsync().catch(console.warn);
   const musicLibrary = requireOptionalNativeModule<MusicLibrary>('MusicLibrary');
+  const waitForDismissal = (): Promise<void> =>
+    waitForPickerDismissal(systemHostClock, Platform.OS);
   const mediaLibraries = { video: ExpoVideo, audio: AudioApi, image: ImageManipulator };
 
   return {
     hostClock: systemHostClock,
     fileStore: createFileStore(FileSystem),
     audioDevice: createAudioDevice(AudioApi),
-    videoPicker: createVideoPicker(ImagePicker),
-    soundPicker: createSoundPicker(DocumentPicker, musicLibrary),
+    videoPicker: createVideoPicker(ImagePicker, waitForDismissal),
+    soundPicker: createSoundPicker(DocumentPicker, musicLibrary, waitForDismissal),
     mediaInspector: createMediaInspector(mediaLibraries, systemHostClock),
     adBanner: createNoOpAdBanner(),
     deviceInfo: readDeviceInfo(),

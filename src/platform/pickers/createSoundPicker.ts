@@ -14,17 +14,20 @@ function convertDocumentResult(result: DocumentPicker.DocumentPickerResult): Sou
 export function createSoundPicker(
   documentPicker: Pick<typeof DocumentPicker, 'getDocumentAsync'>,
   musicLibrary: MusicLibrary | null,
+  waitForDismissal: () => Promise<void>,
 ): SoundPicker {
   function pickFromFiles(): Promise<SoundPickResult> {
     return documentPicker
       .getDocumentAsync({ type: 'audio/*', copyToCacheDirectory: true })
-      .then(convertDocumentResult, () => ({ status: 'unreadable' }));
+      .then(convertDocumentResult, () => ({ status: 'unreadable' }) as const)
+      .finally(waitForDismissal);
   }
 
   async function pickFromMusicLibrary(): Promise<SoundPickResult> {
     if (musicLibrary === null) return pickFromFiles();
     if (!(await musicLibrary.requestAccess())) return { status: 'denied' };
     const result = await musicLibrary.pickTrack(MAX_SOUND_SOURCE_DURATION_MS / 1000);
+    await waitForDismissal();
     if (result.status !== 'picked') return result;
     // The extension selects the decoder, and a title can itself end in ".mp3".
     const sound = { uri: result.uri, name: `${result.title}.m4a`, mimeType: 'audio/mp4' };

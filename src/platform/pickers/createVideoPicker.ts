@@ -25,12 +25,16 @@ function convertResult(
 }
 
 /** Requests no permission first, because the system picker needs none on either OS. */
-export function createVideoPicker(imagePicker: PickerLibrary): VideoPicker {
+export function createVideoPicker(
+  imagePicker: PickerLibrary,
+  waitForDismissal: () => Promise<void>,
+): VideoPicker {
   return {
     pickVideo: () =>
       imagePicker
         .launchImageLibraryAsync({ mediaTypes: ['videos'] })
-        .then(convertResult, classifyFailure),
+        .then(convertResult, classifyFailure)
+        .finally(waitForDismissal),
     getPendingResult: () =>
       imagePicker
         .getPendingResultAsync()

@@ -3,6 +3,10 @@ import { createSoundPicker } from '../../../src/platform/pickers/createSoundPick
 const DOCUMENT = { uri: 'file:///cache/1', name: 'no-extension', mimeType: 'audio/mp4' };
 const documentPicker = { getDocumentAsync: async () => ({ canceled: false, assets: [DOCUMENT] }) };
 
+function createPicker(library, musicLibrary) {
+  return createSoundPicker(library, musicLibrary, async () => {});
+}
+
 function createMusicLibrary({ hasAccess = true, durationS = 200 }) {
   return {
     requestAccess: async () => hasAccess,
@@ -14,7 +18,7 @@ function createMusicLibrary({ hasAccess = true, durationS = 200 }) {
 }
 
 test('keeps the MIME type of a file without an extension', async () => {
-  const picker = createSoundPicker(documentPicker, null);
+  const picker = createPicker(documentPicker, null);
 
   expect(await picker.pickFromFiles()).toEqual({ status: 'picked', sound: DOCUMENT });
 });
@@ -22,19 +26,19 @@ test('keeps the MIME type of a file without an extension', async () => {
 test('reports a file that the picker cannot copy as unreadable', async () => {
   const getDocumentAsync = () => Promise.reject(new Error('Failed to read the selected document'));
 
-  expect(await createSoundPicker({ getDocumentAsync }, null).pickFromFiles()).toEqual({
+  expect(await createPicker({ getDocumentAsync }, null).pickFromFiles()).toEqual({
     status: 'unreadable',
   });
 });
 
 test('opens the file picker as the music library on Android', async () => {
-  const picker = createSoundPicker(documentPicker, null);
+  const picker = createPicker(documentPicker, null);
 
   expect(await picker.pickFromMusicLibrary()).toEqual({ status: 'picked', sound: DOCUMENT });
 });
 
 test('returns an exported iOS track', async () => {
-  const picker = createSoundPicker(documentPicker, createMusicLibrary({}));
+  const picker = createPicker(documentPicker, createMusicLibrary({}));
 
   expect(await picker.pickFromMusicLibrary()).toEqual({
     status: 'picked',
@@ -46,7 +50,7 @@ test.each([
   [{ hasAccess: false }, 'denied'],
   [{ durationS: 901 }, 'tooLong'],
 ])('reports an iOS library with %j as %s', async (options, expectedStatus) => {
-  const picker = createSoundPicker(documentPicker, createMusicLibrary(options));
+  const picker = createPicker(documentPicker, createMusicLibrary(options));
 
   expect(await picker.pickFromMusicLibrary()).toEqual({ status: expectedStatus });
 });
