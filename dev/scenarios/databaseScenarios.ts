@@ -32,8 +32,8 @@ export const DATABASE_SCENARIOS: Record<string, Scenario> = {
     throw new Error('file is not a database');
   }),
   'database-newer': interceptStatements((sql) => (sql === 'PRAGMA user_version' ? [[9999]] : null)),
-  'database-slow': ({ openDatabase }) => ({
-    openDatabase: () => simulateSlowOperation().then(openDatabase),
+  'database-slow': ({ openDatabase, hostClock }) => ({
+    openDatabase: () => simulateSlowOperation(hostClock).then(openDatabase),
   }),
   'take-save-fails': failFirstTakeSave,
 };

@@ -31,11 +31,11 @@ export const DEVICE_SCENARIOS: Record<string, Scenario> = {
   'low-space': ({ fileStore }) => ({
     fileStore: { ...fileStore, getFreeSpaceBytes: async () => 1_000_000 },
   }),
-  'slow-import': ({ mediaInspector }) => ({
+  'slow-import': ({ mediaInspector, hostClock }) => ({
     mediaInspector: {
       ...mediaInspector,
       async createThumbnail(uri, videoTimeMs) {
-        await simulateSlowOperation();
+        await simulateSlowOperation(hostClock);
         return mediaInspector.createThumbnail(uri, videoTimeMs);
       },
     },
