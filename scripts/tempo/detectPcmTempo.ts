@@ -5,7 +5,7 @@ import { extractAudioFeatures } from '../../src/domain/tempo/extractAudioFeature
 import { ANALYSIS_SAMPLE_RATE_HZ } from '../../src/domain/tempo/sampleRate';
 
 /** Its clock never advances, so a task runs in one slice. */
-export const SINGLE_SLICE_SCHEDULER: SliceScheduler = {
+const SINGLE_SLICE_SCHEDULER: SliceScheduler = {
   getHostTimeMs: () => 0,
   waitForNextSlice: () => Promise.resolve(),
 };

@@ -4,21 +4,16 @@ import { openAsBlob } from 'node:fs';
 import { resolve } from 'node:path';
 
 import type { TempoEstimate } from '../../src/domain/audioAnalysis';
-import { MAX_ANALYSIS_DURATION_MS } from '../../src/domain/limits';
 import { readAudioStartMs } from '../../src/domain/readAudioStartMs';
-import { ANALYSIS_SAMPLE_RATE_HZ, convertSamplesToMs } from '../../src/domain/tempo/sampleRate';
+import { ANALYSIS_SAMPLE_RATE_HZ } from '../../src/domain/tempo/sampleRate';
 import { decodeAudio } from './decodeAudio';
 import { detectPcmTempo } from './detectPcmTempo';
 
-const MAX_DURATION_S = MAX_ANALYSIS_DURATION_MS / 1000;
 const NO_ESTIMATE = { bpm: null, firstBeatMs: null, isConfident: false };
 
 async function detectFileTempo(filePath: string): Promise<TempoEstimate | null> {
-  const samples = decodeAudio(filePath, ANALYSIS_SAMPLE_RATE_HZ, MAX_DURATION_S + 1);
+  const samples = decodeAudio(filePath, ANALYSIS_SAMPLE_RATE_HZ);
   if (samples === null) return null;
-  if (Math.round(convertSamplesToMs(samples.length) / 1000) > MAX_DURATION_S) {
-    throw new RangeError(`duration must be at most ${MAX_DURATION_S} s`);
-  }
   const blob = await openAsBlob(filePath);
   const startMs = await readAudioStartMs(
     async (offsetBytes, lengthBytes) =>

@@ -1,5 +1,8 @@
+import { getBeatIntervalMs, getGridOffsetVideoMs } from '../beatGrid';
 import type { SlicedTask } from '../runInTimeSlices';
 import type { TimeRange } from '../timeRange';
+import { estimateCoarseTempo, isOctaveEquivalent } from './estimateCoarseTempo';
+import { findBeatPhase } from './findBeatPhase';
 import { fitBeatGrid } from './fitBeatGrid';
 import { isolateSong } from './isolateSong';
 import { refineBpm } from './refineBpm';
@@ -17,9 +20,26 @@ export function* alignBpm(
   const song = yield* isolateSong(features, range);
   if (song === null) return null;
 
-  const songBpm = yield* refineBpm(song, bpm);
-  if (Math.abs(songBpm / bpm - 1) * getDurationMs(song) > MAX_DRIFT_MS) return null;
+  // Onsets also fold sharply at 2/3 or 4/3 of the tempo, though those beats are not the song's.
+  const coarseTempo = yield* estimateCoarseTempo(song.spectralFlux);
+  const coarseBpm = [coarseTempo.bpm, ...coarseTempo.alternativeBpms].find((candidateBpm) =>
+    isOctaveEquivalent(bpm, candidateBpm),
+  );
+  if (coarseBpm === undefined) return null;
 
-  const { firstBeatMs, isConfident } = yield* fitBeatGrid(song, bpm);
-  return isConfident ? firstBeatMs : null;
+  // At half tempo the off-beat is a beat too, so a slower `bpm` is fitted at the song's own octave.
+  const tempoRatio = 2 ** Math.max(0, Math.round(Math.log2(coarseBpm / bpm)));
+  const fittedBpm = bpm * tempoRatio;
+  const songBpm = yield* refineBpm(song, fittedBpm);
+  if (Math.abs(songBpm / fittedBpm - 1) * getDurationMs(song) > MAX_DRIFT_MS) return null;
+
+  const { firstBeatMs, isConfident } = yield* fitBeatGrid(song, fittedBpm);
+  if (!isConfident) return null;
+
+  // A slower `bpm` skips some of the song's beats, so it starts on one that is accented.
+  const { grid } = yield* findBeatPhase(song, bpm);
+  const offsetMs = getGridOffsetVideoMs(grid, firstBeatMs, 1);
+  const songBeatMs = getBeatIntervalMs(fittedBpm);
+  const skippedBeatCount = (tempoRatio - Math.round(offsetMs / songBeatMs)) % tempoRatio;
+  return Math.round(firstBeatMs + skippedBeatCount * songBeatMs);
 }

@@ -3,6 +3,7 @@ import type { SlicedTask } from '../runInTimeSlices';
 import { autocorrelateFlux } from './autocorrelateFlux';
 import { interpolateValue } from './interpolateValue';
 import { FRAME_INTERVAL_MS } from './SpectrumAnalyzer';
+import { sumValues } from './sumValues';
 
 interface TempoCandidate {
   bpm: number;
@@ -11,8 +12,8 @@ interface TempoCandidate {
 }
 
 interface CoarseTempo extends TempoCandidate {
-  /** Periodicity of the best tempo that is not `bpm`, its half or its double. */
-  runnerUpPeriodicity: number;
+  /** Tempos, other than the half and double of `bpm`, that explain the audio about as well. */
+  alternativeBpms: number[];
 }
 
 /** One octave, which holds most rhythm game songs and the half or double of the others. */
@@ -20,6 +21,10 @@ const MIN_SEARCH_BPM = 104.5;
 const MAX_SEARCH_BPM = 2 * MIN_SEARCH_BPM;
 const SEARCH_STEP_RATIO = 1.0005;
 const SAME_TEMPO_TOLERANCE_OCTAVES = 0.02;
+const MAX_RUNNER_UP_RATIO = 0.9;
+/** A beat of three sixteenths or three eighths. */
+const TRIPLET_TEMPO_RATIOS = [4 / 3, 2 / 3];
+const MIN_TRIPLET_CORRELATION_RATIO = 1.02;
 /** Below this ratio of the correlations at one and two beats, every other beat is empty. */
 const MIN_BEAT_CORRELATION_RATIO = 0.2;
 
@@ -39,13 +44,29 @@ function getPeriodicity(correlations: Float32Array, bpm: number): number {
   return correlationSum / METRICAL_LEVELS_BEATS.length;
 }
 
-function isOctaveEquivalent(leftBpm: number, rightBpm: number): boolean {
+export function isOctaveEquivalent(leftBpm: number, rightBpm: number): boolean {
   const distanceOctaves = Math.log2(leftBpm / rightBpm);
   return Math.abs(distanceOctaves - Math.round(distanceOctaves)) < SAME_TEMPO_TOLERANCE_OCTAVES;
 }
 
 function findMostPeriodic(candidates: readonly TempoCandidate[]): TempoCandidate {
   return candidates.reduce((best, next) => (next.periodicity > best.periodicity ? next : best));
+}
+
+function getMeanBeatCorrelation(correlations: Float32Array, bpm: number): number {
+  const beatCount = Math.floor(MAX_LAG_MS / getBeatIntervalMs(bpm));
+  const beatCorrelations = new Float32Array(beatCount).map((_, index) =>
+    getCorrelation(correlations, bpm, index + 1),
+  );
+  return sumValues(beatCorrelations) / beatCount;
+}
+
+/** Even triplets read as eighths or sixteenths of `bpm`, but repeat better in groups of three. */
+function listTripletBpms(correlations: Float32Array, bpm: number): number[] {
+  const minCorrelation = getMeanBeatCorrelation(correlations, bpm) * MIN_TRIPLET_CORRELATION_RATIO;
+  return TRIPLET_TEMPO_RATIOS.map((ratio) => bpm * ratio).filter(
+    (tripletBpm) => getMeanBeatCorrelation(correlations, tripletBpm) > minCorrelation,
+  );
 }
 
 /**
@@ -66,12 +87,11 @@ export function* estimateCoarseTempo(spectralFlux: Float32Array): SlicedTask<Coa
   const runnerUp = findMostPeriodic(
     candidates.filter((candidate) => !isOctaveEquivalent(candidate.bpm, bpm)),
   );
+  const alternativeBpms = listTripletBpms(correlations, bpm);
+  if (runnerUp.periodicity > periodicity * MAX_RUNNER_UP_RATIO) alternativeBpms.push(runnerUp.bpm);
+
   const hasEveryBeat =
     getCorrelation(correlations, bpm, 1) >=
     getCorrelation(correlations, bpm, 2) * MIN_BEAT_CORRELATION_RATIO;
-  return {
-    bpm: hasEveryBeat ? bpm : bpm / 2,
-    periodicity,
-    runnerUpPeriodicity: runnerUp.periodicity,
-  };
+  return { bpm: hasEveryBeat ? bpm : bpm / 2, periodicity, alternativeBpms };
 }

@@ -7,9 +7,8 @@ import { isolateSong } from './isolateSong';
 import { refineBpm } from './refineBpm';
 import type { RhythmFeatures } from './rhythmFeatures';
 
-/** In standard errors of an autocorrelation. Noise and speech score below 2, songs above 6. */
+/** In standard errors of an autocorrelation. Noise and speech score below 2. */
 const MIN_PERIODICITY_Z_SCORE = 3;
-const MAX_RUNNER_UP_RATIO = 0.9;
 
 /** Returns the beat grid of `range`, or of all the audio if it is null. Null without a beat. */
 export function* estimateTempo(
@@ -19,10 +18,9 @@ export function* estimateTempo(
   const song = yield* isolateSong(features, range);
   if (song === null) return null;
 
-  const { bpm, periodicity, runnerUpPeriodicity } = yield* estimateCoarseTempo(song.spectralFlux);
+  const { bpm, periodicity, alternativeBpms } = yield* estimateCoarseTempo(song.spectralFlux);
   if (periodicity * Math.sqrt(song.spectralFlux.length) < MIN_PERIODICITY_Z_SCORE) return null;
 
   const estimate = yield* fitBeatGrid(song, yield* refineBpm(song, bpm));
-  const isTempoDistinct = runnerUpPeriodicity <= periodicity * MAX_RUNNER_UP_RATIO;
-  return { ...estimate, isConfident: estimate.isConfident && isTempoDistinct };
+  return { ...estimate, isConfident: estimate.isConfident && alternativeBpms.length === 0 };
 }

@@ -31,15 +31,14 @@ function advanceFrame(
   frameIndex: number,
 ): void {
   const startIndex = frameIndex * HOP_SAMPLE_COUNT;
-  frameSamples.copyWithin(0, HOP_SAMPLE_COUNT);
-  frameSamples.set(
-    channels[0].subarray(startIndex, startIndex + HOP_SAMPLE_COUNT),
-    HOP_SAMPLE_COUNT,
+  const [firstHop, ...otherHops] = channels.map((channel) =>
+    channel.subarray(startIndex, startIndex + HOP_SAMPLE_COUNT),
   );
-  for (const channel of channels.slice(1)) {
-    for (let index = 0; index < HOP_SAMPLE_COUNT; index += 1) {
-      frameSamples[HOP_SAMPLE_COUNT + index] += channel[startIndex + index];
-    }
+  const mixedHop = frameSamples.copyWithin(0, HOP_SAMPLE_COUNT).subarray(HOP_SAMPLE_COUNT);
+  const { length } = mixedHop;
+  mixedHop.set(firstHop);
+  for (const hop of otherHops) {
+    for (let index = 0; index < length; index += 1) mixedHop[index] += hop[index];
   }
 }
 
@@ -52,9 +51,10 @@ function writeEnvelopes(
   let previousSample = frameSamples[HOP_SAMPLE_COUNT - 1];
   for (let blockIndex = 0; blockIndex < BLOCKS_PER_HOP; blockIndex += 1) {
     const startIndex = HOP_SAMPLE_COUNT + blockIndex * BLOCK_SAMPLE_COUNT;
+    const endIndex = startIndex + BLOCK_SAMPLE_COUNT;
     let peak = 0;
     let trebleEnergy = 0;
-    for (let index = startIndex; index < startIndex + BLOCK_SAMPLE_COUNT; index += 1) {
+    for (let index = startIndex; index < endIndex; index += 1) {
       const sample = frameSamples[index];
       // The first difference is a high-pass filter. Bass swells too slowly to time an attack.
       const difference = sample - previousSample;

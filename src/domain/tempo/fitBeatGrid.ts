@@ -1,11 +1,11 @@
 import type { TempoEstimate } from '../audioAnalysis';
-import { getGridOffsetVideoMs, type BeatGrid } from '../beatGrid';
+import { getBeatIntervalMs, getBeatTimeMs, type BeatGrid } from '../beatGrid';
 import type { SlicedTask } from '../runInTimeSlices';
 import { findBeatPhase } from './findBeatPhase';
 import { measureGridFit } from './measureGridFit';
 import { getDurationMs, type RhythmFeatures } from './rhythmFeatures';
 
-const MIN_OFF_BEAT_MARGIN = 0.25;
+const MIN_OFF_BEAT_MARGIN = 0.3;
 /** Below this, attacks are too soft or too loosely played to position a grid within 10 ms. */
 const MIN_OVERALL_FIT = 0.5;
 const MIN_WINDOW_FIT_RATIO = 0.15;
@@ -13,14 +13,18 @@ const MIN_WINDOW_FIT_RATIO = 0.15;
 const FULL_EVIDENCE_DURATION_MS = 30_000;
 const ON_BEAT_TOLERANCE_MS = 10;
 
-/** Returns the first beat that has an onset of above-average strength. */
-function findFirstAudibleBeatMs({ onsets }: RhythmFeatures, grid: BeatGrid): number {
+/** Returns the first of two beats in a row with strong onsets. One alone can be a menu sound. */
+function* findFirstAudibleBeatMs({ onsets }: RhythmFeatures, grid: BeatGrid): SlicedTask<number> {
   const meanStrength = onsets.reduce((sum, { strength }) => sum + strength, 0) / onsets.length;
+  let previousBeatIndex: number | null = null;
   for (const { timeMs, strength } of onsets) {
-    const offsetMs = getGridOffsetVideoMs(grid, timeMs, 1);
-    if (strength >= meanStrength && Math.abs(offsetMs) <= ON_BEAT_TOLERANCE_MS) {
-      return Math.max(timeMs - offsetMs, grid.firstBeatMs);
+    const beatIndex = Math.round((timeMs - grid.firstBeatMs) / getBeatIntervalMs(grid.bpm));
+    const isOnBeat = Math.abs(timeMs - getBeatTimeMs(grid, beatIndex)) <= ON_BEAT_TOLERANCE_MS;
+    if (isOnBeat && beatIndex >= 0 && strength >= meanStrength) {
+      if (previousBeatIndex === beatIndex - 1) return getBeatTimeMs(grid, previousBeatIndex);
+      previousBeatIndex = beatIndex;
     }
+    yield;
   }
   return grid.firstBeatMs;
 }
@@ -28,7 +32,7 @@ function findFirstAudibleBeatMs({ onsets }: RhythmFeatures, grid: BeatGrid): num
 /** Positions a grid of `bpm` on the audio, and decides whether it can be trusted throughout. */
 export function* fitBeatGrid(features: RhythmFeatures, bpm: number): SlicedTask<TempoEstimate> {
   const { grid, offBeatMargin } = yield* findBeatPhase(features, bpm);
-  const { overallFit, minWindowFit } = yield* measureGridFit(features, bpm);
+  const { overallFit, minWindowFit } = yield* measureGridFit(features, grid);
   const evidenceRatio = Math.min(1, getDurationMs(features) / FULL_EVIDENCE_DURATION_MS);
 
   const isOnBeat = offBeatMargin * Math.sqrt(evidenceRatio) >= MIN_OFF_BEAT_MARGIN;
@@ -36,7 +40,7 @@ export function* fitBeatGrid(features: RhythmFeatures, bpm: number): SlicedTask<
   const isSteady = minWindowFit >= overallFit * MIN_WINDOW_FIT_RATIO;
   return {
     bpm,
-    firstBeatMs: Math.round(findFirstAudibleBeatMs(features, grid)),
+    firstBeatMs: Math.round(yield* findFirstAudibleBeatMs(features, grid)),
     isConfident: isOnBeat && isPrecise && isSteady,
   };
 }

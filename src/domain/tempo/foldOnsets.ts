@@ -5,10 +5,6 @@ import { sumValues } from './sumValues';
 const SMOOTHING_RADIUS_BINS = 5;
 const ONSETS_PER_STEP = 2048;
 
-export function getBinIndex(elapsedMs: number, periodMs: number, binCount: number): number {
-  return Math.round((elapsedMs / periodMs) * binCount) % binCount;
-}
-
 /** Applies a circular triangular filter. */
 function smoothProfile(profile: Float32Array): Float32Array {
   const binCount = profile.length;
@@ -35,7 +31,7 @@ export function* foldOnsets(
   const strengths = new Float32Array(binCount);
   for (let index = 0; index < onsets.length; index += 1) {
     const { timeMs, strength } = onsets[index];
-    strengths[getBinIndex(timeMs - startMs, periodMs, binCount)] += strength;
+    strengths[Math.round(((timeMs - startMs) / periodMs) * binCount) % binCount] += strength;
     if (index % ONSETS_PER_STEP === 0) yield;
   }
   const profile = smoothProfile(strengths);

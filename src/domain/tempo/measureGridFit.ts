@@ -1,35 +1,37 @@
-import { getBeatIntervalMs } from '../beatGrid';
+import { getBeatIntervalMs, getGridOffsetVideoMs, type BeatGrid } from '../beatGrid';
 import type { SlicedTask } from '../runInTimeSlices';
-import { foldOnsets, getBinIndex } from './foldOnsets';
 import { getDurationMs, type RhythmFeatures } from './rhythmFeatures';
 import { sumValues } from './sumValues';
 
-/** A fit is how much more often onsets recur at their phase of the beat than by chance (0). */
+/** A fit is how much more often onsets fall on beats and off-beats than by chance (0). */
 interface GridFit {
   overallFit: number;
   /** The lowest fit of any WINDOW_DURATION_S. It is near 0 across a tempo change or a pause. */
   minWindowFit: number;
 }
 
-const BIN_WIDTH_MS = 2;
+/** An onset's closeness falls from 1 on a grid line to 0 at this distance. */
+const MAX_OFFSET_MS = 12;
 const WINDOW_DURATION_S = 8;
 /** A window with weaker onsets than this fraction of the mean has no beat to contradict the grid. */
 const MIN_WINDOW_WEIGHT_RATIO = 0.25;
 
-export function* measureGridFit(features: RhythmFeatures, bpm: number): SlicedTask<GridFit> {
-  const beatIntervalMs = getBeatIntervalMs(bpm);
-  const profile = yield* foldOnsets(features, beatIntervalMs, BIN_WIDTH_MS);
+export function* measureGridFit(features: RhythmFeatures, grid: BeatGrid): SlicedTask<GridFit> {
+  const chanceCloseness = MAX_OFFSET_MS / (getBeatIntervalMs(grid.bpm) / 2);
 
   // Both hold one sum for each second.
   const weights = new Float32Array(Math.ceil(getDurationMs(features) / 1000));
   const weightedFits = new Float32Array(weights.length);
   for (const { timeMs, strength } of features.onsets) {
-    const elapsedMs = timeMs - features.startMs;
-    const fit = profile[getBinIndex(elapsedMs, beatIntervalMs, profile.length)] - 1;
+    const closeness = Math.max(
+      0,
+      1 - Math.abs(getGridOffsetVideoMs(grid, timeMs, 2)) / MAX_OFFSET_MS,
+    );
+    const elapsedS = Math.floor((timeMs - features.startMs) / 1000);
     // Squaring lets attacks outweigh the many small ripples of sustained sounds.
     const weight = strength * strength;
-    weights[Math.floor(elapsedMs / 1000)] += weight;
-    weightedFits[Math.floor(elapsedMs / 1000)] += weight * fit;
+    weights[elapsedS] += weight;
+    weightedFits[elapsedS] += weight * (closeness / chanceCloseness - 1);
     yield;
   }
 

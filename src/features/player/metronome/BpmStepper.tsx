@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginTop: SPACING.xs },
   value: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   // The negative margin keeps the number centered.
-  pencil: { marginLeft: SPACING.xs, marginRight: -PENCIL_SIZE_PT - SPACING.xs },
+  pencil: { marginLeft: SPACING.sm, marginRight: -PENCIL_SIZE_PT - SPACING.sm },
 });

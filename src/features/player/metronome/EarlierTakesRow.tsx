@@ -2,13 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 import ChartScatter from 'lucide-react-native/icons/chart-scatter';
 import type { ReactNode } from 'react';
 
+import { selectTempoSettings } from '../../../state/practiceStore';
 import { useTakeListQuery } from '../../../state/queries';
 import { useRuntime } from '../../../state/useRuntime';
 import { Chip } from '../../../ui/Chip';
 import { ListRow } from '../../../ui/ListRow';
 import { useFormatter } from '../../../ui/useFormatter';
 import { usePractice } from '../usePlayer';
-import { listGovernedTakes, selectGridOwner } from './gridOwner';
+import { listGovernedTakes } from './gridOwner';
 
 /** Stays when the takes are up to date, so that an edit does not move the controls above it. */
 export function EarlierTakesRow(): ReactNode {
@@ -17,7 +18,7 @@ export function EarlierTakesRow(): ReactNode {
   const practiceData = usePractice((data) => data);
   const { data: takes = [] } = useTakeListQuery(practiceData.video.id);
 
-  const { bpm, firstBeatMs } = selectGridOwner(practiceData);
+  const { bpm, firstBeatMs } = selectTempoSettings(practiceData);
   const { subdivision } = practiceData.video;
   const governedTakes = listGovernedTakes(practiceData, takes);
   const outdatedTakeIds = governedTakes

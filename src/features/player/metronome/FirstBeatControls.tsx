@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getBeatGrid } from '../../../domain/tempoSettings';
+import { selectTempoSettings } from '../../../state/practiceStore';
 import { Pressable, type PressableProps } from '../../../ui/Pressable';
 import { SectionLabel } from '../../../ui/SectionLabel';
 import { Stepper } from '../../../ui/Stepper';
@@ -11,7 +12,6 @@ import { useFormatter } from '../../../ui/useFormatter';
 import { usePlayer, usePractice } from '../usePlayer';
 import { BeatWaveform } from './BeatWaveform';
 import type { GridEditor } from './GridEditor';
-import { selectGridOwner } from './gridOwner';
 
 function ActionButton({ children, ...props }: PressableProps): ReactNode {
   return (
@@ -26,7 +26,7 @@ function ActionButton({ children, ...props }: PressableProps): ReactNode {
 export function FirstBeatControls({ editor }: { editor: GridEditor }): ReactNode {
   const { formatVideoTime } = useFormatter();
   const { controller } = usePlayer().session;
-  const owner = usePractice(selectGridOwner);
+  const owner = usePractice(selectTempoSettings);
   const { firstBeatMs, isGridAligned } = owner;
   const grid = getBeatGrid(owner);
 

@@ -8,8 +8,8 @@ import type { TempoSettings } from '../../../domain/tempoSettings';
 import type { TimeRange } from '../../../domain/timeRange';
 import type { Video } from '../../../domain/video';
 import type { CancelTimer, HostClock } from '../../../services/HostClock';
-import type { PracticeStore } from '../../../state/practiceStore';
-import { hasUserFirstBeat, isSection, selectGridOwner, type GridOwner } from './gridOwner';
+import { selectTempoSettings, type PracticeStore } from '../../../state/practiceStore';
+import { hasUserFirstBeat, isSection, type GridOwner } from './gridOwner';
 
 export type GridActivity =
   | { status: 'idle' | 'aligning' | 'detecting' | 'noBeat' | 'tooLong' }
@@ -47,17 +47,21 @@ export class GridEditor {
 
   constructor(private readonly options: GridEditorOptions) {}
 
-  /** Aligns the new BPM to the audio, unless the first beat is the user's or is still on a beat. */
+  /** Aligns the new BPM to the audio, unless the user has placed the first beat. */
   setBpm(bpm: number): void {
     const owner = this.getOwner();
-    const isSameBeat =
-      owner.isGridAligned && [bpm, bpm * 2, bpm / 2].some((value) => value === owner.bpm);
-    if (isSameBeat || hasUserFirstBeat(owner)) {
+    if (hasUserFirstBeat(owner)) {
       this.updateTempo(owner, { bpm });
       return;
     }
+    const isStillAligned =
+      owner.isGridAligned && [bpm, bpm * 2, bpm / 2].some((value) => value === owner.bpm);
     const activity: GridActivity = { status: 'aligning' };
-    this.updateTempo(owner, { bpm, gridSource: 'user', isGridAligned: false }, activity);
+    this.updateTempo(
+      owner,
+      isStillAligned ? { bpm } : { bpm, gridSource: 'user', isGridAligned: false },
+      activity,
+    );
     this.cancelAlignmentTimer = this.options.hostClock.startTimer(ALIGNMENT_DELAY_MS, () => {
       const alignment = this.options.audioAnalyzer.alignBpm(
         this.getVideo(),
@@ -80,7 +84,7 @@ export class GridEditor {
     this.updateTempo(this.getOwner(), { firstBeatMs: 0, gridSource: 'user', isGridAligned: false });
   }
 
-  /** Applies a confident estimate. An unsure one, or one that would replace the user's values, is offered. */
+  /** Applies a confident estimate, but only offers one that is unsure or replaces user values. */
   detectTempo(): void {
     const owner = this.getOwner();
     const activity: GridActivity = { status: 'detecting' };
@@ -147,7 +151,7 @@ export class GridEditor {
   }
 
   private getOwner(): GridOwner {
-    return selectGridOwner(this.options.practiceStore.getState());
+    return selectTempoSettings(this.options.practiceStore.getState());
   }
 
   /** Null for the whole video. */

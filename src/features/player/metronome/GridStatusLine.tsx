@@ -23,6 +23,7 @@ const STATUS_MESSAGES: Partial<Record<GridStatus, string>> = {
   tapping: 'Keep tapping on the beat',
   detecting: 'Finding the beat…',
   aligning: 'Lining up with the song…',
+  auditioning: 'Trying this BPM',
   noBeat: 'No beat found. Type the BPM or tap the tempo.',
   tooLong: `Detect needs a video of ${MAX_ANALYSIS_DURATION_MS / MS_PER_MINUTE} minutes or less. Type the BPM or tap the tempo.`,
 };

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 
 import { findSelectedSection, type LoopSection } from '../../../domain/loopSection';
 import { UNSET_TEMPO_SETTINGS } from '../../../domain/tempoSettings';
+import { selectTempoSettings } from '../../../state/practiceStore';
 import { usePreferences } from '../../../state/usePreferences';
 import { ListRow } from '../../../ui/ListRow';
 import { Toggle } from '../../../ui/Toggle';
 import { usePractice, usePracticeActions } from '../usePlayer';
 import type { GridEditor } from './GridEditor';
-import { selectGridOwner } from './gridOwner';
 
 /** Shows the selected section, and a section around the loop whose grid is in force. */
 export function SectionGridRows({ editor }: { editor: GridEditor }): ReactNode {
@@ -16,7 +16,7 @@ export function SectionGridRows({ editor }: { editor: GridEditor }): ReactNode {
   const defaultBpm = usePreferences(({ settings }) => settings.defaultBpm);
   const sections = usePractice((data) => data.sections);
   const selectedSection = usePractice((data) => findSelectedSection(data.sections, data.video));
-  const owner = usePractice(selectGridOwner);
+  const owner = usePractice(selectTempoSettings);
 
   function addOwnGrid(section: LoopSection): void {
     // A section's grid is in force only while it loops.

@@ -4,13 +4,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isValidBpm, roundBpm } from '../../../domain/bpm';
+import { selectTempoSettings } from '../../../state/practiceStore';
 import { Chip } from '../../../ui/Chip';
 import { SPACING } from '../../../ui/tokens';
+import { useIsLandscape } from '../../../ui/useIsLandscape';
 import { usePractice } from '../usePlayer';
 import { BpmStepper } from './BpmStepper';
 import { EstimateCard } from './EstimateCard';
 import type { GridEditor } from './GridEditor';
-import { selectGridOwner } from './gridOwner';
 import { GridStatusLine } from './GridStatusLine';
 import { useGridActivity } from './useGridActivity';
 import { useTapTempo } from './useTapTempo';
@@ -21,14 +22,16 @@ const OCTAVE_STEPS = [
 ];
 
 export function TempoControls({ editor }: { editor: GridEditor }): ReactNode {
-  const owner = usePractice(selectGridOwner);
+  const owner = usePractice(selectTempoSettings);
   const activity = useGridActivity(editor);
   const { isTapping, addTap } = useTapTempo((bpm) => editor.setBpm(bpm));
+  const isSideSheet = useIsLandscape();
+  // The card goes on the side toward which the sheet grows, so it never moves a control in use.
+  const estimateCard = <EstimateCard editor={editor} activity={activity} />;
 
   return (
     <>
-      {/* A bottom sheet grows upward, so a card above the controls does not move them. */}
-      <EstimateCard editor={editor} activity={activity} />
+      {!isSideSheet && estimateCard}
       <BpmStepper bpm={owner.bpm} onChange={(bpm) => editor.setBpm(bpm)} />
       <GridStatusLine tempo={owner} status={isTapping ? 'tapping' : activity.status} />
       <View style={styles.chips}>
@@ -44,19 +47,22 @@ export function TempoControls({ editor }: { editor: GridEditor }): ReactNode {
             />
           );
         })}
-        <Chip
-          label="Tap tempo"
-          icon={Pointer}
-          variant={isTapping ? 'tinted' : 'raised'}
-          onPress={addTap}
-        />
-        <Chip
-          label="Detect"
-          icon={WandSparkles}
-          isDisabled={activity.status === 'detecting'}
-          onPress={() => editor.detectTempo()}
-        />
+        <View style={styles.chipPair}>
+          <Chip
+            label="Tap tempo"
+            icon={Pointer}
+            variant={isTapping ? 'tinted' : 'raised'}
+            onPress={addTap}
+          />
+          <Chip
+            label="Detect"
+            icon={WandSparkles}
+            isDisabled={activity.status === 'detecting'}
+            onPress={() => editor.detectTempo()}
+          />
+        </View>
       </View>
+      {isSideSheet && estimateCard}
     </>
   );
 }
@@ -69,4 +75,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     marginTop: SPACING.sm,
   },
+  chipPair: { flexDirection: 'row', gap: SPACING.sm },
 });

@@ -7,10 +7,6 @@ import type { PracticeData } from '../../../state/practiceStore';
 /** The section or video whose beat grid is in force, and which the metronome sheet edits. */
 export type GridOwner = LoopSection | Video;
 
-export function selectGridOwner({ video, sections }: PracticeData): GridOwner {
-  return findGridSection(sections, video) ?? video;
-}
-
 export function hasUserFirstBeat({ gridSource, isGridAligned }: TempoSettings): boolean {
   return gridSource === 'user' && isGridAligned;
 }

@@ -2,17 +2,18 @@ import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { isTooLongToAnalyze } from '../../../domain/audioAnalysis';
+import { selectTempoSettings } from '../../../state/practiceStore';
 import { useAudioAnalysisQuery } from '../../../state/queries';
 import { useRuntime } from '../../../state/useRuntime';
 import { usePractice } from '../usePlayer';
 import type { GridActivity, GridEditor } from './GridEditor';
-import { isSection, selectGridOwner } from './gridOwner';
+import { isSection } from './gridOwner';
 
 /** Returns the editor's activity or, while it has none, the outcome of the automatic analysis. */
 export function useGridActivity(editor: GridEditor): GridActivity {
   const { audioAnalyzer } = useRuntime();
   const videoId = usePractice(({ video }) => video.id);
-  const owner = usePractice(selectGridOwner);
+  const owner = usePractice(selectTempoSettings);
   const { ownerId, activity } = useStore(editor.store);
   const { data: analysis } = useAudioAnalysisQuery(videoId);
   const isAnalyzing = useSyncExternalStore(audioAnalyzer.subscribe, () =>

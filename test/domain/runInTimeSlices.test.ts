@@ -1,0 +1,43 @@
+import { runInTimeSlices } from '../../src/domain/runInTimeSlices';
+
+function createFixture() {
+  let hostTimeMs = 0;
+  const sliceStartTimesMs = [];
+  const scheduler = {
+    getHostTimeMs: () => hostTimeMs,
+    waitForNextSlice: async () => sliceStartTimesMs.push(hostTimeMs),
+  };
+  function* runMillisecondSteps(stepCount) {
+    for (let index = 0; index < stepCount; index += 1) {
+      hostTimeMs += 1;
+      yield;
+    }
+    return stepCount;
+  }
+  return { scheduler, sliceStartTimesMs, runMillisecondSteps };
+}
+
+test('resolves with the result of the task', async () => {
+  const { scheduler, runMillisecondSteps } = createFixture();
+
+  expect(await runInTimeSlices(runMillisecondSteps(12), scheduler)).toBe(12);
+});
+
+test('releases the thread after each 5 ms of steps', async () => {
+  const { scheduler, sliceStartTimesMs, runMillisecondSteps } = createFixture();
+
+  await runInTimeSlices(runMillisecondSteps(12), scheduler);
+
+  expect(sliceStartTimesMs).toEqual([0, 5, 10]);
+});
+
+test('rejects with the error of the task', async () => {
+  function* throwAfterStep() {
+    yield;
+    throw new Error('step failed');
+  }
+
+  await expect(runInTimeSlices(throwAfterStep(), createFixture().scheduler)).rejects.toThrow(
+    'step failed',
+  );
+});
