@@ -9,7 +9,7 @@ export type AdConsent = 'unknown' | 'personalized' | 'nonPersonalized';
 export const HIT_WINDOWS_REAL_MS = [40, 60, 120] as const;
 
 /** Strictness: the largest absolute offset at which a matched note is a hit. */
-export type HitWindowRealMs = (typeof HIT_WINDOWS_REAL_MS)[number];
+type HitWindowRealMs = (typeof HIT_WINDOWS_REAL_MS)[number];
 
 export interface Settings {
   /** 0 to 100. */

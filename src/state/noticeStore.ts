@@ -5,7 +5,7 @@ import type { CancelTimer, HostClock } from '../services/HostClock';
 const NOTICE_DURATION_MS = 4500;
 
 /** A short message that appears above the current screen and dismisses itself. */
-export interface Notice {
+interface Notice {
   message: string;
   type?: 'info' | 'error';
   action?: { label: string; onPress: () => void };

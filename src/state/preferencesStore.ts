@@ -17,7 +17,7 @@ export interface PreferenceActions {
   reloadSoundRefs: () => Promise<void>;
 }
 
-export interface PreferencesState extends Preferences {
+interface PreferencesState extends Preferences {
   actions: PreferenceActions;
 }
 

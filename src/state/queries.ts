@@ -6,7 +6,6 @@ import type { AudioRoute } from '../domain/latencyProfile';
 import type { LoopSection } from '../domain/loopSection';
 import type { ReferenceChart } from '../domain/referenceChart';
 import type { Take, TakeDetail } from '../domain/take';
-import type { Video } from '../domain/video';
 import type { VideoListItem } from '../storage/repositories/VideoRepository';
 import type { Storage, StorageTopic } from '../storage/Storage';
 import { useRuntime } from './useRuntime';
@@ -22,10 +21,6 @@ function useRepositoryQuery<Topic extends StorageTopic, Data>(
 
 export function useVideoListQuery(): UseQueryResult<VideoListItem[]> {
   return useRepositoryQuery(['videos', 'list'], (videos) => videos.listVideos());
-}
-
-export function useVideoQuery(videoId: string): UseQueryResult<Video | null> {
-  return useRepositoryQuery(['videos', 'detail', videoId], (videos) => videos.getVideo(videoId));
 }
 
 export function useTakeListQuery(videoId: string): UseQueryResult<Take[]> {

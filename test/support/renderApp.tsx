@@ -5,6 +5,10 @@ import { Platform } from 'react-native';
 import { ServicesContext } from '../../src/state/useServices';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 
+// The router's testing library mocks Reanimated without the shared-value listeners that swipeable
+// rows use.
+jest.dontMock('react-native-reanimated');
+
 const { setImmediate: setRealImmediate } = jest.requireActual('node:timers');
 
 /** Start-up, a screen's query and the queries that depend on it each need one render. */

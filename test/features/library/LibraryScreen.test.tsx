@@ -11,9 +11,6 @@ import {
 } from '../../support/renderApp';
 import { insertTake, insertVideo, openTestStorage } from '../../support/storageFixtures';
 
-// The router's Reanimated mock lacks the shared-value listeners that a swipeable row uses.
-jest.dontMock('react-native-reanimated');
-
 const MS_PER_DAY = 86_400_000;
 const ROW_LABEL_PATTERN = /, \d+:\d\d, /;
 

@@ -7,9 +7,6 @@ import { createPlatformServices, flushUpdates, renderApp } from '../../support/r
 import { PORTRAIT_SIZE, setWindowSize } from '../../support/setWindowSize';
 import { insertVideo, openTestStorage, type StorageFixture } from '../../support/storageFixtures';
 
-// The router's testing library installs a Reanimated mock that swipeable rows cannot run on.
-jest.dontMock('react-native-reanimated');
-
 export async function createPlayerFixture(video: Partial<Video> = {}) {
   const fixture = await openTestStorage(createPlatformServices());
   return { ...fixture, video: await insertVideo(fixture, video) };

@@ -12,9 +12,6 @@ import {
 } from '../../support/storageFixtures';
 import { buildReferenceChart, buildTakePass, buildTapEvents } from '../../support/takeBuilders';
 
-// expo-router's testing library mocks Reanimated, and swipeable rows need real shared values.
-jest.dontMock('react-native-reanimated');
-
 const NOTES_MS = [11_000, 12_000];
 const CHORUS_RANGE = { startMs: 10_000, endMs: 16_000 };
 
