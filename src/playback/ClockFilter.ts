@@ -1,4 +1,7 @@
-const DEFAULT_WINDOW_MS = 2000;
+const WINDOW_MS = 2000;
+/** The shortest window that holds enough samples to include a fresh one. */
+const MIN_WINDOW_MS = 1000;
+const HISTORY_MS = 30_000;
 
 interface ClockSample {
   hostTimeMs: number;
@@ -7,7 +10,7 @@ interface ClockSample {
 }
 
 /**
- * Maps host time to a clock whose readings can be stale but are never early. The recent sample
+ * Maps host time to a clock whose readings can be stale but are never early. The sample of a window
  * that is furthest ahead is therefore the most accurate; an average would run behind.
  */
 export class ClockFilter {
@@ -23,19 +26,39 @@ export class ClockFilter {
     this.addSample(hostTimeMs, clockTimeMs);
   }
 
-  /** `hostTimeMs` must be taken after the read, so that a slow read only looks stale. */
-  addSample(hostTimeMs: number, clockTimeMs: number, windowMs = DEFAULT_WINDOW_MS): void {
-    this.samples = this.samples.filter((sample) => hostTimeMs - sample.hostTimeMs < windowMs);
+  /**
+   * `hostTimeMs` must be taken after the read, so that a slow read only looks stale. Samples older
+   * than `historyMs` are discarded.
+   */
+  addSample(hostTimeMs: number, clockTimeMs: number, historyMs = HISTORY_MS): void {
+    this.samples = this.samples.filter((sample) => hostTimeMs - sample.hostTimeMs < historyMs);
     this.samples.push({ hostTimeMs, interceptMs: clockTimeMs - hostTimeMs * this.rate });
-    this.interceptMs = Math.max(...this.samples.map((sample) => sample.interceptMs));
+    this.interceptMs = this.getWindowInterceptMs(hostTimeMs - WINDOW_MS, hostTimeMs);
   }
 
   getClockTimeMs(hostTimeMs: number): number {
     return this.interceptMs + hostTimeMs * this.rate;
   }
 
+  /**
+   * Converts with the samples that followed `hostTimeMs`. A short stall, before or after it, then
+   * leaves the result unchanged.
+   */
+  getPastClockTimeMs(hostTimeMs: number): number {
+    const latestStartMs = this.samples[this.samples.length - 1].hostTimeMs - MIN_WINDOW_MS;
+    const startMs = Math.max(this.samples[0].hostTimeMs, Math.min(hostTimeMs, latestStartMs));
+    return this.getWindowInterceptMs(startMs, startMs + WINDOW_MS) + hostTimeMs * this.rate;
+  }
+
   /** Requires a `rate` above 0. */
   getHostTimeMs(clockTimeMs: number): number {
     return (clockTimeMs - this.interceptMs) / this.rate;
+  }
+
+  private getWindowInterceptMs(startHostTimeMs: number, endHostTimeMs: number): number {
+    const windowSamples = this.samples.filter(
+      ({ hostTimeMs }) => hostTimeMs >= startHostTimeMs && hostTimeMs <= endHostTimeMs,
+    );
+    return Math.max(...windowSamples.map((sample) => sample.interceptMs));
   }
 }

@@ -77,7 +77,7 @@ export class PassTimeline {
     );
     return {
       pass,
-      videoTimeMs: segment.mapping.getClockTimeMs(hostTimeMs),
+      videoTimeMs: segment.mapping.getPastClockTimeMs(hostTimeMs),
       hasValidTiming: playedEntry !== null && isSpeedSettled,
     };
   }
@@ -86,7 +86,7 @@ export class PassTimeline {
   getReleaseVideoTimeMs(hostTimeMs: number, pass: TimelinePass): number {
     const entry = this.findEntry(hostTimeMs);
     if (entry.pass !== pass) return pass.endMs;
-    const videoTimeMs = entry.segment.mapping.getClockTimeMs(hostTimeMs);
+    const videoTimeMs = entry.segment.mapping.getPastClockTimeMs(hostTimeMs);
     return pass.hasEnded ? Math.min(videoTimeMs, pass.endMs) : videoTimeMs;
   }
 

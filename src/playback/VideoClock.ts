@@ -13,6 +13,8 @@ export const SPEED_SETTLING_MS = 600;
 const START_SETTLING_MS = 250;
 /** While the rate is uncertain, only the latest samples describe the position. */
 const SETTLING_WINDOW_MS = 100;
+/** A reading further behind than this shows that the player has not reached its rate yet. */
+const MAX_SETTLING_LAG_REAL_MS = 20;
 /** A reading further behind than this, in real time, is a stall and not a stale value. */
 const MAX_LAG_REAL_MS = 50;
 
@@ -96,8 +98,11 @@ export class VideoClock {
   private addWaitingSample(positionMs: number): void {
     const hostTimeMs = this.hostClock.getHostTimeMs();
     const maxSpeedPct = this.remainingSettlingMs > 0 ? MAX_SPEED_PCT : this.speedPct;
-    const maxPlaybackRate = maxSpeedPct / NORMAL_SPEED_PCT;
-    if (!this.startDetector.detectStart(positionMs, hostTimeMs, maxPlaybackRate)) return;
+    const rates = {
+      requested: this.speedPct / NORMAL_SPEED_PCT,
+      max: maxSpeedPct / NORMAL_SPEED_PCT,
+    };
+    if (!this.startDetector.detectStart(positionMs, hostTimeMs, rates)) return;
 
     const { startVideoTimeMs } = this.segment;
     const elapsedRealMs = convertToRealMs(positionMs - startVideoTimeMs, this.speedPct);
@@ -113,12 +118,14 @@ export class VideoClock {
     const hostTimeMs = this.hostClock.getHostTimeMs();
     const { mapping, startHostTimeMs } = this.segment;
     const expectedHostTimeMs = mapping.getHostTimeMs(positionMs);
+    const lagRealMs = readStartHostTimeMs - expectedHostTimeMs;
 
     if (this.remainingSettlingMs > 0) {
       this.remainingSettlingMs -= hostTimeMs - this.previousSampleHostTimeMs;
       this.previousSampleHostTimeMs = hostTimeMs;
-      mapping.addSample(hostTimeMs, positionMs, SETTLING_WINDOW_MS);
-    } else if (readStartHostTimeMs - expectedHostTimeMs > MAX_LAG_REAL_MS) {
+      const windowMs = lagRealMs > MAX_SETTLING_LAG_REAL_MS ? 0 : SETTLING_WINDOW_MS;
+      mapping.addSample(hostTimeMs, positionMs, windowMs);
+    } else if (lagRealMs > MAX_LAG_REAL_MS) {
       this.beginSegment('waiting', 'state', positionMs, {
         startHostTimeMs: Math.max(expectedHostTimeMs, startHostTimeMs),
       });

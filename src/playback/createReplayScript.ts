@@ -9,7 +9,8 @@ import type { SoundCue } from './LookAheadScheduler';
 /** The moment of recognition is not stored; this is a typical one. */
 const FLICK_RECOGNITION_REAL_MS = 50;
 /** Video kept around the first and last touch, so that a seek does not swallow their sounds. */
-const EDGE_MARGIN_MS = 150;
+const START_MARGIN_MS = 300;
+const END_MARGIN_MS = 150;
 
 export interface ReplayStep {
   videoTimeMs: number;
@@ -51,8 +52,8 @@ export function createReplayScript(pass: TakePass, events: readonly TapEvent[]):
     );
 
     // A touch during a loop seek lies outside its pass's range.
-    script.startMs = clamp(touchDownMs - EDGE_MARGIN_MS, 0, script.startMs);
-    script.endMs = Math.max(touchDownMs + EDGE_MARGIN_MS, script.endMs);
+    script.startMs = clamp(touchDownMs - START_MARGIN_MS, 0, script.startMs);
+    script.endMs = Math.max(touchDownMs + END_MARGIN_MS, script.endMs);
 
     script.steps.push({ videoTimeMs: touchDownMs, phase: 'start', event });
     if (event.type !== 'tap') {

@@ -9,10 +9,10 @@ test('follows the sample that is furthest ahead', () => {
   expect(filter.getClockTimeMs(300)).toBe(299);
 });
 
-test('discards a sample after 2 s', () => {
+test('ignores a sample after 2 s', () => {
   const filter = new ClockFilter(1, 0, 0);
 
-  filter.addSample(2000, 1990);
+  filter.addSample(2010, 2000);
 
   expect(filter.getClockTimeMs(3000)).toBe(2990);
 });

@@ -29,6 +29,18 @@ describe.each(FAKE_PLATFORMS)('on %s', (platform) => {
     ]);
   });
 
+  test('stores true times on both sides of a stall too short to detect', async () => {
+    const { nativePlayer, playUntil, tapAt, saveTake } = await startTake();
+    tapAt([1000]);
+    playUntil(1600);
+
+    nativePlayer.simulateStall(35);
+    tapAt([1700]);
+    playUntil(4500);
+
+    expect((await saveTake()).events).toMatchObject([{ videoTimeMs: 1000 }, { videoTimeMs: 1700 }]);
+  });
+
   test('stores a flick once, at its touch-down', async () => {
     const { playUntil, pressPad, saveTake } = await startTake();
     playUntil(1000);

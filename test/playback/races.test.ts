@@ -156,6 +156,8 @@ describe.each(FAKE_PLATFORMS)('random practice on %s', (platform) => {
       const run = await createRun(platform, seed);
       await runSteps(run, steps);
       await assertRun(run);
+      // sql.js limits the number of open databases.
+      run.services.database.replaceFile(new Uint8Array());
     });
     return fc.assert(property, PARAMETERS);
   }
@@ -181,7 +183,8 @@ describe.each(FAKE_PLATFORMS)('random practice on %s', (platform) => {
   test('leaves a clock that agrees with the player', () =>
     assertAfterPractice(({ controller, hostClock, nativePlayer, updateVideo }) => {
       updateVideo({ loopEnabled: false, speedPct: 50 });
-      hostClock.advanceTime(4500);
+      controller.play();
+      hostClock.advanceTime(3000);
 
       expect(Math.abs(controller.getVideoTimeMs() - nativePlayer.getTruePositionMs())).toBeLessThan(
         5,
