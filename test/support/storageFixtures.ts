@@ -104,3 +104,9 @@ export async function readStoredPreferences(services: FakeServices): Promise<Pre
   const { storage } = await openTestStorage(services);
   return storage.preferences.getPreferences();
 }
+
+/** Restarts the storage and returns the default video's row. */
+export async function readStoredVideo(services: FakeServices): Promise<Video | null> {
+  const { storage } = await openTestStorage(services);
+  return storage.videos.getVideo(VIDEO_ID);
+}

@@ -1,11 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { VIDEO_ID } from '../../support/buildVideo';
 import { incrementSlider } from '../../support/incrementSlider';
 import { tapPad } from '../../support/padTouches';
 import { advanceTime } from '../../support/renderApp';
 import { LANDSCAPE_SIZE, PORTRAIT_SIZE, setWindowSize } from '../../support/setWindowSize';
-import { insertTake, openTestStorage } from '../../support/storageFixtures';
+import { insertTake, readStoredVideo } from '../../support/storageFixtures';
 import { pressControl } from '../../support/pressControl';
 import { createPlayerFixture, openPlayer, renderPlayer } from './renderPlayer';
 
@@ -13,11 +12,6 @@ const LOOP = { loopStartS: 10, loopEndS: 15, loopEnabled: true };
 
 function getSpeedStepper() {
   return screen.getByRole('adjustable', { name: 'Speed' });
-}
-
-async function readStoredVideo(services) {
-  const { storage } = await openTestStorage(services);
-  return storage.videos.getVideo(VIDEO_ID);
 }
 
 describe('loop', () => {
