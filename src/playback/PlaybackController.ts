@@ -7,10 +7,10 @@ import { clampSpeedPct, NORMAL_SPEED_PCT } from '../domain/speed';
 import type { TimeRange } from '../domain/timeRange';
 import type { Services } from '../services/Services';
 import type { VideoPlayer, VideoPlayerEvent } from '../services/VideoPlayer';
-import { ClockSampler } from './ClockSampler';
+import { ClockSampler } from './clocks/ClockSampler';
 import { INITIAL_PLAYBACK_STATE, type PlaybackEvent, type PlaybackState } from './PlaybackState';
 import type { ReadonlyStore } from './ReadonlyStore';
-import { VideoClock } from './VideoClock';
+import { VideoClock } from './clocks/VideoClock';
 
 const DEFAULT_FRAME_RATE_HZ = 60;
 /** A player can stop this far short of an end time. */

@@ -5,14 +5,14 @@ import { getActiveLoopRange } from '../domain/loop';
 import { getEffectivePreRollS } from '../domain/speedTrainer';
 import type { PracticeSettings } from '../domain/video';
 import type { Services } from '../services/Services';
-import { LiveOffsetMeter } from './LiveOffsetMeter';
-import type { SchedulerDependencies } from './LookAheadScheduler';
-import { MetronomeScheduler } from './MetronomeScheduler';
+import { LiveOffsetMeter } from './feedback/LiveOffsetMeter';
+import type { SchedulerDependencies } from './scheduling/LookAheadScheduler';
+import { MetronomeScheduler } from './scheduling/MetronomeScheduler';
 import { PlaybackController, type PlaybackControllerOptions } from './PlaybackController';
-import { RecordingController } from './RecordingController';
+import { RecordingController } from './recording/RecordingController';
 import { createTakeConditions, getLatencyProfile, type SessionSettings } from './SessionSettings';
 import { SpeedTrainer } from './SpeedTrainer';
-import type { RecordingRepository } from './TakeWriter';
+import type { RecordingRepository } from './recording/TakeWriter';
 
 interface PracticeSessionOptions extends PlaybackControllerOptions {
   services: PlaybackControllerOptions['services'] & Pick<Services, 'createId'>;

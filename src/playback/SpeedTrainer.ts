@@ -12,8 +12,8 @@ import {
 import type { CancelTimer, HostClock } from '../services/HostClock';
 import type { PlaybackController } from './PlaybackController';
 import { createTakeConditions, getLatencyProfile, type SessionSettings } from './SessionSettings';
-import { TapEventBuffer } from './TapEventBuffer';
-import { SPEED_SETTLING_MS } from './VideoClock';
+import { TapEventBuffer } from './recording/TapEventBuffer';
+import { SPEED_SETTLING_MS } from './clocks/VideoClock';
 
 /** At twice the match window, any tap that can match the last note is nearer to its own pass. */
 const JUDGEMENT_DELAY_MS = 2 * MATCH_WINDOW_REAL_MS;

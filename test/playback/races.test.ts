@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { TakeReplayer } from '../../src/playback/TakeReplayer';
+import { TakeReplayer } from '../../src/playback/replay/TakeReplayer';
 import { SeededRandom } from '../../scripts/SeededRandom';
 import { FAKE_PLATFORMS } from '../fakes/FakePlatform';
 import { VIDEO_ID } from '../support/buildVideo';

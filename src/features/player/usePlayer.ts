@@ -3,7 +3,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import type { PracticeSession } from '../../playback/PracticeSession';
-import type { RecordingState } from '../../playback/RecordingState';
+import type { RecordingState } from '../../playback/recording/RecordingState';
 import type { PracticeActions, PracticeData, PracticeStore } from '../../state/practiceStore';
 import { useRequiredContext } from '../../state/useRequiredContext';
 import { isRecordingActive } from './recording/isRecordingActive';

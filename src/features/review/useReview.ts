@@ -5,7 +5,7 @@ import type { Finding } from '../../domain/analysis/findings';
 import type { ReferenceChart } from '../../domain/referenceChart';
 import type { TakeDetail } from '../../domain/take';
 import type { PlaybackController } from '../../playback/PlaybackController';
-import type { TakeReplayer } from '../../playback/TakeReplayer';
+import type { TakeReplayer } from '../../playback/replay/TakeReplayer';
 import type { PracticeState } from '../../state/practiceStore';
 import { useRequiredContext } from '../../state/useRequiredContext';
 

@@ -1,7 +1,7 @@
 import type { AudioMixer } from '../../audio/AudioMixer';
 import { CALIBRATION_GRID, CLICK_TRACK_DURATION_MS } from '../../domain/calibration';
 import type { Services } from '../../services/Services';
-import { MetronomeScheduler } from '../MetronomeScheduler';
+import { MetronomeScheduler } from '../scheduling/MetronomeScheduler';
 import { PlaybackController } from '../PlaybackController';
 
 /** Replaces the user's volumes, either of which can be 0. */

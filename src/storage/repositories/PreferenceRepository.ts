@@ -10,8 +10,8 @@ import {
   selectNoteStyles,
   selectSettings,
   upsertSettings,
-} from './preferenceQueries';
-import { recomputeSummaries } from './recomputeSummaries';
+} from '../queries/preferenceQueries';
+import { recomputeSummaries } from '../queries/recomputeSummaries';
 
 export interface PreferenceRepository {
   getPreferences(): Promise<Preferences>;

@@ -3,8 +3,8 @@ import { eq } from 'drizzle-orm';
 import type { ReferenceChart } from '../../domain/referenceChart';
 import type { Database } from '../database/Database';
 import { takes } from '../database/schema';
-import { replaceChart, selectChart } from './chartQueries';
-import { recomputeSummaries } from './recomputeSummaries';
+import { replaceChart, selectChart } from '../queries/chartQueries';
+import { recomputeSummaries } from '../queries/recomputeSummaries';
 
 export interface ReferenceRepository {
   /** Empty for a video without reference notes. */

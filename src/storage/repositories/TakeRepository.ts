@@ -5,14 +5,14 @@ import type { Take, TakeConditions, TakeDetail } from '../../domain/take';
 import type { HostClock } from '../../services/HostClock';
 import type { Database } from '../database/Database';
 import { takes } from '../database/schema';
-import { recomputeSummaries } from './recomputeSummaries';
+import { recomputeSummaries } from '../queries/recomputeSummaries';
 import {
   finalizeStoredTake,
   insertBatch,
   insertUnfinishedTake,
   type TakeBatch,
-} from './recordingQueries';
-import { selectTake, selectTakeDetail, selectTakes } from './takeQueries';
+} from '../queries/recordingQueries';
+import { selectTake, selectTakeDetail, selectTakes } from '../queries/takeQueries';
 
 type TakeGrid = Pick<TakeConditions, 'bpm' | 'firstBeatMs' | 'subdivision'>;
 

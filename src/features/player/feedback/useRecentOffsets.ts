@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import type { Unsubscribe } from '../../../domain/Emitter';
-import type { LiveOffset } from '../../../playback/LiveOffsetMeter';
+import type { LiveOffset } from '../../../playback/feedback/LiveOffsetMeter';
 
 export type SubscribeToOffsets = (listener: (offset: LiveOffset) => void) => Unsubscribe;
 

@@ -1,4 +1,4 @@
-import type { RecordingController } from '../../../playback/RecordingController';
+import type { RecordingController } from '../../../playback/recording/RecordingController';
 import type { HostClock } from '../../../services/HostClock';
 import { isRecordingActive } from './isRecordingActive';
 

@@ -1,4 +1,4 @@
-import type { RecordingState } from '../../../playback/RecordingState';
+import type { RecordingState } from '../../../playback/recording/RecordingState';
 
 /** True from the countdown to the end of a recording, while the take's conditions are locked. */
 export function isRecordingActive({ status }: RecordingState): boolean {

@@ -2,7 +2,7 @@ import { useIsFocused, usePreventRemove } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { MAX_TAKE_EVENT_COUNT } from '../../../domain/limits';
-import type { RecordingState } from '../../../playback/RecordingState';
+import type { RecordingState } from '../../../playback/recording/RecordingState';
 import { useShowNotice } from '../../../state/useNotice';
 import { useFormatter } from '../../../ui/useFormatter';
 import { usePlayer, useRecordingState } from '../usePlayer';

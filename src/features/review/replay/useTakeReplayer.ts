@@ -4,7 +4,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useDisposable } from '../../../components/useDisposable';
 import type { TakeDetail } from '../../../domain/take';
 import type { PlaybackController } from '../../../playback/PlaybackController';
-import { TakeReplayer } from '../../../playback/TakeReplayer';
+import { TakeReplayer } from '../../../playback/replay/TakeReplayer';
 import { selectActiveLatencyProfile } from '../../../state/preferencesStore';
 import { usePreferences } from '../../../state/usePreferences';
 import { useRuntime } from '../../../state/useRuntime';

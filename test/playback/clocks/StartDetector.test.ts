@@ -1,4 +1,4 @@
-import { StartDetector } from '../../src/playback/StartDetector';
+import { StartDetector } from '../../../src/playback/clocks/StartDetector';
 
 /** Returns the first of `positionsMs`, read 50 ms apart, that ends a seek to 10,000 ms. */
 function findStartPositionMs(positionsMs) {

@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 
-import type { Take, TakeConditions } from '../domain/take';
-import type { TakeBatch } from '../storage/repositories/recordingQueries';
-import type { TakeRepository } from '../storage/repositories/TakeRepository';
+import type { Take, TakeConditions } from '../../domain/take';
+import type { TakeBatch } from '../../storage/queries/recordingQueries';
+import type { TakeRepository } from '../../storage/repositories/TakeRepository';
 
 export type RecordingRepository = Pick<
   TakeRepository,

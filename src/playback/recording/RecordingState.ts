@@ -1,4 +1,4 @@
-import type { Take } from '../domain/take';
+import type { Take } from '../../domain/take';
 
 export type StopReason = 'requested' | 'interrupted' | 'videoEnded' | 'eventLimit';
 

@@ -1,10 +1,10 @@
-import { countItemsBefore } from '../domain/countItemsBefore';
-import type { Unsubscribe } from '../domain/Emitter';
-import type { GestureEvent, GestureListener } from '../domain/gestureEvent';
-import type { TapEvent } from '../domain/take';
-import type { CancelTimer, HostClock } from '../services/HostClock';
+import { countItemsBefore } from '../../domain/countItemsBefore';
+import type { Unsubscribe } from '../../domain/Emitter';
+import type { GestureEvent, GestureListener } from '../../domain/gestureEvent';
+import type { TapEvent } from '../../domain/take';
+import type { CancelTimer, HostClock } from '../../services/HostClock';
 import type { ReplayStep } from './createReplayScript';
-import type { PlaybackController } from './PlaybackController';
+import type { PlaybackController } from '../PlaybackController';
 
 /**
  * Emits a script's gestures as the video reaches them. Every gesture that starts also ends: at

@@ -1,5 +1,5 @@
-import type { AudioMixer } from '../audio/AudioMixer';
-import type { HostClock } from '../services/HostClock';
+import type { AudioMixer } from '../../audio/AudioMixer';
+import type { HostClock } from '../../services/HostClock';
 import { ClockFilter } from './ClockFilter';
 
 /** A reading further behind than any render burst means that the context was suspended. */

@@ -1,12 +1,12 @@
-import { coversTime } from '../domain/analysis/chartQueries';
-import { detectSubdivision, getGridOffsetVideoMs } from '../domain/beatGrid';
-import { Emitter } from '../domain/Emitter';
-import type { GestureEvent } from '../domain/gestureEvent';
-import { convertToRealMs, convertToVideoMs } from '../domain/speed';
+import { coversTime } from '../../domain/analysis/chartQueries';
+import { detectSubdivision, getGridOffsetVideoMs } from '../../domain/beatGrid';
+import { Emitter } from '../../domain/Emitter';
+import type { GestureEvent } from '../../domain/gestureEvent';
+import { convertToRealMs, convertToVideoMs } from '../../domain/speed';
 import { LiveNoteMatcher } from './LiveNoteMatcher';
-import { PassTimeline, type TimelinePass } from './PassTimeline';
-import { getLatencyProfile, type SessionSettings } from './SessionSettings';
-import type { VideoClock } from './VideoClock';
+import { PassTimeline, type TimelinePass } from '../clocks/PassTimeline';
+import { getLatencyProfile, type SessionSettings } from '../SessionSettings';
+import type { VideoClock } from '../clocks/VideoClock';
 
 /** Number of recent taps from which the subdivision is detected. */
 const RECENT_TAP_COUNT = 48;

@@ -1,7 +1,7 @@
-import { FAKE_PLATFORMS } from '../fakes/FakePlatform';
-import { createPracticeFixture } from '../support/createPracticeFixture';
-import { VIDEO_ID } from '../support/buildVideo';
-import { openTestStorage } from '../support/storageFixtures';
+import { FAKE_PLATFORMS } from '../../fakes/FakePlatform';
+import { createPracticeFixture } from '../../support/createPracticeFixture';
+import { VIDEO_ID } from '../../support/buildVideo';
+import { openTestStorage } from '../../support/storageFixtures';
 
 const LOOP = { loopStartS: 10, loopEndS: 12, loopEnabled: true };
 const COUNTDOWN_MS = 1800;

@@ -1,11 +1,11 @@
-import type { AudioChannel, AudioMixer } from '../audio/AudioMixer';
-import type { Voice } from '../audio/SoundSource';
-import type { Unsubscribe } from '../domain/Emitter';
-import type { TimeRange } from '../domain/timeRange';
-import type { HostClock } from '../services/HostClock';
-import { AudioClock } from './AudioClock';
-import type { ClockSegment } from './ClockSegment';
-import type { PlaybackController } from './PlaybackController';
+import type { AudioChannel, AudioMixer } from '../../audio/AudioMixer';
+import type { Voice } from '../../audio/SoundSource';
+import type { Unsubscribe } from '../../domain/Emitter';
+import type { TimeRange } from '../../domain/timeRange';
+import type { HostClock } from '../../services/HostClock';
+import { AudioClock } from '../clocks/AudioClock';
+import type { ClockSegment } from '../clocks/ClockSegment';
+import type { PlaybackController } from '../PlaybackController';
 
 /** Real time, beyond the output latency. It covers the sample interval and a blocked JS thread. */
 const LOOK_AHEAD_MS = 250;

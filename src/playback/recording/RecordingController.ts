@@ -1,13 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Unsubscribe } from '../domain/Emitter';
-import type { GestureEvent } from '../domain/gestureEvent';
-import { getLoopRange } from '../domain/loop';
-import type { TakeConditions } from '../domain/take';
-import type { CancelTimer } from '../services/HostClock';
-import type { Services } from '../services/Services';
-import type { PlaybackController } from './PlaybackController';
-import type { ReadonlyStore } from './ReadonlyStore';
+import type { Unsubscribe } from '../../domain/Emitter';
+import type { GestureEvent } from '../../domain/gestureEvent';
+import { getLoopRange } from '../../domain/loop';
+import type { TakeConditions } from '../../domain/take';
+import type { CancelTimer } from '../../services/HostClock';
+import type { Services } from '../../services/Services';
+import type { PlaybackController } from '../PlaybackController';
+import type { ReadonlyStore } from '../ReadonlyStore';
 import type { RecordingProgress, RecordingState, StopReason } from './RecordingState';
 import { TakeRecorder } from './TakeRecorder';
 import type { RecordingRepository } from './TakeWriter';

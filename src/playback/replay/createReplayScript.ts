@@ -1,10 +1,10 @@
-import { clamp } from '../domain/clamp';
-import type { GestureEvent } from '../domain/gestureEvent';
-import { HOLD_THRESHOLD_MS } from '../domain/gestureRules';
-import { convertToVideoMs } from '../domain/speed';
-import type { TakePass, TapEvent } from '../domain/take';
-import type { TimeRange } from '../domain/timeRange';
-import type { SoundCue } from './LookAheadScheduler';
+import { clamp } from '../../domain/clamp';
+import type { GestureEvent } from '../../domain/gestureEvent';
+import { HOLD_THRESHOLD_MS } from '../../domain/gestureRules';
+import { convertToVideoMs } from '../../domain/speed';
+import type { TakePass, TapEvent } from '../../domain/take';
+import type { TimeRange } from '../../domain/timeRange';
+import type { SoundCue } from '../scheduling/LookAheadScheduler';
 
 /** The moment of recognition is not stored; this is a typical one. */
 const FLICK_RECOGNITION_REAL_MS = 50;

@@ -1,8 +1,8 @@
-import { clamp } from '../domain/clamp';
-import { Emitter } from '../domain/Emitter';
-import { convertToRealMs, MAX_SPEED_PCT, NORMAL_SPEED_PCT } from '../domain/speed';
-import type { HostClock } from '../services/HostClock';
-import type { VideoPlayer } from '../services/VideoPlayer';
+import { clamp } from '../../domain/clamp';
+import { Emitter } from '../../domain/Emitter';
+import { convertToRealMs, MAX_SPEED_PCT, NORMAL_SPEED_PCT } from '../../domain/speed';
+import type { HostClock } from '../../services/HostClock';
+import type { VideoPlayer } from '../../services/VideoPlayer';
 import { ClockFilter } from './ClockFilter';
 import type { ClockSegment, ClockState, SegmentCause } from './ClockSegment';
 import { StartDetector } from './StartDetector';

@@ -1,20 +1,20 @@
 import { createStore } from 'zustand/vanilla';
 
-import { clamp } from '../domain/clamp';
-import { countItemsBefore } from '../domain/countItemsBefore';
-import { Emitter, type Unsubscribe } from '../domain/Emitter';
-import type { GestureEvent } from '../domain/gestureEvent';
-import type { TakeDetail, TapEvent } from '../domain/take';
-import type { TimeRange } from '../domain/timeRange';
+import { clamp } from '../../domain/clamp';
+import { countItemsBefore } from '../../domain/countItemsBefore';
+import { Emitter, type Unsubscribe } from '../../domain/Emitter';
+import type { GestureEvent } from '../../domain/gestureEvent';
+import type { TakeDetail, TapEvent } from '../../domain/take';
+import type { TimeRange } from '../../domain/timeRange';
 import { createReplayScript, type ReplayScript } from './createReplayScript';
 import { GestureReplayer } from './GestureReplayer';
 import {
   LookAheadScheduler,
   type SchedulerDependencies,
   type SoundCue,
-} from './LookAheadScheduler';
-import type { PlaybackController } from './PlaybackController';
-import type { ReadonlyStore } from './ReadonlyStore';
+} from '../scheduling/LookAheadScheduler';
+import type { PlaybackController } from '../PlaybackController';
+import type { ReadonlyStore } from '../ReadonlyStore';
 
 interface ReplayState {
   passIndex: number;

@@ -1,5 +1,5 @@
-import { FAKE_PLATFORMS } from '../fakes/FakePlatform';
-import { createPracticeFixture } from '../support/createPracticeFixture';
+import { FAKE_PLATFORMS } from '../../fakes/FakePlatform';
+import { createPracticeFixture } from '../../support/createPracticeFixture';
 
 const METRONOME = { isMetronomeEnabled: true, bpm: 120, firstBeatMs: 400 };
 

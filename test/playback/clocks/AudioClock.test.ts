@@ -1,5 +1,5 @@
-import { AudioClock } from '../../src/playback/AudioClock';
-import { FakeHostClock } from '../fakes/FakeHostClock';
+import { AudioClock } from '../../../src/playback/clocks/AudioClock';
+import { FakeHostClock } from '../../fakes/FakeHostClock';
 
 /** Samples `readingsS` at 100 ms intervals from host time 0. */
 function createSampledClock(readingsS) {

@@ -1,4 +1,4 @@
-import type { CancelTimer, HostClock } from '../services/HostClock';
+import type { CancelTimer, HostClock } from '../../services/HostClock';
 import type { VideoClock } from './VideoClock';
 
 // Neither interval is a multiple of the position's 10 ms refresh, so samples vary in staleness.

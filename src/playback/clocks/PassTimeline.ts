@@ -1,5 +1,5 @@
-import type { Unsubscribe } from '../domain/Emitter';
-import type { TakePass } from '../domain/take';
+import type { Unsubscribe } from '../../domain/Emitter';
+import type { TakePass } from '../../domain/take';
 import type { ClockSegment } from './ClockSegment';
 import { SPEED_SETTLING_MS, type VideoClock } from './VideoClock';
 

@@ -1,8 +1,8 @@
-import type { GestureEvent } from '../domain/gestureEvent';
-import type { TapEvent } from '../domain/take';
-import type { TakeBatch } from '../storage/repositories/recordingQueries';
-import { PassTimeline, type TimelinePass, type TouchLocation } from './PassTimeline';
-import type { VideoClock } from './VideoClock';
+import type { GestureEvent } from '../../domain/gestureEvent';
+import type { TapEvent } from '../../domain/take';
+import type { TakeBatch } from '../../storage/queries/recordingQueries';
+import { PassTimeline, type TimelinePass, type TouchLocation } from '../clocks/PassTimeline';
+import type { VideoClock } from '../clocks/VideoClock';
 
 interface BufferedTouch {
   start: GestureEvent;

@@ -1,7 +1,7 @@
-import { TakeReplayer } from '../../src/playback/TakeReplayer';
-import { FAKE_PLATFORMS } from '../fakes/FakePlatform';
-import { createPracticeFixture } from '../support/createPracticeFixture';
-import { buildTakeDetail, buildTakePass, buildTapEvent } from '../support/takeBuilders';
+import { TakeReplayer } from '../../../src/playback/replay/TakeReplayer';
+import { FAKE_PLATFORMS } from '../../fakes/FakePlatform';
+import { createPracticeFixture } from '../../support/createPracticeFixture';
+import { buildTakeDetail, buildTakePass, buildTapEvent } from '../../support/takeBuilders';
 
 const TWO_PASSES = {
   passes: [

@@ -1,12 +1,12 @@
-import type { Unsubscribe } from '../domain/Emitter';
-import type { GestureEvent } from '../domain/gestureEvent';
-import { MAX_TAKE_EVENT_COUNT } from '../domain/limits';
-import type { Take, TakeConditions } from '../domain/take';
-import type { CancelTimer, HostClock } from '../services/HostClock';
+import type { Unsubscribe } from '../../domain/Emitter';
+import type { GestureEvent } from '../../domain/gestureEvent';
+import { MAX_TAKE_EVENT_COUNT } from '../../domain/limits';
+import type { Take, TakeConditions } from '../../domain/take';
+import type { CancelTimer, HostClock } from '../../services/HostClock';
 import type { RecordingProgress } from './RecordingState';
 import { TakeWriter, type RecordingRepository } from './TakeWriter';
 import { TapEventBuffer } from './TapEventBuffer';
-import type { VideoClock } from './VideoClock';
+import type { VideoClock } from '../clocks/VideoClock';
 
 /** Bounds what is lost when the OS kills the app during a recording. */
 const BATCH_INTERVAL_MS = 5000;

@@ -1,5 +1,5 @@
-import { createPracticeFixture } from '../support/createPracticeFixture';
-import { buildReferenceChart } from '../support/takeBuilders';
+import { createPracticeFixture } from '../../support/createPracticeFixture';
+import { buildReferenceChart } from '../../support/takeBuilders';
 
 /** 16th notes at about 195 BPM. */
 const STREAM_TIMES_MS = [1000, 1077, 1154, 1231, 1308];

@@ -1,4 +1,4 @@
-import { ClockFilter } from '../../src/playback/ClockFilter';
+import { ClockFilter } from '../../../src/playback/clocks/ClockFilter';
 
 test('follows the sample that is furthest ahead', () => {
   const filter = new ClockFilter(1, 100, 92);

@@ -1,5 +1,5 @@
-import { VIDEO_ID } from '../support/buildVideo';
-import { createPracticeFixture } from '../support/createPracticeFixture';
+import { VIDEO_ID } from '../../support/buildVideo';
+import { createPracticeFixture } from '../../support/createPracticeFixture';
 
 const LOOP = { loopStartS: 10, loopEndS: 12, loopEnabled: true };
 
