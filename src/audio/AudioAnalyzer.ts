@@ -16,7 +16,7 @@ import type { Storage } from '../storage/Storage';
 export type TempoDetection =
   { status: 'detected'; estimate: TempoEstimate } | { status: 'noBeat' | 'tooLong' };
 
-/** Analyzes videos' audio in time slices, one job at a time, so that decoded audio never adds up. */
+/** Analyzes audio in time slices. Jobs run in sequence, so only one video is decoded at a time. */
 export class AudioAnalyzer {
   private readonly jobMutex = new Mutex();
   private readonly pendingJobs = new Set<{ videoId: string }>();
@@ -66,7 +66,7 @@ export class AudioAnalyzer {
     return estimate === null ? { status: 'noBeat' } : { status: 'detected', estimate };
   }
 
-  /** Returns the `firstBeatMs` that fits `bpm` to the audio, or null unless the fit is confident. */
+  /** Returns the `firstBeatMs` that fits `bpm` to the audio; null for an unsure fit. */
   async alignBpm(video: Video, bpm: number, range: TimeRange | null): Promise<number | null> {
     if (isTooLongToAnalyze(video.durationMs)) return null;
     return this.runFeatureJob(video, (features) => alignBpm(features, bpm, range));
@@ -115,14 +115,16 @@ export class AudioAnalyzer {
     return features;
   }
 
-  private runTask<Result>(task: SlicedTask<Result>): Promise<Result> {
+  private async runTask<Result>(task: SlicedTask<Result>): Promise<Result> {
     const { hostClock } = this.services;
+    const waitForNextSlice = async (): Promise<void> => {
+      await new Promise<void>((resolve) => hostClock.startTimer(0, resolve));
+      await this.waitUntilResumed();
+    };
+    await waitForNextSlice();
     return runInTimeSlices(task, {
       getHostTimeMs: () => hostClock.getHostTimeMs(),
-      waitForNextSlice: async () => {
-        await new Promise<void>((resolve) => hostClock.startTimer(0, resolve));
-        await this.waitUntilResumed();
-      },
+      waitForNextSlice,
     });
   }
 

@@ -10,17 +10,17 @@ export interface SliceScheduler {
 /** Leaves most of a 16 ms frame for the step that crosses the limit and for other work. */
 const SLICE_DURATION_MS = 5;
 
-/** Runs `task` to its end without blocking the JS thread for more than a slice at a time. */
+/** Runs `task` to its end, blocking the JS thread for one slice at a time. The first runs at once. */
 export async function runInTimeSlices<Result>(
   task: SlicedTask<Result>,
   scheduler: SliceScheduler,
 ): Promise<Result> {
   while (true) {
-    await scheduler.waitForNextSlice();
     const deadlineMs = scheduler.getHostTimeMs() + SLICE_DURATION_MS;
     do {
       const step = task.next();
       if (step.done) return step.value;
     } while (scheduler.getHostTimeMs() < deadlineMs);
+    await scheduler.waitForNextSlice();
   }
 }

@@ -193,7 +193,7 @@ describe('alignBpm', () => {
   test('aligns the true tempo of even triplets', async () => {
     const video = await insertVideoWithAudio(
       fixture,
-      synthesizeSong({ hiHatOffsetsBeats: [0, 1 / 3, 2 / 3] }),
+      synthesizeSong({ hiHatOffsetsBeats: [0, 1 / 3, 2 / 3], durationMs: 30_000 }),
     );
 
     const firstBeatMs = await finishJob(analyzer.alignBpm(video, 150, null));

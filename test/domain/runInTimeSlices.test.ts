@@ -2,10 +2,10 @@ import { runInTimeSlices } from '../../src/domain/runInTimeSlices';
 
 function createFixture() {
   let hostTimeMs = 0;
-  const sliceStartTimesMs = [];
+  const releaseTimesMs = [];
   const scheduler = {
     getHostTimeMs: () => hostTimeMs,
-    waitForNextSlice: async () => sliceStartTimesMs.push(hostTimeMs),
+    waitForNextSlice: async () => releaseTimesMs.push(hostTimeMs),
   };
   function* runMillisecondSteps(stepCount) {
     for (let index = 0; index < stepCount; index += 1) {
@@ -14,7 +14,7 @@ function createFixture() {
     }
     return stepCount;
   }
-  return { scheduler, sliceStartTimesMs, runMillisecondSteps };
+  return { scheduler, releaseTimesMs, runMillisecondSteps };
 }
 
 test('resolves with the result of the task', async () => {
@@ -24,11 +24,11 @@ test('resolves with the result of the task', async () => {
 });
 
 test('releases the thread after each 5 ms of steps', async () => {
-  const { scheduler, sliceStartTimesMs, runMillisecondSteps } = createFixture();
+  const { scheduler, releaseTimesMs, runMillisecondSteps } = createFixture();
 
   await runInTimeSlices(runMillisecondSteps(12), scheduler);
 
-  expect(sliceStartTimesMs).toEqual([0, 5, 10]);
+  expect(releaseTimesMs).toEqual([5, 10]);
 });
 
 test('rejects with the error of the task', async () => {

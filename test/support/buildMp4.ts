@@ -21,7 +21,7 @@ function buildTrack({ handlerType, editListWords }: Track): Buffer {
   return buildBox('trak', ...editBoxes, buildBox('mdia', handler));
 }
 
-/** Returns a container with a timescale of 600 Hz, whose `moov` follows an `mdat` of 64-bit size. */
+/** The timescale is 600 Hz, and `moov` follows an `mdat` of 64-bit size. */
 export function buildMp4(tracks: Track[]): Uint8Array {
   const mediaData = Buffer.concat([encodeWords([1]), Buffer.from('mdat'), encodeWords([0, 20, 0])]);
   const movieHeader = buildBox('mvhd', encodeWords([0, 0, 0, 600]));

@@ -11,7 +11,7 @@ import { getDurationMs, type RhythmFeatures } from './rhythmFeatures';
 /** Over the whole song, so a grid that is centered on it stays within 10 ms. */
 const MAX_DRIFT_MS = 20;
 
-/** Returns the `firstBeatMs` that puts `bpm` on the song's beats. Null unless the fit is confident. */
+/** Returns the `firstBeatMs` that puts `bpm` on the song's beats; null for an unsure fit. */
 export function* alignBpm(
   features: RhythmFeatures,
   bpm: number,

@@ -11,7 +11,7 @@ const MIN_SILENCE_DURATION_MS = 1200;
 /** A run of sound shorter than this fraction of the longest is a menu or a results screen. */
 const MIN_SONG_PART_RATIO = 0.25;
 const MIN_SONG_DURATION_MS = 2000;
-/** A steady tone beats against the frame rate, periodically but faintly. Music measures about 0.1. */
+/** A steady tone aliases with the frame rate into a faint periodic flux. Music has about 0.1. */
 const MIN_MEAN_FLUX = 0.03;
 
 function getLengthMs({ startMs, endMs }: TimeRange): number {

@@ -13,7 +13,7 @@ interface GridFit {
 /** An onset's closeness falls from 1 on a grid line to 0 at this distance. */
 const MAX_OFFSET_MS = 12;
 const WINDOW_DURATION_S = 8;
-/** A window with weaker onsets than this fraction of the mean has no beat to contradict the grid. */
+/** A window with weaker onsets than this fraction of the mean is a break without a beat. */
 const MIN_WINDOW_WEIGHT_RATIO = 0.25;
 
 export function* measureGridFit(features: RhythmFeatures, grid: BeatGrid): SlicedTask<GridFit> {

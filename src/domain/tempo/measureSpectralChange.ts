@@ -10,7 +10,7 @@ const HALF_BEATS_PER_BAR = 8;
 const SPANS_HALF_BEATS = [2, 4, HALF_BEATS_PER_BAR];
 const PEAK_RADIUS_HALF_BEATS = 2;
 
-/** Returns, at each half beat from `grid.firstBeatMs`, the sum of all earlier levels of each band. */
+/** Returns, at each half beat from `grid.firstBeatMs`, each band's sum of earlier levels. */
 function* accumulateLevels(features: RhythmFeatures, grid: BeatGrid): SlicedTask<Float64Array[]> {
   const halfBeatFrameCount = getBeatIntervalMs(grid.bpm) / 2 / FRAME_INTERVAL_MS;
   const cumulativeLevels: Float64Array[] = [];
@@ -32,7 +32,7 @@ function* accumulateLevels(features: RhythmFeatures, grid: BeatGrid): SlicedTask
   return cumulativeLevels;
 }
 
-/** Returns, at each half beat, the distance between the spectra of the spans after and before it. */
+/** Returns, at each half beat, the spectral distance between the spans after and before it. */
 function* computeDistances(
   cumulativeLevels: Float64Array[],
   spanHalfBeats: number,
