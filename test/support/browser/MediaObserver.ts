@@ -4,6 +4,8 @@ import { observeEffects, type ObservedEffect } from './observers/observeEffects'
 import { observeSounds, type ObservedSound } from './observers/observeSounds';
 import { observeVideo, type ObservedSeek } from './observers/observeVideo';
 
+const PLAYBACK_TIMEOUT_MS = 60_000;
+
 interface VideoState {
   isPaused: boolean;
   playbackRate: number;
@@ -56,13 +58,19 @@ export class MediaObserver {
 
   /** Resolves to the Unix time at which playback first reached `videoTimeMs` after `clearLogs`. */
   async waitForVideoTime(videoTimeMs: number): Promise<number> {
-    const sample = await this.page.evaluate(async (minVideoTimeMs) => {
-      for (;;) {
-        const match = window.videoSamples.find((each) => each.videoTimeMs >= minVideoTimeMs);
-        if (match) return match;
-        await new Promise((resolve) => setTimeout(resolve, 10));
-      }
-    }, videoTimeMs);
+    // waitForFunction needs several round trips to the page, which is too slow for a stream.
+    const sample = await this.page.evaluate(
+      async ([targetMs, timeoutMs]) => {
+        const deadlineMs = performance.now() + timeoutMs;
+        while (performance.now() < deadlineMs) {
+          const match = window.videoSamples.find((each) => each.videoTimeMs >= targetMs);
+          if (match) return match;
+          await new Promise((resolve) => setTimeout(resolve, 10));
+        }
+        throw new Error(`The video did not reach ${targetMs} ms within ${timeoutMs} ms`);
+      },
+      [videoTimeMs, PLAYBACK_TIMEOUT_MS],
+    );
     return sample.unixTimeMs - (sample.videoTimeMs - videoTimeMs) / sample.playbackRate;
   }
 

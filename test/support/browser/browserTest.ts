@@ -28,6 +28,8 @@ export const test = baseTest.extend<Fixtures>({
       if (['warning', 'error'].includes(message.type())) messages.push(message.text());
     });
     page.on('pageerror', (error) => messages.push(error.stack ?? error.message));
+    // A server that PREVIEW_URL selects would reload the page after each edit.
+    await page.routeWebSocket(/\/(hot|message)/, () => {});
 
     await provide(page);
 
