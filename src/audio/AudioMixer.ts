@@ -2,6 +2,7 @@ import type { NoteType } from '../domain/noteStyle';
 import type { AudioDevice } from '../services/AudioDevice';
 import type { AudioGraphBuffer } from '../services/AudioGraph';
 import { MixerChannel } from './MixerChannel';
+import { smoothLoopSeam } from './smoothLoopSeam';
 import type { Voice } from './SoundSource';
 
 export type AudioChannel = NoteType | 'metronome';
@@ -42,7 +43,7 @@ export class AudioMixer {
   /** The latest call for `channel` wins. The previous sound stays if decoding fails. */
   async loadSound(channel: AudioChannel, uri: string): Promise<void> {
     this.requestedUris.set(channel, uri);
-    const buffer = await this.audioDevice.decodeBuffer(uri);
+    const buffer = await this.decodeSound(channel, uri);
     if (this.requestedUris.get(channel) === uri) this.buffers.set(channel, buffer);
   }
 
@@ -62,7 +63,7 @@ export class AudioMixer {
   async auditionSound(channel: AudioChannel, uri: string): Promise<void> {
     this.stopAudition();
     const requestId = this.auditionRequestId;
-    const [buffer] = await Promise.all([this.audioDevice.decodeBuffer(uri), this.activate()]);
+    const [buffer] = await Promise.all([this.decodeSound(channel, uri), this.activate()]);
     if (requestId !== this.auditionRequestId) return;
 
     this.auditionVoice = this.channels[channel].playBuffer(buffer);
@@ -77,5 +78,14 @@ export class AudioMixer {
     this.auditionRequestId += 1;
     this.auditionVoice.stop();
     this.auditionVoice = SILENT_VOICE;
+  }
+
+  private async decodeSound(channel: AudioChannel, uri: string): Promise<AudioGraphBuffer> {
+    const buffer = await this.audioDevice.decodeBuffer(uri);
+    if (channel !== 'hold') return buffer;
+    for (let channelIndex = 0; channelIndex < buffer.numberOfChannels; channelIndex++) {
+      smoothLoopSeam(buffer.getChannelData(channelIndex), buffer.sampleRate);
+    }
+    return buffer;
   }
 }

@@ -32,20 +32,17 @@ export class MixerChannel {
 
   setVolume(volume: number): void {
     this.pendingGain = (FULL_VOLUME_GAIN * volume) / 100;
-    this.removeFinishedSources(this.context.currentTime);
     // A native gain node without input does not consume its parameter events and queues at most
     // 64, which one slider drag exceeds. An idle channel takes its gain with the next sound.
     if (this.sources.length > 0) this.applyPendingGain();
   }
 
   playBuffer(buffer: AudioGraphBuffer, audioTimeS = 0): Voice {
-    const { currentTime } = this.context;
-    const startAudioTimeS = Math.max(audioTimeS, currentTime);
+    const startAudioTimeS = Math.max(audioTimeS, this.context.currentTime);
     this.applyPendingGain();
     const source =
       this.findShareableSource(buffer, startAudioTimeS) ??
       this.startSource(buffer, startAudioTimeS);
-    this.removeFinishedSources(currentTime);
     return source.addVoice();
   }
 
@@ -62,8 +59,15 @@ export class MixerChannel {
   }
 
   private startSource(buffer: AudioGraphBuffer, startAudioTimeS: number): SoundSource {
-    const { context, gainNode: output, isLooping } = this;
-    const source = new SoundSource(context, { buffer, output, startAudioTimeS, isLooping });
+    const source = new SoundSource(this.context, {
+      buffer,
+      startAudioTimeS,
+      output: this.gainNode,
+      isLooping: this.isLooping,
+      onEnded: () => {
+        this.sources = this.sources.filter((otherSource) => otherSource !== source);
+      },
+    });
     this.sources.push(source);
     return source;
   }
@@ -72,11 +76,5 @@ export class MixerChannel {
     if (this.pendingGain === null) return;
     this.gainNode.gain.value = this.pendingGain;
     this.pendingGain = null;
-  }
-
-  private removeFinishedSources(audioTimeS: number): void {
-    const finishedSources = this.sources.filter((source) => source.hasFinished(audioTimeS));
-    finishedSources.forEach((source) => source.disconnect());
-    this.sources = this.sources.filter((source) => !source.hasFinished(audioTimeS));
   }
 }

@@ -9,8 +9,6 @@ import type {
 const ATTACK_DURATION_S = 0.005;
 /** Longer than one burst of the audio clock, so a release that is delivered late still fades. */
 const RELEASE_DURATION_S = 0.04;
-/** Exceeds the release and the two render quanta in which a stopped native source finishes. */
-const FINISH_MARGIN_S = 0.1;
 
 /** One request for a sound. */
 export interface Voice {
@@ -23,6 +21,8 @@ interface SoundSourceOptions {
   output: AudioGraphNode;
   startAudioTimeS: number;
   isLooping: boolean;
+  /** Called once the source has ended and its nodes are disconnected. */
+  onEnded: () => void;
 }
 
 /** A started source node that one or more voices share. It stops with the last of them. */
@@ -37,7 +37,7 @@ export class SoundSource {
 
   constructor(
     private readonly context: AudioGraphContext,
-    { buffer, output, startAudioTimeS, isLooping }: SoundSourceOptions,
+    { buffer, output, startAudioTimeS, isLooping, onEnded }: SoundSourceOptions,
   ) {
     this.buffer = buffer;
     this.startAudioTimeS = startAudioTimeS;
@@ -52,6 +52,11 @@ export class SoundSource {
     this.sourceNode.buffer = buffer;
     this.sourceNode.loop = isLooping;
     this.sourceNode.connect(this.envelopeNode ?? output);
+    // The native graph never frees a source that is disconnected before it has ended.
+    this.sourceNode.onEnded = () => {
+      this.releaseNodes();
+      onEnded();
+    };
     this.sourceNode.start(startAudioTimeS);
   }
 
@@ -69,17 +74,9 @@ export class SoundSource {
     };
   }
 
-  /**
-   * A canceled source finishes only after its start time. The native graph never frees a source
-   * that is disconnected before then.
-   */
-  hasFinished(audioTimeS: number): boolean {
-    const durationS = this.envelopeNode === null ? this.buffer.duration : Infinity;
-    const endAudioTimeS = Math.min(this.startAudioTimeS + durationS, this.stopAudioTimeS);
-    return audioTimeS > Math.max(this.startAudioTimeS, endAudioTimeS) + FINISH_MARGIN_S;
-  }
-
-  disconnect(): void {
+  private releaseNodes(): void {
+    // The native event registry retains the listener, and through it this source and its buffer.
+    this.sourceNode.onEnded = null;
     this.sourceNode.disconnect();
     this.envelopeNode?.disconnect();
   }

@@ -2,6 +2,10 @@
 
 export interface AudioGraphBuffer {
   readonly duration: number;
+  readonly sampleRate: number;
+  readonly numberOfChannels: number;
+  /** Returns a writable view of the buffer's samples. */
+  getChannelData(channelIndex: number): Float32Array;
 }
 
 interface AudioGraphParam {
@@ -23,6 +27,9 @@ export interface AudioGraphGainNode extends AudioGraphNode {
 export interface AudioGraphSourceNode extends AudioGraphNode {
   buffer: AudioGraphBuffer | null;
   loop: boolean;
+  /** A source that was stopped before its start ends no later than its start time. */
+  get onEnded(): unknown;
+  set onEnded(listener: (() => void) | null);
   start(audioTimeS: number): void;
   stop(audioTimeS: number): void;
 }

@@ -1,4 +1,5 @@
 /** @jest-environment ./test/support/WebAudioEnvironment.js */
+import { smoothLoopSeam } from '../../src/audio/smoothLoopSeam';
 import { BUILT_IN_SOUNDS } from '../../src/domain/builtInSounds';
 import { encodeWav } from '../../src/domain/encodeWav';
 import {
@@ -67,6 +68,29 @@ test.each([0.103, 0.5])('a hold from 0.1 s to %f s has no click', async (stopAud
   // The tone's own largest step is 0.005; an abrupt start or stop steps by up to 0.4.
   expect(getLargestStep(await renderSamples())).toBeLessThan(0.007);
 });
+
+test('a hold sound that ends half a cycle from its start loops without a click', async () => {
+  const { mixer, renderSamples } = createOfflineMixer(1, { custom: buildToneFile(102.5) });
+  await mixer.loadSound('hold', 'custom');
+
+  mixer.playSound('hold');
+
+  // Looped as it is, the sound steps by 0.8 at each seam.
+  expect(getLargestStep(await renderSamples())).toBeLessThan(0.007);
+});
+
+test.each(BUILT_IN_SOUNDS.filter(({ type }) => type === 'hold'))(
+  'the seam of $id needs no fade',
+  async ({ id }) => {
+    const { decodeBuffer } = createOfflineMixer(1);
+    const buffer = await decodeBuffer(`assets/sounds/${id}.wav`);
+    const samples = buffer.getChannelData(0).slice();
+
+    smoothLoopSeam(samples, buffer.sampleRate);
+
+    expect(samples.slice(-10)).toEqual(buffer.getChannelData(0).slice(-10));
+  },
+);
 
 test('overlapping holds sound until the last release', async () => {
   const { mixer, renderSamples } = await createToneMixer(1);

@@ -56,15 +56,28 @@ test('plays a sound that is scheduled again after being canceled', async () => {
   expect(listPlayedUris()).toEqual(['tap.wav']);
 });
 
-test('disconnects the nodes of a finished hold when the next one starts', async () => {
+test.each([
+  ['a tap', (mixer) => mixer.playSound('tap')],
+  ['a released hold', (mixer) => mixer.playSound('hold').stop(0.5)],
+  ['a canceled tap', (mixer) => mixer.playSound('tap', 0.5).stop()],
+])('leaves only the four channel nodes connected after %s', async (_sound, playSound) => {
   const { hostClock, audioDevice, mixer } = await createMixerFixture();
-  mixer.playSound('hold').stop(0.5);
-  const nodeCountWithOneHold = audioDevice.connectedNodeCount;
+
+  playSound(mixer);
+  hostClock.advanceTime(1000);
+
+  expect(audioDevice.connectedNodeCount).toBe(4);
+});
+
+test('removes the listener of an ended source', async () => {
+  const { hostClock, audioDevice, mixer } = await createMixerFixture();
+  mixer.playSound('tap');
+  const sourceNode = [...audioDevice.context.connections.keys()].at(-1);
 
   hostClock.advanceTime(1000);
-  mixer.playSound('hold');
+  audioDevice.context.dispatchEndedEvents();
 
-  expect(audioDevice.connectedNodeCount).toBe(nodeCountWithOneHold);
+  expect(sourceNode.onEnded).toBeNull();
 });
 
 test('keeps a canceled source connected until its start time', async () => {

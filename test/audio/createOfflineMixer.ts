@@ -7,14 +7,11 @@ const SAMPLE_RATE_HZ = 48_000;
 /** Needs WebAudioEnvironment. A URI is a key of `files`, or else a path on disk. */
 export function createOfflineMixer(durationS: number, files: Record<string, Uint8Array> = {}) {
   const context = new OfflineAudioContext(1, durationS * SAMPLE_RATE_HZ, SAMPLE_RATE_HZ);
-  const mixer = new AudioMixer({
-    context,
-    activate: async () => {},
-    decodeBuffer: async (uri) =>
-      context.decodeAudioData(new Uint8Array(files[uri] ?? (await readFile(uri))).buffer),
-  });
+  const decodeBuffer = async (uri: string) =>
+    context.decodeAudioData(new Uint8Array(files[uri] ?? (await readFile(uri))).buffer);
+  const mixer = new AudioMixer({ context, decodeBuffer, activate: async () => {} });
   const renderSamples = async () => (await context.startRendering()).getChannelData(0).slice();
-  return { mixer, renderSamples };
+  return { mixer, decodeBuffer, renderSamples };
 }
 
 export function getPeak(samples: Float32Array, startS = 0, endS = Infinity): number {

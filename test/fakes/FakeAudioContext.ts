@@ -60,7 +60,16 @@ class FakeGainNode extends FakeAudioNode implements AudioGraphGainNode {
 class FakeSourceNode extends FakeAudioNode implements AudioGraphSourceNode {
   buffer: FakeAudioBuffer | null = null;
   loop = false;
+  onEnded: (() => void) | null = null;
   private sound: FakeSound | null = null;
+
+  /** A canceled source ends at its start time, as a native one does. */
+  get endAudioTimeS(): number {
+    if (this.sound === null || this.buffer === null) return Infinity;
+    const { startAudioTimeS, stopAudioTimeS } = this.sound;
+    const bufferEndS = startAudioTimeS + (this.loop ? Infinity : this.buffer.duration);
+    return Math.max(startAudioTimeS, Math.min(bufferEndS, stopAudioTimeS ?? Infinity));
+  }
 
   start(audioTimeS: number): void {
     assertAudioTime(audioTimeS);
@@ -112,7 +121,16 @@ export class FakeAudioContext implements AudioGraphContext {
   }
 
   createBufferSource(): AudioGraphSourceNode {
+    this.dispatchEndedEvents();
     return new FakeSourceNode(this);
+  }
+
+  /** Delivers the `ended` events that are due. The fake has no audio thread to send them. */
+  dispatchEndedEvents(): void {
+    const nowS = this.clock.getExactTimeS();
+    for (const node of this.connections.keys()) {
+      if (node instanceof FakeSourceNode && node.endAudioTimeS <= nowS) node.onEnded?.();
+    }
   }
 
   /** Returns 0 when `node` does not reach the destination. */

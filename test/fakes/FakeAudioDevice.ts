@@ -46,7 +46,9 @@ export class FakeAudioDevice implements AudioDevice {
     this.context = new FakeAudioContext(this.clock);
   }
 
+  /** Dispatches the pending `ended` events first. */
   get connectedNodeCount(): number {
+    this.context.dispatchEndedEvents();
     return this.context.connections.size;
   }
 
@@ -92,7 +94,13 @@ export class FakeAudioDevice implements AudioDevice {
     if (files?.has(uri) === false) throw new Error(`ENOENT: no file at ${uri}`);
     const audioTrack = files?.get(uri)?.audioTrack;
     const durationMs = audioTrack ? getAudioDurationMs(audioTrack) : DEFAULT_SOUND_DURATION_MS;
-    return { uri, duration: durationMs / 1000 };
+    return {
+      uri,
+      duration: durationMs / 1000,
+      sampleRate: 48_000,
+      numberOfChannels: 1,
+      getChannelData: () => new Float32Array(),
+    };
   }
 
   async decodePcm(uri: string, sampleRateHz: number): Promise<PcmAudio | null> {
