@@ -1,3 +1,4 @@
+import type { AppState } from 'react-native';
 import type * as AudioApi from 'react-native-audio-api';
 
 import { Emitter } from '../domain/Emitter';
@@ -21,11 +22,10 @@ function convertToPcm(buffer: AudioApi.AudioBuffer): PcmAudio {
 }
 
 /** Creates the app's one audio context. Its system listeners last as long as the process. */
-export function createAudioDevice({
-  AudioContext,
-  AudioManager,
-  decodeAudioData,
-}: AudioLibrary): AudioDevice {
+export function createAudioDevice(
+  { AudioContext, AudioManager, decodeAudioData }: AudioLibrary,
+  appState: Pick<typeof AppState, 'addEventListener'>,
+): AudioDevice {
   // expo-video applies the same options, so neither library reconfigures the iOS session.
   AudioManager.setAudioSessionOptions({
     iosCategory: 'playback',
@@ -53,6 +53,13 @@ export function createAudioDevice({
     if (reason === 'OldDeviceUnavailable') interruptions.emit();
     const route = await getRoute();
     if (route !== null) routeChanges.emit(route);
+  });
+  appState.addEventListener('change', (state) => {
+    if (state !== 'background') return;
+    // Android would keep the audio focus and render silence, which drains the battery.
+    AudioManager.observeAudioInterruptions(false);
+    hasAudioFocus = false;
+    context.suspend().catch(console.warn);
   });
 
   return {

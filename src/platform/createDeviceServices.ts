@@ -82,14 +82,15 @@ export function createDeviceServices(): Services {
   return {
     hostClock: systemHostClock,
     fileStore: createFileStore(FileSystem),
-    audioDevice: createAudioDevice(AudioApi),
+    audioDevice: createAudioDevice(AudioApi, AppState),
     videoPicker: createVideoPicker(ImagePicker, waitForDismissal),
     soundPicker: createSoundPicker(DocumentPicker, musicLibrary, waitForDismissal),
     mediaInspector: createMediaInspector(mediaLibraries, systemHostClock),
     adBanner: createNoOpAdBanner(),
     deviceInfo: readDeviceInfo(),
     promotedApps,
-    createTouchHandlers: (listener) => createTouchHandlers(systemHostClock, listener),
+    createTouchHandlers: (listener, isOnView) =>
+      createTouchHandlers(systemHostClock, listener, isOnView),
     createVideoPlayer: () => createVideoPlayerBinding(ExpoVideo),
     createId: randomUUID,
     openDatabase: () => openSqlConnection(Sqlite),

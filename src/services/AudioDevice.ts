@@ -4,6 +4,7 @@ import type { PcmAudio } from '../domain/pcmAudio';
 import type { AudioGraphBuffer, AudioGraphContext } from './AudioGraph';
 
 export interface AudioDevice {
+  /** Suspended at first, and again when the app enters the background. */
   readonly context: AudioGraphContext;
   /** Requests audio focus and resumes `context`. Cheap when it is already running. */
   activate(): Promise<void>;

@@ -5,19 +5,22 @@ import { FAKE_PLATFORMS } from '../fakes/FakePlatform';
 function createAudioFixture(platform) {
   const system = { hasFocus: false, focusRequestCount: 0, portType: 'Speaker', session: null };
   const listeners = {};
-  const audioDevice = createAudioDevice({
+  const audioLibrary = {
     AudioContext: class {
       state = 'suspended';
       async resume() {
         this.state = 'running';
       }
+      async suspend() {
+        this.state = 'suspended';
+      }
     },
     AudioManager: {
       setAudioSessionOptions: (options) => (system.session = options),
       addSystemEventListener: (name, listener) => (listeners[name] = listener),
-      observeAudioInterruptions: () => {
-        system.hasFocus = true;
-        system.focusRequestCount += 1;
+      observeAudioInterruptions: (isEnabled) => {
+        system.hasFocus = isEnabled;
+        system.focusRequestCount += Number(isEnabled);
       },
       getDevicesInfo: async () => ({
         currentOutputs: platform === 'ios' ? [{ category: system.portType }] : [],
@@ -27,7 +30,9 @@ function createAudioFixture(platform) {
       if (uri.endsWith('.mov')) throw new Error('Failed to decode audio data.');
       return { sampleRate, numberOfChannels: 2, getChannelData: (index) => Float32Array.of(index) };
     },
-  });
+  };
+  const appState = { addEventListener: (_name, listener) => (listeners.appState = listener) };
+  const audioDevice = createAudioDevice(audioLibrary, appState);
   const events = [];
   audioDevice.subscribeToInterruption(() => events.push('interruption'));
   audioDevice.subscribeToRouteChange((route) => events.push(route));
@@ -44,7 +49,14 @@ function createAudioFixture(platform) {
     return listeners.routeChange({ reason });
   }
 
-  return { audioDevice, system, events, simulateCall, simulateRouteChange };
+  return {
+    audioDevice,
+    system,
+    events,
+    simulateCall,
+    simulateRouteChange,
+    setAppState: listeners.appState,
+  };
 }
 
 describe.each(FAKE_PLATFORMS)('on %s', (platform) => {
@@ -63,6 +75,29 @@ describe.each(FAKE_PLATFORMS)('on %s', (platform) => {
     simulateCall();
 
     expect(events).toEqual(['interruption']);
+  });
+
+  test.each([
+    ['background', { state: 'suspended', hasFocus: false }],
+    ['inactive', { state: 'running', hasFocus: true }],
+  ])('in the app state %s, has %j', async (appState, expected) => {
+    const { audioDevice, system, setAppState } = createAudioFixture(platform);
+    await audioDevice.activate();
+
+    setAppState(appState);
+
+    expect({ state: audioDevice.context.state, hasFocus: system.hasFocus }).toEqual(expected);
+  });
+
+  test('recovers from the background on the next activation', async () => {
+    const { audioDevice, system, setAppState } = createAudioFixture(platform);
+    await audioDevice.activate();
+    setAppState('background');
+
+    await audioDevice.activate();
+
+    expect(system.hasFocus).toBe(true);
+    expect(audioDevice.context.state).toBe('running');
   });
 
   test('recovers from a call on the next activation', async () => {
