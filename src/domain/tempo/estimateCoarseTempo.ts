@@ -93,5 +93,8 @@ export function* estimateCoarseTempo(spectralFlux: Float32Array): SlicedTask<Coa
   const hasEveryBeat =
     getCorrelation(correlations, bpm, 1) >=
     getCorrelation(correlations, bpm, 2) * MIN_BEAT_CORRELATION_RATIO;
-  return { bpm: hasEveryBeat ? bpm : bpm / 2, periodicity, alternativeBpms };
+  const pulseBpm = hasEveryBeat ? bpm : bpm / 2;
+  // A very slow pulse can be every third beat of an ordinary tempo.
+  if (3 * pulseBpm < MAX_SEARCH_BPM) alternativeBpms.push(3 * pulseBpm);
+  return { bpm: pulseBpm, periodicity, alternativeBpms };
 }

@@ -92,6 +92,12 @@ test('is unsure of even triplets, which also read as sixteenths of a slower temp
   expect(await detectPcmTempo([samples])).toMatchObject({ isConfident: false });
 });
 
+test('is unsure of a pulse slow enough to be every third beat', async () => {
+  const samples = synthesizeSong({ bpm: 60, hiHatGain: 0, durationMs: 30_000 });
+
+  expect(await detectPcmTempo([samples])).toMatchObject({ bpm: 60, isConfident: false });
+});
+
 test('is unsure of a song that changes tempo', async () => {
   expect(await detectPcmTempo([synthesizeTempoChange()])).toMatchObject({
     bpm: 150,
