@@ -10,6 +10,12 @@ import { useRuntime } from '../state/useRuntime';
 import { NoteEffects, type NoteEffectsHandle } from './NoteEffects';
 import { usePadGestures } from './usePadGestures';
 
+/**
+ * Android sends every finger to the first finger's view, so a palm beside the video would disable
+ * the pad. The pad therefore receives, and ignores, touches up to the nearest clipping ancestor.
+ */
+const LETTERBOX_HIT_SLOP_PT = 1000;
+
 /** Covers its parent with a transparent surface that plays a sound and an effect for each gesture. */
 export function TapPad({ onGesture }: { onGesture: GestureListener }): ReactElement {
   const { audioMixer, errorReporter } = useRuntime();
@@ -36,6 +42,7 @@ export function TapPad({ onGesture }: { onGesture: GestureListener }): ReactElem
       accessible
       aria-label="Tap pad"
       accessibilityHint="Tap, hold or flick to play a note"
+      hitSlop={LETTERBOX_HIT_SLOP_PT}
       style={[styles.pad, padProps.style]}
     >
       <NoteEffects ref={effectsRef} />

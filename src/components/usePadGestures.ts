@@ -1,22 +1,23 @@
 import { useFocusEffect } from 'expo-router';
 import {
+  use,
   useCallback,
   useEffect,
   useEffectEvent,
   useMemo,
   useState,
-  type ComponentRef,
   type RefCallback,
 } from 'react';
-import { Dimensions, type View, type ViewProps } from 'react-native';
+import { Dimensions, type HostInstance, type ViewProps } from 'react-native';
 
 import type { GestureListener } from '../domain/gestureEvent';
 import { GestureTracker } from '../playback/GestureTracker';
+import type { PagePoint, TouchPoint } from '../services/TouchInput';
 import { useServices } from '../state/useServices';
+import { ControlRegistryContext } from '../ui/ControlRegistry';
+import { isPointOnView } from '../ui/isPointOnView';
 
-type PadView = ComponentRef<typeof View>;
-
-function measureFrame(view: PadView | null, tracker: GestureTracker): void {
+function measureFrame(view: HostInstance | null, tracker: GestureTracker): void {
   view?.measure((_x, _y, widthPt, heightPt, pageXPt, pageYPt) =>
     tracker.updateFrame({ pageXPt, pageYPt, widthPt, heightPt }),
   );
@@ -28,9 +29,10 @@ function measureFrame(view: PadView | null, tracker: GestureTracker): void {
  */
 export function usePadGestures(
   onGesture: GestureListener,
-): ViewProps & { ref: RefCallback<PadView> } {
+): ViewProps & { ref: RefCallback<HostInstance> } {
   const services = useServices();
-  const [view, setView] = useState<PadView | null>(null);
+  const controlRegistry = use(ControlRegistryContext);
+  const [view, setView] = useState<HostInstance | null>(null);
   const [tracker] = useState(() => {
     const { width: widthPt, height: heightPt } = Dimensions.get('window');
     return new GestureTracker(services.hostClock, { pageXPt: 0, pageYPt: 0, widthPt, heightPt });
@@ -52,16 +54,19 @@ export function usePadGestures(
   }, [services, tracker]);
   useFocusEffect(useCallback(() => () => tracker.endAllGestures(), [tracker]));
 
-  const touchHandlers = useMemo(
-    () =>
-      services.createTouchHandlers((touch) => {
-        // Scrolling, a transition or an ancestor's layout moves the pad without a layout event.
-        // `measure` reads the shadow tree and calls back synchronously.
-        if (touch.phase === 'start') measureFrame(view, tracker);
-        tracker.trackTouch(touch);
-      }),
-    [services, tracker, view],
-  );
+  const touchHandlers = useMemo(() => {
+    function trackTouch(touch: TouchPoint): void {
+      // Scrolling, a transition or an ancestor's layout moves the pad without a layout event.
+      if (touch.phase === 'start') measureFrame(view, tracker);
+      tracker.trackTouch(touch);
+    }
+
+    function isOnPad(point: PagePoint): boolean {
+      return isPointOnView(point, view) !== false && !controlRegistry?.hasControlAt(point);
+    }
+
+    return services.createTouchHandlers(trackTouch, isOnPad);
+  }, [controlRegistry, services, tracker, view]);
 
   return {
     ...touchHandlers,

@@ -1,7 +1,7 @@
 import type { NativeTouchEvent, ViewProps } from 'react-native';
 
 import type { HostClock } from '../services/HostClock';
-import type { TouchPoint } from '../services/TouchInput';
+import type { PagePoint, TouchPoint } from '../services/TouchInput';
 
 /** A timestamp outside these bounds is taken to have another time base than the host clock. */
 const MAX_TOUCH_AGE_MS = 1000;
@@ -11,6 +11,7 @@ const MAX_TOUCH_LEAD_MS = 20;
 export function createTouchHandlers(
   hostClock: HostClock,
   listener: (touch: TouchPoint) => void,
+  isOnView: (point: PagePoint) => boolean,
 ): ViewProps {
   const activeTouches = new Map<number, TouchPoint>();
 
@@ -38,7 +39,9 @@ export function createTouchHandlers(
       for (const nativeTouch of nativeEvent.changedTouches) {
         // iOS includes fingers that landed on other views at the same moment.
         if (nativeTouch.target !== nativeEvent.target) continue;
-        updateTouch(convertTouch(nativeTouch, 'start'));
+        const touch = convertTouch(nativeTouch, 'start');
+        // Android sends every finger to the first finger's view, wherever it lands.
+        if (isOnView(touch)) updateTouch(touch);
       }
     },
     onTouchMove: ({ nativeEvent }) => {

@@ -1,14 +1,23 @@
 import type { ViewProps } from 'react-native';
 
-export interface TouchPoint {
+export interface PagePoint {
+  pageXPt: number;
+  pageYPt: number;
+}
+
+export interface TouchPoint extends PagePoint {
   /** Identifies a finger while it is down. The OS reuses it afterwards. */
   touchId: number;
   phase: 'start' | 'move' | 'end' | 'cancel';
-  pageXPt: number;
-  pageYPt: number;
   /** The OS timestamp of the touch, not the time of its delivery. */
   hostTimeMs: number;
 }
 
-/** Returns props for a `View`. They report only the fingers that began on that view. */
-export type CreateTouchHandlers = (listener: (touch: TouchPoint) => void) => ViewProps;
+/**
+ * Returns props for a `View`. They report only the fingers that began on that view, which
+ * `isOnView` decides where the OS does not.
+ */
+export type CreateTouchHandlers = (
+  listener: (touch: TouchPoint) => void,
+  isOnView: (point: PagePoint) => boolean,
+) => ViewProps;

@@ -1,4 +1,4 @@
-import { createContext, useRef, useState, type ReactNode } from 'react';
+import { createContext, use, useRef, useState, type ReactNode } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -7,6 +7,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
+
+import { ControlRegistryContext } from './ControlRegistry';
 
 /** Controls under this context work while its function reports a finger on another view. */
 export const MultiTouchContext = createContext<(() => boolean) | null>(null);
@@ -29,6 +31,7 @@ export function MultiTouchPressable({
   style,
   ...props
 }: PressTargetProps & { hasOtherTouch: () => boolean }): ReactNode {
+  const controlRegistry = use(ControlRegistryContext);
   const isGesturePressRef = useRef(false);
   const [isGestureDown, setIsGestureDown] = useState(false);
 
@@ -59,6 +62,7 @@ export function MultiTouchPressable({
     <GestureDetector gesture={tapGesture}>
       <Pressable
         {...props}
+        ref={controlRegistry?.registerControl}
         onPress={pressUnlessHandled}
         style={(state) => style({ ...state, pressed: state.pressed || isGestureDown })}
       />

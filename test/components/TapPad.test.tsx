@@ -1,8 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { renderPlayer } from '../features/player/renderPlayer';
 import { sendPadTouch, tapPad } from '../support/padTouches';
 import { advanceTime, createPlatformServices, renderApp } from '../support/renderApp';
+import { setViewFrames } from '../support/setViewFrames';
+import { LANDSCAPE_SIZE } from '../support/setWindowSize';
 import { openTestStorage } from '../support/storageFixtures';
 
 async function renderPad(services = createPlatformServices()) {
@@ -63,4 +66,23 @@ test('plays no sound while delayed sounds are muted', async () => {
   await tapPad(services);
 
   expect(listSoundNames(services)).toEqual([]);
+});
+
+describe('a second finger that Android sends to the pad', () => {
+  afterEach(() => setViewFrames({}));
+
+  test.each([
+    ['the video', { pageX: 500, pageY: 300 }, ['tap-tick.wav', 'tap-tick.wav']],
+    ['a control over the video', { pageX: 100, pageY: 30 }, ['tap-tick.wav']],
+    ['the letterbox', { pageX: 20, pageY: 300 }, ['tap-tick.wav']],
+  ])('on %s at %j plays %j', async (_area, position, expectedSoundNames) => {
+    const { services } = await renderPlayer({}, LANDSCAPE_SIZE);
+    setViewFrames({ 'Tap pad': [75, 0, 694, 390], Play: [80, 12, 44, 44] });
+    await sendPadTouch(services, 'touchStart', { pageX: 200, pageY: 300 });
+    await advanceTime(services, 100);
+
+    await tapPad(services, { identifier: 1, ...position });
+
+    expect(listSoundNames(services)).toEqual(expectedSoundNames);
+  });
 });

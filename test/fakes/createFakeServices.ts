@@ -97,7 +97,7 @@ export function createFakeServices({
     adBanner: new FakeAdBanner(hostClock, 'failedToLoad', createLabeledView('Example ad')),
     deviceInfo: { locale: 'en-US', regionCode: 'US', appVersion: '1.0.0', buildNumber: '42' },
     promotedApps: [],
-    createTouchHandlers: (listener) => createTouchHandlers(hostClock, listener),
+    createTouchHandlers: (listener, isOnView) => createTouchHandlers(hostClock, listener, isOnView),
     createVideoPlayer: () => {
       const fake = createFakeVideoPlayer({ platform, hostClock, fileStore, timing });
       nativePlayers.push(fake.nativePlayer);

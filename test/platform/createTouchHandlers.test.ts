@@ -3,12 +3,18 @@ import { FakeHostClock } from '../fakes/FakeHostClock';
 
 const PAD_TAG = 7;
 const BUTTON_TAG = 9;
+const PAD_WIDTH_PT = 300;
 
 function createTouchFixture() {
   const hostClock = new FakeHostClock();
   hostClock.advanceTime(5000);
   const touches = [];
-  return { touches, handlers: createTouchHandlers(hostClock, (touch) => touches.push(touch)) };
+  const handlers = createTouchHandlers(
+    hostClock,
+    (touch) => touches.push(touch),
+    ({ pageXPt }) => pageXPt <= PAD_WIDTH_PT,
+  );
+  return { touches, handlers };
 }
 
 function buildEvent(...touches) {
@@ -49,6 +55,16 @@ test("ignores another view's finger in an iOS event", () => {
     { touchId: 1, phase: 'start' },
     { touchId: 1, phase: 'end' },
   ]);
+});
+
+test('ignores a finger that Android sends from outside the view', () => {
+  const { handlers, touches } = createTouchFixture();
+  handlers.onTouchStart(buildEvent({ identifier: 0 }));
+
+  handlers.onTouchStart(buildEvent({ identifier: 1, pageX: 350 }));
+  handlers.onTouchEnd(buildEvent({ identifier: 1, pageX: 350 }));
+
+  expect(touches).toMatchObject([{ touchId: 0, phase: 'start' }]);
 });
 
 test('reports one move when Android repeats it for every finger', () => {

@@ -1,8 +1,9 @@
 import { useNavigation } from 'expo-router';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { GestureEvent } from '../../domain/gestureEvent';
+import { ControlRegistry, ControlRegistryContext } from '../../ui/ControlRegistry';
 import { MultiTouchContext } from '../../ui/MultiTouchPressable';
 import { COLORS } from '../../ui/tokens';
 import { useIsLandscape } from '../../ui/useIsLandscape';
@@ -22,6 +23,7 @@ export function PlayerLayout(): ReactNode {
   const isLandscape = useIsLandscape();
   const isPortraitVideo = usePractice(({ video }) => video.heightPx > video.widthPx);
   const isFullScreen = isLandscape || isPortraitVideo;
+  const [controlRegistry] = useState(() => new ControlRegistry());
   const padTouchCountRef = useRef(0);
   const hasPadTouch = useCallback(() => padTouchCountRef.current > 0, []);
 
@@ -41,11 +43,13 @@ export function PlayerLayout(): ReactNode {
 
   return (
     <MultiTouchContext value={hasPadTouch}>
-      <View style={styles.screen}>
-        {!isFullScreen && <PlayerHeader />}
-        <VideoArea isFullScreen={isFullScreen} onGesture={trackGesture} />
-        {isFullScreen ? <OverlayControls /> : <ControlPanel />}
-      </View>
+      <ControlRegistryContext value={isFullScreen ? controlRegistry : null}>
+        <View style={styles.screen}>
+          {!isFullScreen && <PlayerHeader />}
+          <VideoArea isFullScreen={isFullScreen} onGesture={trackGesture} />
+          {isFullScreen ? <OverlayControls /> : <ControlPanel />}
+        </View>
+      </ControlRegistryContext>
     </MultiTouchContext>
   );
 }
