@@ -36,6 +36,8 @@ export class FakeNativeVideoPlayer implements NativeVideoPlayer {
   /** Whether playback is requested. It stays true during a seek or a stall. */
   isPlaying = false;
   isReleased = false;
+  /** Ends the next load in the `idle` status, as the constructor of an iOS player can. */
+  shouldCancelNextLoad = false;
   /** The target of each seek that the player accepted. */
   readonly seekTargetsMs: number[] = [];
   private readonly events = new EventEmitter();
@@ -134,6 +136,7 @@ export class FakeNativeVideoPlayer implements NativeVideoPlayer {
     this.playhead.durationMs = track?.durationMs ?? 0;
     this.updateMotion(0);
     await Promise.resolve();
+    if (this.shouldCancelNextLoad) return this.cancelLoad();
     if (track === undefined) return this.simulateFailure();
     const readyPayload = { status: 'readyToPlay' };
     if (this.platform === 'ios') {
@@ -168,6 +171,16 @@ export class FakeNativeVideoPlayer implements NativeVideoPlayer {
 
   simulateFailure(): void {
     this.events.emit('statusChange', { status: 'error' });
+  }
+
+  simulateHeadsetPlayButton(): void {
+    this.play();
+    this.events.emit('playingChange', { isPlaying: true });
+  }
+
+  private cancelLoad(): void {
+    this.shouldCancelNextLoad = false;
+    this.events.emit('statusChange', { status: 'idle' });
   }
 
   private updateMotion(positionMs = this.getTruePositionMs()): void {

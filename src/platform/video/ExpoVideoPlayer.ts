@@ -33,6 +33,10 @@ export class ExpoVideoPlayer implements VideoPlayer {
         this.pause();
         this.events.emit('playedToEnd');
       }),
+      player.addListener('playingChange', ({ isPlaying }) => {
+        // Each Android player has a media session, through which a headset button starts it.
+        if (isPlaying && !this.isPlaybackRequested) this.pause();
+      }),
       player.addListener('statusChange', ({ status }) => {
         if (status === 'error' && this.sourceLoad === null) this.events.emit('failed');
       }),

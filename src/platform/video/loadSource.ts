@@ -17,6 +17,7 @@ export function loadSource(player: NativeVideoPlayer, uri: string): SourceLoad {
   const videoTrack = new Promise<VideoTrack | null>((resolve) => {
     let availableTracks: VideoTrack[] | null = null;
     let isReady = false;
+    let hasRetried = false;
 
     const subscriptions = [
       player.addListener('sourceLoad', ({ videoSource, availableVideoTracks }) => {
@@ -27,9 +28,17 @@ export function loadSource(player: NativeVideoPlayer, uri: string): SourceLoad {
       player.addListener('statusChange', ({ status }) => {
         isReady ||= status === 'readyToPlay';
         if (status === 'error') finishLoad(null);
+        else if (status === 'idle') retryLoadOnce();
         else finishLoadIfReady();
       }),
     ];
+
+    /** A new iOS player clears its source on another thread, which can cancel its first load. */
+    function retryLoadOnce(): void {
+      if (hasRetried) return;
+      hasRetried = true;
+      player.replaceAsync(uri).catch(cancel);
+    }
 
     function finishLoadIfReady(): void {
       if (!isReady || availableTracks === null) return;

@@ -39,6 +39,21 @@ describe.each(FAKE_PLATFORMS)('ExpoVideoPlayer on %s', (platform) => {
     expect(await videoPlayer.load(uri)).toMatchObject({ status });
   });
 
+  test('repeats a load that the player cancels', async () => {
+    const { videoPlayer, nativePlayer, uri } = await createPlayerFixture();
+    nativePlayer.shouldCancelNextLoad = true;
+
+    expect(await videoPlayer.load(uri)).toMatchObject({ status: 'loaded' });
+  });
+
+  test('stays paused after a press of the headset play button', async () => {
+    const { nativePlayer } = await createPlayerFixture();
+
+    nativePlayer.simulateHeadsetPlayButton();
+
+    expect(nativePlayer.isPlaying).toBe(false);
+  });
+
   test('emits failed for an error after loading', async () => {
     const { nativePlayer, events } = await createPlayerFixture();
 
