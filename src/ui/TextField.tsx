@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Text } from './Text';
 import { COLORS, FONT_FAMILIES, RADII, SPACING, TEXT_STYLES } from './tokens';
+import { useLiveRegion } from './useLiveRegion';
 import { useTheme } from './useTheme';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -12,6 +13,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 
 export function TextField({ label, errorMessage = null, ...props }: TextFieldProps): ReactNode {
   const { accent } = useTheme();
+  const liveRegionProps = useLiveRegion(errorMessage);
   return (
     <View style={styles.field}>
       <Text aria-hidden variant="label" color={COLORS.textTertiary}>
@@ -28,7 +30,7 @@ export function TextField({ label, errorMessage = null, ...props }: TextFieldPro
         {...props}
       />
       {errorMessage !== null && (
-        <Text role="alert" aria-live="polite" variant="small" color={COLORS.error}>
+        <Text role="alert" {...liveRegionProps} variant="small" color={COLORS.error}>
           {errorMessage}
         </Text>
       )}
