@@ -12,7 +12,7 @@ type VideoPlayback =
 /** Loads `video`, paused, into a player that the caller owns until it unmounts. */
 export function useVideoPlayback({ fileUri, durationMs }: Video): VideoPlayback {
   const services = useServices();
-  const { errorReporter } = useRuntime();
+  const { errorReporter, storage } = useRuntime();
   const [playback, setPlayback] = useState<VideoPlayback>({ status: 'loading' });
 
   useEffect(() => {
@@ -22,17 +22,18 @@ export function useVideoPlayback({ fileUri, durationMs }: Video): VideoPlayback 
       videoPlayer,
       onAudioError: errorReporter.reportAudioError,
     });
-    const unsubscribe = controller.store.subscribe(({ status }, previousState) => {
+    const unsubscribe = controller.store.subscribe(({ status, isPlaying }, previousState) => {
+      storage.summaryUpdater.setSuspended(isPlaying);
       if (status !== previousState.status) setPlayback({ status, controller, VideoSurface });
     });
     controller
       .load(services.fileStore.getUri(fileUri), durationMs)
       .catch(errorReporter.reportLoadError);
     return () => {
-      unsubscribe();
       controller.dispose();
+      unsubscribe();
     };
-  }, [durationMs, errorReporter, fileUri, services]);
+  }, [durationMs, errorReporter, fileUri, services, storage]);
 
   return playback;
 }

@@ -7,6 +7,7 @@ import type { ReferenceRepository } from './repositories/ReferenceRepository';
 import type { SectionRepository } from './repositories/SectionRepository';
 import type { TakeRepository } from './repositories/TakeRepository';
 import type { VideoRepository } from './repositories/VideoRepository';
+import type { SummaryUpdater } from './SummaryUpdater';
 
 interface Repositories {
   videos: VideoRepository;
@@ -22,6 +23,7 @@ export type StorageTopic = keyof Repositories;
 
 /** Everything that the app persists. Calls run in order, and a write that rejects changes nothing. */
 export interface Storage extends Repositories {
+  summaryUpdater: Pick<SummaryUpdater, 'setSuspended' | 'updateStaleSummaries'>;
   /** Reports, after each committed write, every repository whose reads it can change. */
   subscribeToChanges(listener: (topic: StorageTopic) => void): Unsubscribe;
 }

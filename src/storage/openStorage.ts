@@ -11,19 +11,22 @@ import { createTakeRepository } from './repositories/TakeRepository';
 import { createVideoRepository } from './repositories/VideoRepository';
 import { runBestEffort } from './runBestEffort';
 import type { Storage, StorageServices } from './Storage';
+import { SummaryUpdater } from './SummaryUpdater';
 
 type OpenStorageResult =
   { status: 'ready'; storage: Storage } | { status: 'unreadable' | 'newerVersion' };
 
 function createStorage(services: StorageServices, database: Database): Storage {
+  const summaryUpdater = new SummaryUpdater(database);
   return {
     videos: createVideoRepository(database, services.fileStore),
-    takes: createTakeRepository(database, services.hostClock),
+    takes: createTakeRepository(database, summaryUpdater, services.hostClock),
     sections: createSectionRepository(database, services.createId),
-    references: createReferenceRepository(database),
+    references: createReferenceRepository(database, summaryUpdater),
     customSounds: createCustomSoundRepository(database, services.fileStore),
-    preferences: createPreferenceRepository(database),
+    preferences: createPreferenceRepository(database, summaryUpdater),
     audioAnalyses: createAudioAnalysisRepository(database),
+    summaryUpdater,
     subscribeToChanges: database.subscribeToChanges,
   };
 }

@@ -66,6 +66,9 @@ export function openPlayerSession(
     storage.subscribeToChanges((topic) => {
       if (topic === 'references') loadChart().catch(reportLoadError);
     }),
+    session.controller.store.subscribe(({ isPlaying }) => {
+      storage.summaryUpdater.setSuspended(isPlaying);
+    }),
     session.recording.store.subscribe((state) => {
       audioAnalyzer.setSuspended(isRecordingActive(state));
     }),
@@ -81,7 +84,7 @@ export function openPlayerSession(
     VideoSurface,
     toggleRecording: createRecordingToggle(session.recording, services.hostClock),
     dispose: () => {
-      // First, so that the analyzer resumes when this ends a recording.
+      // First, so that background work resumes when this ends playback or a recording.
       session.dispose();
       unsubscribes.forEach((unsubscribe) => unsubscribe());
     },

@@ -42,7 +42,11 @@ export class Database {
     runQueries: (session: Session) => Promise<Result>,
   ): Promise<Result> {
     const result = await this.mutex.runExclusive(() => this.session.transaction(runQueries));
-    changedTopics.forEach((topic) => this.changes.emit(topic));
+    changedTopics.forEach((topic) => this.emitChange(topic));
     return result;
+  }
+
+  emitChange(topic: StorageTopic): void {
+    this.changes.emit(topic);
   }
 }

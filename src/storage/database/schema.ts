@@ -79,6 +79,8 @@ export const takes = sqliteTable(
     latencyProfile: text({ mode: 'json' }).$type<LatencyProfile>(),
     eventCount: integer().notNull(),
     summary: text({ mode: 'json' }).$type<TakeSummary>().notNull(),
+    /** True from a change to an input of `summary` until SummaryUpdater has recomputed it. */
+    hasStaleSummary: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [index('takes_by_video').on(table.videoId, table.isFinalized, table.takeNumber)],
 );

@@ -2,6 +2,7 @@ import type { CustomSound } from '../../domain/customSound';
 import { encodeWav } from '../../domain/encodeWav';
 import { MAX_SOUND_SOURCE_DURATION_MS } from '../../domain/limits';
 import { getNameFromFileName } from '../../domain/mediaName';
+import { runInTimeSlices } from '../../domain/runInTimeSlices';
 import { trimSound } from '../../domain/trimSound';
 import type { Services } from '../../services/Services';
 import type { PickedSound } from '../../services/SoundPicker';
@@ -43,7 +44,10 @@ export async function importSound(
 
     const sourceAudio = await audioDevice.decodePcm(sourceUri, STORED_SAMPLE_RATE_HZ);
     if (sourceAudio === null) return { status: 'unreadable' };
-    const trimmed = trimSound(sourceAudio);
+    const trimmed = await runInTimeSlices(trimSound(sourceAudio), {
+      getHostTimeMs: () => hostClock.getHostTimeMs(),
+      waitForNextSlice: () => new Promise((resolve) => hostClock.startTimer(0, resolve)),
+    });
     if (trimmed === null) return { status: 'silent' };
 
     const sound: CustomSound = {

@@ -2,8 +2,8 @@ import { eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { ReferenceChart } from '../../domain/referenceChart';
 import type { Session } from '../database/Database';
+import { insertRows } from '../database/insertRows';
 import { referenceNotes, referenceRanges, takes } from '../database/schema';
-import { splitIntoChunks } from '../database/splitIntoChunks';
 
 const { id: rangeId, videoId: rangeVideoId, ...rangeColumns } = getTableColumns(referenceRanges);
 const { id: noteId, videoId: noteVideoId, ...noteColumns } = getTableColumns(referenceNotes);
@@ -34,7 +34,5 @@ export async function replaceChart(
     const sourceTakeId = sql`(select ${takes.id} from ${takes} where ${takes.id} = ${range.sourceTakeId})`;
     await session.insert(referenceRanges).values({ ...range, videoId, sourceTakeId });
   }
-  for (const chunk of splitIntoChunks(notes)) {
-    await session.insert(referenceNotes).values(chunk.map((note) => ({ ...note, videoId })));
-  }
+  await insertRows(session, referenceNotes, { videoId }, notes);
 }

@@ -1,11 +1,11 @@
-import { and, eq, inArray, max, sql } from 'drizzle-orm';
+import { and, eq, inArray, max } from 'drizzle-orm';
 
 import { summarizeTake } from '../../domain/analysis/summarizeTake';
 import type { Take, TakeConditions, TakePass, TakeSummary, TapEvent } from '../../domain/take';
 import type { TimeRange } from '../../domain/timeRange';
 import type { Session } from '../database/Database';
+import { insertRows } from '../database/insertRows';
 import { takePasses, takes, tapEvents } from '../database/schema';
-import { splitIntoChunks } from '../database/splitIntoChunks';
 import { selectChart } from './chartQueries';
 import { selectSettings } from './preferenceQueries';
 import { selectTake, selectTakeDetail } from './takeQueries';
@@ -47,41 +47,17 @@ export async function insertUnfinishedTake(
     .onConflictDoNothing();
 }
 
-/**
- * Passes the events as one JSON parameter, which SQLite unpacks on its own thread. Drizzle's insert
- * builder does work on the JS thread for every value, and this runs while the user is tapping.
- */
-async function insertEvents(
-  session: Session,
-  takeId: string,
-  events: readonly TapEvent[],
-): Promise<void> {
-  await session.run(sql`
-    insert into ${tapEvents} (
-      take_id, pass_index, type, video_time_ms,
-      duration_ms, x, y, flick_angle_deg, has_valid_timing
-    )
-    select
-      ${takeId}, value ->> 'passIndex', value ->> 'type', value ->> 'videoTimeMs',
-      value ->> 'durationMs', value ->> 'x', value ->> 'y', value ->> 'flickAngleDeg',
-      value ->> 'hasValidTiming'
-    from json_each(${JSON.stringify(events)})
-  `);
-}
-
 export async function insertBatch(
   session: Session,
   takeId: string,
   { passes, events }: TakeBatch,
 ): Promise<void> {
-  for (const chunk of splitIntoChunks(passes)) {
-    const passIndexes = chunk.map((pass) => pass.passIndex);
-    await session
-      .delete(takePasses)
-      .where(and(eq(takePasses.takeId, takeId), inArray(takePasses.passIndex, passIndexes)));
-    await session.insert(takePasses).values(chunk.map((pass) => ({ ...pass, takeId })));
-  }
-  await insertEvents(session, takeId, events);
+  const passIndexes = passes.map((pass) => pass.passIndex);
+  await session
+    .delete(takePasses)
+    .where(and(eq(takePasses.takeId, takeId), inArray(takePasses.passIndex, passIndexes)));
+  await insertRows(session, takePasses, { takeId }, passes);
+  await insertRows(session, tapEvents, { takeId }, events);
 }
 
 function getEnclosingRange(ranges: readonly TimeRange[]): TimeRange {

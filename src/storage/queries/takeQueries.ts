@@ -4,7 +4,7 @@ import type { Take, TakeDetail, TakePass, TapEvent } from '../../domain/take';
 import type { Session } from '../database/Database';
 import { takePasses, takes, tapEvents } from '../database/schema';
 
-const { takeNumber, isFinalized, ...takeColumns } = getTableColumns(takes);
+const { takeNumber, isFinalized, hasStaleSummary, ...takeColumns } = getTableColumns(takes);
 const { takeId: passTakeId, ...passColumns } = getTableColumns(takePasses);
 const { id: eventId, takeId: eventTakeId, ...eventColumns } = getTableColumns(tapEvents);
 

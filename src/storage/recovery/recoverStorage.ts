@@ -12,6 +12,7 @@ import { restoreVideo } from './restoreVideo';
 
 interface RecoveryState {
   unfinishedTakeIds: string[];
+  hasStaleSummaries: boolean;
   pendingDeletionPaths: string[];
   /** Files of the stored videos and sounds. */
   mediaPaths: string[];
@@ -22,6 +23,11 @@ async function selectRecoveryState(session: Session): Promise<RecoveryState> {
     .select({ id: takes.id })
     .from(takes)
     .where(eq(takes.isFinalized, false));
+  const staleRows = await session
+    .select({ id: takes.id })
+    .from(takes)
+    .where(eq(takes.hasStaleSummary, true))
+    .limit(1);
   const deletionRows = await session.select().from(pendingDeletions);
   const mediaRows = await session
     .select({ path: videos.fileUri })
@@ -29,6 +35,7 @@ async function selectRecoveryState(session: Session): Promise<RecoveryState> {
     .unionAll(session.select({ path: customSounds.fileUri }).from(customSounds));
   return {
     unfinishedTakeIds: takeRows.map((row) => row.id),
+    hasStaleSummaries: staleRows.length > 0,
     pendingDeletionPaths: deletionRows.map((row) => row.path),
     mediaPaths: mediaRows.map((row) => row.path),
   };
@@ -58,7 +65,7 @@ export async function recoverStorage(
   storage: Storage,
 ): Promise<void> {
   const { fileStore } = services;
-  const { unfinishedTakeIds, pendingDeletionPaths, mediaPaths } =
+  const { unfinishedTakeIds, hasStaleSummaries, pendingDeletionPaths, mediaPaths } =
     await database.read(selectRecoveryState);
   const knownPaths = new Set([...mediaPaths, ...pendingDeletionPaths]);
 
@@ -77,4 +84,5 @@ export async function recoverStorage(
   await recoverUnknownFiles(fileStore, SOUND_DIRECTORY, knownPaths, (path) =>
     restoreSound(services, storage, path),
   );
+  if (hasStaleSummaries) void storage.summaryUpdater.updateStaleSummaries();
 }

@@ -11,7 +11,7 @@ import {
   selectSettings,
   upsertSettings,
 } from '../queries/preferenceQueries';
-import { recomputeSummaries } from '../queries/recomputeSummaries';
+import type { SummaryUpdater } from '../SummaryUpdater';
 
 export interface PreferenceRepository {
   getPreferences(): Promise<Preferences>;
@@ -22,7 +22,10 @@ export interface PreferenceRepository {
   setLatencyProfile(route: AudioRoute, profile: LatencyProfile | null): Promise<void>;
 }
 
-export function createPreferenceRepository(database: Database): PreferenceRepository {
+export function createPreferenceRepository(
+  database: Database,
+  summaryUpdater: SummaryUpdater,
+): PreferenceRepository {
   return {
     getPreferences: () =>
       database.read(async (session) => ({
@@ -35,12 +38,12 @@ export function createPreferenceRepository(database: Database): PreferenceReposi
       if (patch.hitWindowRealMs === undefined) {
         return database.write(['preferences'], (session) => upsertSettings(session, patch));
       }
-      return database.write(['preferences', 'takes'], async (session) => {
+      return summaryUpdater.writeInputs(['preferences', 'takes'], async (session) => {
         await upsertSettings(session, patch);
         const judgedVideoIds = session
           .select({ videoId: referenceRanges.videoId })
           .from(referenceRanges);
-        await recomputeSummaries(session, inArray(takes.videoId, judgedVideoIds));
+        return inArray(takes.videoId, judgedVideoIds);
       });
     },
 

@@ -4,7 +4,7 @@ import type { ReferenceChart } from '../../domain/referenceChart';
 import type { Database } from '../database/Database';
 import { takes } from '../database/schema';
 import { replaceChart, selectChart } from '../queries/chartQueries';
-import { recomputeSummaries } from '../queries/recomputeSummaries';
+import type { SummaryUpdater } from '../SummaryUpdater';
 
 export interface ReferenceRepository {
   /** Empty for a video without reference notes. */
@@ -13,14 +13,17 @@ export interface ReferenceRepository {
   saveChart(videoId: string, chart: ReferenceChart): Promise<void>;
 }
 
-export function createReferenceRepository(database: Database): ReferenceRepository {
+export function createReferenceRepository(
+  database: Database,
+  summaryUpdater: SummaryUpdater,
+): ReferenceRepository {
   return {
     getChart: (videoId) => database.read((session) => selectChart(session, videoId)),
 
     saveChart: (videoId, chart) =>
-      database.write(['references', 'takes'], async (session) => {
+      summaryUpdater.writeInputs(['references', 'takes'], async (session) => {
         await replaceChart(session, videoId, chart);
-        await recomputeSummaries(session, eq(takes.videoId, videoId));
+        return eq(takes.videoId, videoId);
       }),
   };
 }

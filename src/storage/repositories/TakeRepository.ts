@@ -5,7 +5,6 @@ import type { Take, TakeConditions, TakeDetail } from '../../domain/take';
 import type { HostClock } from '../../services/HostClock';
 import type { Database } from '../database/Database';
 import { takes } from '../database/schema';
-import { recomputeSummaries } from '../queries/recomputeSummaries';
 import {
   finalizeStoredTake,
   insertBatch,
@@ -13,6 +12,7 @@ import {
   type TakeBatch,
 } from '../queries/recordingQueries';
 import { selectTake, selectTakeDetail, selectTakes } from '../queries/takeQueries';
+import type { SummaryUpdater } from '../SummaryUpdater';
 
 type TakeGrid = Pick<TakeConditions, 'bpm' | 'firstBeatMs' | 'subdivision'>;
 
@@ -42,7 +42,11 @@ function buildUncalibratedCondition(route: AudioRoute): SQL | undefined {
   );
 }
 
-export function createTakeRepository(database: Database, hostClock: HostClock): TakeRepository {
+export function createTakeRepository(
+  database: Database,
+  summaryUpdater: SummaryUpdater,
+  hostClock: HostClock,
+): TakeRepository {
   return {
     beginTake: (id, conditions) =>
       database.write([], (session) =>
@@ -75,10 +79,10 @@ export function createTakeRepository(database: Database, hostClock: HostClock): 
       }),
 
     applyGrid: (takeIds, { bpm, firstBeatMs, subdivision }) =>
-      database.write(['takes'], async (session) => {
+      summaryUpdater.writeInputs(['takes'], async (session) => {
         const condition = inArray(takes.id, takeIds);
         await session.update(takes).set({ bpm, firstBeatMs, subdivision }).where(condition);
-        await recomputeSummaries(session, condition);
+        return condition;
       }),
 
     countUncalibratedTakes: (route) =>
@@ -91,14 +95,14 @@ export function createTakeRepository(database: Database, hostClock: HostClock): 
       }),
 
     applyLatencyProfile: (route, latencyProfile) =>
-      database.write(['takes'], async (session) => {
+      summaryUpdater.writeInputs(['takes'], async (session) => {
         const updatedRows = await session
           .update(takes)
           .set({ latencyProfile })
           .where(buildUncalibratedCondition(route))
           .returning({ id: takes.id });
         const takeIds = updatedRows.map((row) => row.id);
-        await recomputeSummaries(session, inArray(takes.id, takeIds));
+        return inArray(takes.id, takeIds);
       }),
   };
 }

@@ -1,0 +1,1 @@
+ALTER TABLE `takes` ADD `has_stale_summary` integer DEFAULT false NOT NULL;
