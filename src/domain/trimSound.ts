@@ -1,5 +1,6 @@
 import { MAX_CUSTOM_SOUND_DURATION_MS } from './limits';
 import type { PcmAudio } from './pcmAudio';
+import type { SlicedTask } from './runInTimeSlices';
 
 /** -40 dBFS: above the pre-echo that a lossy codec puts before an attack. */
 const SILENCE_THRESHOLD = 0.01;
@@ -9,6 +10,7 @@ const FADE_OUT_DURATION_MS = 50;
 const MAX_CHANNEL_COUNT = 2;
 /** The peak of the built-in sounds, which the mixer's headroom assumes. */
 const MAX_PEAK = 0.5;
+const STEP_FRAME_COUNT = 8192;
 
 interface TrimmedSound {
   audio: PcmAudio;
@@ -17,11 +19,23 @@ interface TrimmedSound {
   isShortened: boolean;
 }
 
-function findFirstAudibleFrameIndex(channels: readonly Float32Array[]): number | null {
-  for (let frameIndex = 0; frameIndex < channels[0].length; frameIndex++) {
-    for (let channelIndex = 0; channelIndex < channels.length; channelIndex++) {
-      if (Math.abs(channels[channelIndex][frameIndex]) >= SILENCE_THRESHOLD) return frameIndex;
-    }
+/** Returns Infinity when no sample of the step from `startIndex` is audible. */
+function findAudibleIndexInStep(samples: Float32Array, startIndex: number): number {
+  const endIndex = Math.min(startIndex + STEP_FRAME_COUNT, samples.length);
+  for (let index = startIndex; index < endIndex; index++) {
+    const sample = samples[index];
+    if (sample >= SILENCE_THRESHOLD || sample <= -SILENCE_THRESHOLD) return index;
+  }
+  return Infinity;
+}
+
+function* findFirstAudibleFrameIndex(channels: readonly Float32Array[]): SlicedTask<number | null> {
+  for (let startIndex = 0; startIndex < channels[0].length; startIndex += STEP_FRAME_COUNT) {
+    const audibleIndex = Math.min(
+      ...channels.map((samples) => findAudibleIndexInStep(samples, startIndex)),
+    );
+    if (audibleIndex !== Infinity) return audibleIndex;
+    yield;
   }
   return null;
 }
@@ -44,12 +58,12 @@ function limitPeak(channels: readonly Float32Array[]): Float32Array[] {
  * Removes leading silence and keeps at most MAX_CUSTOM_SOUND_DURATION_MS, fading out a sound that
  * it cuts. A sound above MAX_PEAK is attenuated. Returns null if `source` is silent throughout.
  */
-export function trimSound(source: PcmAudio): TrimmedSound | null {
+export function* trimSound(source: PcmAudio): SlicedTask<TrimmedSound | null> {
   const { sampleRateHz } = source;
   const convertToFrameCount = (durationMs: number): number =>
     Math.round((durationMs * sampleRateHz) / 1000);
   const sourceChannels = source.channels.slice(0, MAX_CHANNEL_COUNT);
-  const audibleIndex = findFirstAudibleFrameIndex(sourceChannels);
+  const audibleIndex = yield* findFirstAudibleFrameIndex(sourceChannels);
   if (audibleIndex === null) return null;
 
   const startIndex = Math.max(0, audibleIndex - convertToFrameCount(ATTACK_MARGIN_MS));

@@ -8,13 +8,25 @@ function buildChannel({ silenceMs = 0, soundMs = 0, sampleValue = 0.25 }) {
 }
 
 function trimChannels(...channels) {
-  return trimSound({ sampleRateHz: SAMPLE_RATE_HZ, channels });
+  const task = trimSound({ sampleRateHz: SAMPLE_RATE_HZ, channels });
+  let step = task.next();
+  while (!step.done) step = task.next();
+  return step.value;
 }
 
-test('removes leading silence up to 1 ms before the attack', () => {
-  const { audio } = trimChannels(buildChannel({ silenceMs: 300, soundMs: 2 }));
+test.each([300, 8191, 8192, 20_000])(
+  'removes %i ms of silence up to 1 ms before the attack',
+  (silenceMs) => {
+    const { audio } = trimChannels(buildChannel({ silenceMs, soundMs: 2 }));
 
-  expect(audio.channels).toEqual([Float32Array.of(0, 0.25, 0.25)]);
+    expect(audio.channels).toEqual([Float32Array.of(0, 0.25, 0.25)]);
+  },
+);
+
+test('yields while it scans a long silence', () => {
+  const channels = [buildChannel({ silenceMs: 90_000, soundMs: 2 })];
+
+  expect([...trimSound({ sampleRateHz: SAMPLE_RATE_HZ, channels })]).toHaveLength(10);
 });
 
 test('starts at the first channel that becomes audible', () => {
