@@ -97,6 +97,10 @@ export class PlaybackController {
     return clamp(this.clock.getVideoTimeMs(), 0, this.durationMs);
   }
 
+  getDurationMs(): number {
+    return this.durationMs;
+  }
+
   /** Returns the video time at which playback next wraps or stops. */
   getEndMs(): number {
     return Math.min(this.loop?.endMs ?? this.stopTimeMs ?? Infinity, this.durationMs);

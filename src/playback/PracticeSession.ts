@@ -80,12 +80,16 @@ export class PracticeSession {
   /** Call it on every change. Unchanged settings do not disturb playback. */
   setSettings(settings: SessionSettings): void {
     if (this.isDisposed) return;
-    const previousVideo = this.settings.video;
+    const { video: previousVideo, preferences: previousPreferences } = this.settings;
     const { video, grid, preferences } = settings;
     const loopRange = getActiveLoopRange(video);
     const preRollS = getEffectivePreRollS(video.preRollS, video.speedTrainer);
     this.settings = settings;
 
+    // A take stores one latency profile, which would misplace the taps made on another route.
+    if (preferences.settings.audioRoute !== previousPreferences.settings.audioRoute) {
+      this.recording.stopRecording('audioRouteChanged');
+    }
     this.controller.setVideoVolume(preferences.settings.videoVolume);
     this.controller.setLoop(loopRange, preRollS * 1000);
     this.metronome.setOutputLatencyMs(getLatencyProfile(settings).outputLatencyMs);

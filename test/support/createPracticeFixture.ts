@@ -2,7 +2,7 @@ import { AudioMixer, type AudioChannel } from '../../src/audio/AudioMixer';
 import type { GestureEvent } from '../../src/domain/gestureEvent';
 import type { LatencyProfile } from '../../src/domain/latencyProfile';
 import { EMPTY_REFERENCE_CHART, type ReferenceChart } from '../../src/domain/referenceChart';
-import { DEFAULT_PREFERENCES } from '../../src/domain/settings';
+import { DEFAULT_PREFERENCES, type Settings } from '../../src/domain/settings';
 import type { TakeDetail } from '../../src/domain/take';
 import { getBeatGrid } from '../../src/domain/tempoSettings';
 import type { PracticeSettings, Video } from '../../src/domain/video';
@@ -39,6 +39,7 @@ export interface PracticeFixture
   nativePlayer: FakeNativeVideoPlayer;
   reportedErrors: unknown[];
   updateVideo(patch: Partial<PracticeSettings>): void;
+  updateSettings(patch: Partial<Settings>): void;
   pressPad(overrides?: Partial<GestureEvent>): ContinueGesture;
   tapPad(overrides?: Partial<GestureEvent>): void;
   /** Advances host time until the true position next crosses `videoTimeMs`. */
@@ -62,6 +63,7 @@ export async function createPracticeFixture({
   const { hostClock, audioDevice, fileStore } = services;
   const { storage } = await openTestStorage(services);
   let video = await insertVideo({ services, storage }, videoOverrides);
+  let { settings } = DEFAULT_PREFERENCES;
   let gestureCount = 0;
   const reportedErrors: unknown[] = [];
 
@@ -87,12 +89,17 @@ export async function createPracticeFixture({
 
   function getSettings(): SessionSettings {
     const latencyProfiles = { ...DEFAULT_PREFERENCES.latencyProfiles, speaker: latencyProfile };
-    const preferences = { ...DEFAULT_PREFERENCES, latencyProfiles };
+    const preferences = { settings, latencyProfiles };
     return { video, grid: getBeatGrid(video), chart, preferences };
   }
 
   function updateVideo(patch: Partial<PracticeSettings>): void {
     video = { ...video, ...patch };
+    session.setSettings(getSettings());
+  }
+
+  function updateSettings(patch: Partial<Settings>): void {
+    settings = { ...settings, ...patch };
     session.setSettings(getSettings());
   }
 
@@ -140,6 +147,7 @@ export async function createPracticeFixture({
     nativePlayer,
     reportedErrors,
     updateVideo,
+    updateSettings,
     pressPad,
     playUntil,
     listSounds,

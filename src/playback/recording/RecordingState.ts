@@ -1,6 +1,7 @@
 import type { Take } from '../../domain/take';
 
-export type StopReason = 'requested' | 'interrupted' | 'videoEnded' | 'eventLimit';
+export type StopReason =
+  'requested' | 'interrupted' | 'audioRouteChanged' | 'videoEnded' | 'eventLimit';
 
 /** `'saved'`, `'discarded'` (no events) and `'saveFailed'` last until they are dismissed. */
 export type RecordingState =

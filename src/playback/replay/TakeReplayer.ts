@@ -31,8 +31,8 @@ function mirrorGesture(gesture: GestureEvent): GestureEvent {
 }
 
 /**
- * Replays a take pass by pass, at its stored times. It positions the controller once the video
- * has loaded; pause and speed remain the controller's. It does not dispose the controller.
+ * Replays a take pass by pass, at its stored times. The controller's video must have loaded;
+ * pause and speed remain the controller's. It does not dispose the controller.
  */
 export class TakeReplayer {
   private readonly stateStore = createStore<ReplayState>(() => ({ passIndex: 0 }));
@@ -40,7 +40,7 @@ export class TakeReplayer {
   private readonly controller: PlaybackController;
   private readonly soundScheduler: LookAheadScheduler;
   private readonly gestureReplayer: GestureReplayer;
-  private readonly subscriptions: Unsubscribe[];
+  private readonly unsubscribeFromPlayback: Unsubscribe;
   private script: ReplayScript;
   private selectedPassIndex: number | null = null;
   private shouldMirror = false;
@@ -62,14 +62,9 @@ export class TakeReplayer {
       () => this.script.steps,
       (gesture) => this.gestureEmitter.emit(this.shouldMirror ? mirrorGesture(gesture) : gesture),
     );
-    this.subscriptions = [
-      controller.subscribeToEvent((event) => {
-        if (event === 'ended' && this.hasNextPass) this.play();
-      }),
-      controller.store.subscribe((state, previousState) => {
-        if (state.status !== previousState.status) this.seekToStart();
-      }),
-    ];
+    this.unsubscribeFromPlayback = controller.subscribeToEvent((event) => {
+      if (event === 'ended' && this.hasNextPass) this.play();
+    });
     this.seekToStart();
   }
 
@@ -107,7 +102,7 @@ export class TakeReplayer {
   }
 
   dispose(): void {
-    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+    this.unsubscribeFromPlayback();
     this.soundScheduler.dispose();
     this.gestureReplayer.dispose();
   }
@@ -128,7 +123,7 @@ export class TakeReplayer {
   private createScript(passIndex: number): ReplayScript {
     const { passes, events } = this.detail;
     const passEvents = events.filter((event) => event.passIndex === passIndex);
-    return createReplayScript(passes[passIndex], passEvents);
+    return createReplayScript(passes[passIndex], passEvents, this.controller.getDurationMs());
   }
 
   private listCues({ startMs, endMs }: TimeRange): SoundCue[] {

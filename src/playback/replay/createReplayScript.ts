@@ -11,6 +11,8 @@ const FLICK_RECOGNITION_REAL_MS = 50;
 /** Video kept around the first and last touch, so that a seek does not swallow their sounds. */
 const START_MARGIN_MS = 300;
 const END_MARGIN_MS = 150;
+/** A late touch at a loop wrap can lie past the end of the video, where no step would run. */
+const LAST_FRAME_DURATION_MS = 20;
 
 export interface ReplayStep {
   videoTimeMs: number;
@@ -31,7 +33,11 @@ function compareByVideoTime(left: { videoTimeMs: number }, right: { videoTimeMs:
 }
 
 /** Expands a pass's `events` as live play did: a tap at touch-down, then the hold or the flick. */
-export function createReplayScript(pass: TakePass, events: readonly TapEvent[]): ReplayScript {
+export function createReplayScript(
+  pass: TakePass,
+  events: readonly TapEvent[],
+  videoDurationMs: number,
+): ReplayScript {
   const { passIndex, startMs, endMs, speedPct } = pass;
   const script: ReplayScript = {
     passIndex,
@@ -43,7 +49,7 @@ export function createReplayScript(pass: TakePass, events: readonly TapEvent[]):
   };
 
   for (const event of events) {
-    const touchDownMs = Math.max(0, event.videoTimeMs);
+    const touchDownMs = clamp(event.videoTimeMs, 0, videoDurationMs - LAST_FRAME_DURATION_MS);
     const releaseMs = touchDownMs + event.durationMs;
     const delayRealMs = event.type === 'hold' ? HOLD_THRESHOLD_MS : FLICK_RECOGNITION_REAL_MS;
     const recognitionMs = Math.min(

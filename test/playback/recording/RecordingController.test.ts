@@ -65,6 +65,11 @@ test.each([
   ['the background', 'interrupted', ({ services }) => services.system.appState.emit(false)],
   ['a call', 'interrupted', ({ audioDevice }) => audioDevice.simulateInterruption()],
   ['a player failure', 'interrupted', ({ nativePlayer }) => nativePlayer.simulateFailure()],
+  [
+    'a change of audio route',
+    'audioRouteChanged',
+    ({ updateSettings }) => updateSettings({ audioRoute: 'bluetooth' }),
+  ],
   ['the end of the video', 'videoEnded', ({ hostClock }) => hostClock.advanceTime(60_000)],
 ])('saves on %s', async (_, stopReason, endRecording) => {
   const fixture = await recordOneTap();
@@ -78,6 +83,22 @@ test.each([
     take: { eventCount: 1 },
   });
 });
+
+test.each([{ videoVolume: 0 }, { metronomeVolume: 10 }, { hitWindowRealMs: 40 }])(
+  'continues its pass after %j',
+  async (patch) => {
+    const { updateSettings, tapAt, saveTake } = await recordOneTap();
+
+    updateSettings(patch);
+    tapAt([1100]);
+
+    expect((await saveTake()).events[1]).toMatchObject({
+      passIndex: 0,
+      videoTimeMs: 1100,
+      hasValidTiming: true,
+    });
+  },
+);
 
 test('stores the conditions of the take', async () => {
   const latencyProfile = { inputLatencyMs: 30, outputLatencyMs: 10 };

@@ -33,10 +33,10 @@ describe.each(FAKE_PLATFORMS)('on %s', (platform) => {
     return { ...fixture, replayer, gestures, listStartTimesMs };
   }
 
-  test.each([50, 100, 200])('shows each pass at its stored times at %i%%', async (speedPct) => {
+  test.each([10, 50, 100, 200])('shows each pass at its stored times at %i%%', async (speedPct) => {
     const { hostClock, listStartTimesMs } = await startReplay(TWO_PASSES, speedPct);
 
-    hostClock.advanceTime(20_000);
+    hostClock.advanceTime(60_000);
 
     expect(listStartTimesMs()).toEqual([11_000, 12_040, 9980, 11_500]);
   });
@@ -47,6 +47,27 @@ describe.each(FAKE_PLATFORMS)('on %s', (platform) => {
     hostClock.advanceTime(20_000);
 
     expect(listSoundTimesMs('tap')).toEqual([11_000, 12_040, 9980, 11_500]);
+  });
+
+  test.each([10, 50, 200])('keeps the stored times after a change to %i%%', async (speedPct) => {
+    const { controller, hostClock, playUntil, listStartTimesMs } = await startReplay(TWO_PASSES);
+    playUntil(10_200);
+
+    controller.setSpeedPct(speedPct);
+    hostClock.advanceTime(60_000);
+
+    expect(listStartTimesMs()).toEqual([11_000, 12_040, 9980, 11_500]);
+  });
+
+  test('shows a tap made past the end of the video on its last frame', async () => {
+    const { hostClock, listStartTimesMs } = await startReplay({
+      passes: [buildTakePass({ startMs: 58_000, endMs: 60_000 })],
+      events: [buildTapEvent({ videoTimeMs: 60_030 })],
+    });
+
+    hostClock.advanceTime(5000);
+
+    expect(listStartTimesMs()).toEqual([59_980]);
   });
 
   test('replays only the selected pass', async () => {

@@ -45,6 +45,23 @@ describe.each(FAKE_PLATFORMS)('on %s', (platform) => {
     expect(listSoundTimesMs('metronome')).toEqual(expectedTimesMs);
   });
 
+  test.each([
+    ['falls', 'speaker', 'wired', [150, 650, 1400, 1900]],
+    ['rises', 'wired', 'speaker', [400, 900, 1150, 1650]],
+  ])(
+    'clicks once on each beat when the output latency %s',
+    async (_, firstRoute, secondRoute, expectedTimesMs) => {
+      const fixture = await startMetronome({}, { inputLatencyMs: 0, outputLatencyMs: 250 });
+      fixture.updateSettings({ audioRoute: firstRoute });
+      fixture.playUntil(720);
+
+      fixture.updateSettings({ audioRoute: secondRoute });
+      fixture.playUntil(2000);
+
+      expect(fixture.listSoundTimesMs('metronome')).toEqual(expectedTimesMs);
+    },
+  );
+
   test('defers a queued click across a pause', async () => {
     const { controller, hostClock, playUntil, listSoundTimesMs } = await startMetronome();
     playUntil(750);

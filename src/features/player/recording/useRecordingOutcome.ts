@@ -45,6 +45,8 @@ export function useRecordingOutcome(): RecordingOutcome {
       showNotice({
         message: `A take holds up to ${limitText}, so this one stopped and was saved.`,
       });
+    } else if (nextState.status === 'saved' && nextState.stopReason === 'audioRouteChanged') {
+      showNotice({ message: 'Your sound output changed, so this take stopped and was saved.' });
     } else if (nextState.status === 'saveFailed' && !canShowModal) {
       showNotice({
         type: 'error',
