@@ -14,6 +14,8 @@ export interface StepperProps {
   /** Names the value for screen readers. The buttons are "Decrease label" and "Increase label". */
   label: string;
   valueText: string;
+  /** Replaces `valueText` for screen readers. */
+  accessibleValueText?: string;
   onStep: (direction: StepDirection) => void;
   isAtMin?: boolean;
   isAtMax?: boolean;
@@ -31,6 +33,7 @@ export interface StepperProps {
 export function Stepper({
   label,
   valueText,
+  accessibleValueText = valueText,
   onStep,
   isAtMin = false,
   isAtMax = false,
@@ -48,12 +51,21 @@ export function Stepper({
     if (!isDisabled && !isAtLimit) onStep(direction);
   }
 
+  const adjustableProps = getAdjustableProps({
+    label,
+    valueText: accessibleValueText,
+    onStep: stepValue,
+  });
   const valueProps = valueAction
-    ? { 'aria-label': valueAction.label, 'aria-valuetext': valueText }
-    : getAdjustableProps({ label, valueText, onStep: stepValue });
+    ? { 'aria-label': valueAction.label, 'aria-valuetext': accessibleValueText }
+    : adjustableProps;
 
   return (
     <View style={[styles.stepper, styles[variant], style]}>
+      {/* An element has one role, so a value that is a button needs a separate adjustable one. */}
+      {valueAction && (
+        <View {...adjustableProps} aria-disabled={isDisabled} style={StyleSheet.absoluteFill} />
+      )}
       <StepButton
         icon={Minus}
         label={`Decrease ${label}`}
@@ -66,7 +78,7 @@ export function Stepper({
         isDisabled={isDisabled}
         onPress={valueAction?.onPress}
         onLongPress={longPressAction?.onLongPress}
-        style={styles.value}
+        style={[styles.value, variant === 'raised' && styles.growingValue]}
       >
         {valueAction && (
           <Text variant="caption" weight="semibold" color={accent} isCompact>
@@ -101,5 +113,7 @@ const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
   raised: { minHeight: 46, borderRadius: RADII.control, backgroundColor: COLORS.raised },
   overVideo: { ...OVER_VIDEO_STYLE, minHeight: MIN_TOUCH_TARGET_PT, borderRadius: RADII.pill },
-  value: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
+  value: { flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
+  // Unlike CSS, Yoga widens a content-sized row to all the available space if a child can grow.
+  growingValue: { flexGrow: 1 },
 });
