@@ -1,8 +1,15 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Text } from './Text';
-import { COLORS, FONT_FAMILIES, RADII, SPACING, TEXT_STYLES } from './tokens';
+import {
+  ANIMATION_DURATION_MS,
+  COLORS,
+  FONT_FAMILIES,
+  RADII,
+  SPACING,
+  TEXT_STYLES,
+} from './tokens';
 import { useLiveRegion } from './useLiveRegion';
 import { useTheme } from './useTheme';
 
@@ -11,15 +18,25 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   errorMessage?: string | null;
 }
 
+/** A dialog's text field. It takes the focus once the dialog has opened. */
 export function TextField({ label, errorMessage = null, ...props }: TextFieldProps): ReactNode {
   const { accent } = useTheme();
   const liveRegionProps = useLiveRegion(errorMessage);
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+
+  // `autoFocus` opens no keyboard on Android, where a modal's window is not yet focusable on mount.
+  useEffect(() => {
+    const timeoutId = setTimeout(() => inputRef.current?.focus(), ANIMATION_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
   return (
     <View style={styles.field}>
       <Text aria-hidden variant="label" color={COLORS.textTertiary}>
         {label}
       </Text>
       <TextInput
+        ref={inputRef}
         aria-label={label}
         keyboardAppearance="dark"
         // Android otherwise replaces the app with a full-screen editor in landscape.

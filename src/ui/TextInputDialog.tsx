@@ -92,7 +92,6 @@ export function TextInputDialog<Value>({
         keyboardType={keyboardType}
         returnKeyType="done"
         submitBehavior="submit"
-        autoFocus
         selectTextOnFocus
         onChangeText={changeText}
         onSubmitEditing={submitText}

@@ -3,6 +3,7 @@ import 'expo-router/testing-library';
 
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform, TextInput } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { createQueryClient } from '../../src/state/createQueryClient';
@@ -46,6 +47,7 @@ async function finishAnimation() {
 
 beforeEach(() => {
   jest.useFakeTimers();
+  jest.clearAllMocks();
 });
 
 describe('presentation', () => {
@@ -146,6 +148,24 @@ describe('RenameDialog', () => {
     await pressSave();
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+  });
+
+  test('announces an error only on iOS, which has no live regions', async () => {
+    await renderTypedName('');
+
+    await pressSave();
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual(
+      Platform.select({ ios: [['Type a name.']], android: [] }),
+    );
+  });
+
+  test('focuses the field once the dialog has opened', async () => {
+    await renderTypedName('Chorus');
+
+    await finishAnimation();
+
+    expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1);
   });
 
   test('keeps the text when the save fails', async () => {
