@@ -9,6 +9,7 @@ import { buildTakeDetail, buildTakePass, buildTapEvent } from '../support/takeBu
 
 const PARAMETERS = { seed: 20_270_108, numRuns: 25 };
 const VIDEO = { durationMs: 8000, bpm: 120, firstBeatMs: 250, isMetronomeEnabled: true };
+const SPEAKER_LATENCY_PROFILE = { inputLatencyMs: 60, outputLatencyMs: 40 };
 const TRAINER = { startSpeedPct: 100, targetSpeedPct: 200, passCountPerStep: 1 };
 
 jest.setTimeout(60_000);
@@ -51,6 +52,8 @@ const PRACTICE_COMMANDS = {
   },
   setTrainer: (run, fraction) =>
     run.updateVideo({ speedTrainer: { ...TRAINER, isEnabled: fraction > 0.3 } }),
+  setAudioRoute: (run, fraction) =>
+    run.updateSettings({ audioRoute: fraction > 0.5 ? 'speaker' : 'wired' }),
   startRecording: (run) => {
     run.isPlaybackRequested = true;
     run.recording.startRecording();
@@ -68,7 +71,11 @@ function createScenarioArbitrary(commands) {
 }
 
 async function createRun(platform, seed) {
-  const fixture = await createPracticeFixture({ platform, video: VIDEO });
+  const fixture = await createPracticeFixture({
+    platform,
+    video: VIDEO,
+    latencyProfile: SPEAKER_LATENCY_PROFILE,
+  });
   const { hostClock, nativePlayer, audioDevice } = fixture;
   const random = new SeededRandom(seed);
   const seekHostTimesMs = [];

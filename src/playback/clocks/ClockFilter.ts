@@ -2,11 +2,19 @@ const WINDOW_MS = 2000;
 /** The shortest window that holds enough samples to include a fresh one. */
 const MIN_WINDOW_MS = 1000;
 const HISTORY_MS = 30_000;
+/** Two windows that differ by more than this show a step of the clock, and not stale readings. */
+const MIN_STEP_REAL_MS = 15;
+/** Fewer samples than this can all be stale by MIN_STEP_REAL_MS. */
+const MIN_STEP_SAMPLE_COUNT = 6;
 
 interface ClockSample {
   hostTimeMs: number;
   /** The reading, extrapolated back to host time 0. */
   interceptMs: number;
+}
+
+function getMaxInterceptMs(samples: readonly ClockSample[]): number {
+  return Math.max(...samples.map((sample) => sample.interceptMs));
 }
 
 /**
@@ -33,7 +41,7 @@ export class ClockFilter {
   addSample(hostTimeMs: number, clockTimeMs: number, historyMs = HISTORY_MS): void {
     this.samples = this.samples.filter((sample) => hostTimeMs - sample.hostTimeMs < historyMs);
     this.samples.push({ hostTimeMs, interceptMs: clockTimeMs - hostTimeMs * this.rate });
-    this.interceptMs = this.getWindowInterceptMs(hostTimeMs - WINDOW_MS, hostTimeMs);
+    this.interceptMs = getMaxInterceptMs(this.listSamples(hostTimeMs - WINDOW_MS, hostTimeMs));
   }
 
   getClockTimeMs(hostTimeMs: number): number {
@@ -41,13 +49,21 @@ export class ClockFilter {
   }
 
   /**
-   * Converts with the samples that followed `hostTimeMs`. A short stall, before or after it, then
-   * leaves the result unchanged.
+   * Converts with the samples that followed `hostTimeMs`. If the clock stalled briefly or skipped
+   * ahead nearby, the side of `hostTimeMs` that is further behind holds the true mapping.
    */
   getPastClockTimeMs(hostTimeMs: number): number {
     const latestStartMs = this.samples[this.samples.length - 1].hostTimeMs - MIN_WINDOW_MS;
     const startMs = Math.max(this.samples[0].hostTimeMs, Math.min(hostTimeMs, latestStartMs));
-    return this.getWindowInterceptMs(startMs, startMs + WINDOW_MS) + hostTimeMs * this.rate;
+    const windowInterceptMs = getMaxInterceptMs(this.listSamples(startMs, startMs + WINDOW_MS));
+
+    const sides = [
+      this.listSamples(hostTimeMs - WINDOW_MS, hostTimeMs),
+      this.listSamples(hostTimeMs, hostTimeMs + WINDOW_MS),
+    ].filter((samples) => samples.length >= MIN_STEP_SAMPLE_COUNT);
+    const sideInterceptMs = Math.min(...sides.map(getMaxInterceptMs));
+    const hasStep = windowInterceptMs - sideInterceptMs > MIN_STEP_REAL_MS * this.rate;
+    return (hasStep ? sideInterceptMs : windowInterceptMs) + hostTimeMs * this.rate;
   }
 
   /** Requires a `rate` above 0. */
@@ -55,10 +71,9 @@ export class ClockFilter {
     return (clockTimeMs - this.interceptMs) / this.rate;
   }
 
-  private getWindowInterceptMs(startHostTimeMs: number, endHostTimeMs: number): number {
-    const windowSamples = this.samples.filter(
+  private listSamples(startHostTimeMs: number, endHostTimeMs: number): ClockSample[] {
+    return this.samples.filter(
       ({ hostTimeMs }) => hostTimeMs >= startHostTimeMs && hostTimeMs <= endHostTimeMs,
     );
-    return Math.max(...windowSamples.map((sample) => sample.interceptMs));
   }
 }
