@@ -8,8 +8,8 @@ import { TakeWriter, type RecordingRepository } from './TakeWriter';
 import { TapEventBuffer } from './TapEventBuffer';
 import type { VideoClock } from '../clocks/VideoClock';
 
-/** Bounds what is lost when the OS kills the app during a recording. */
-const BATCH_INTERVAL_MS = 5000;
+/** With a late timer and the write itself, a kill loses at most 5 s of a recording. */
+const BATCH_INTERVAL_MS = 4500;
 
 interface TakeRecorderOptions {
   hostClock: HostClock;

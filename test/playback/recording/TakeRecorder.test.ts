@@ -149,9 +149,9 @@ describe.each(FAKE_PLATFORMS)('on %s', (platform) => {
     expect((await fixture.saveTake()).events).toMatchObject([{ hasValidTiming: false }]);
   });
 
-  test('loses only the last batch when the app is killed', async () => {
+  test('loses less than 5 s when the app is killed', async () => {
     const { services, hostClock, tapAt } = await startTake();
-    tapAt([1000, 4900, 6000]);
+    tapAt([1000, 4400, 8900]);
     await hostClock.advanceTimeAsync(0);
 
     const { storage } = await openTestStorage(services);
