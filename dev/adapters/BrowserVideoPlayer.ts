@@ -35,6 +35,7 @@ export class BrowserVideoPlayer
 {
   readonly element = document.createElement('video');
   readonly videoTrack = null;
+  allowsExternalPlayback = true;
   audioMixingMode: AudioMixingMode = 'auto';
   scrubbingModeOptions: ScrubbingModeOptions = {};
   /** A video element preserves the pitch by default. */

@@ -28,6 +28,7 @@ type TimerName = 'seek' | 'rateChange' | 'stall' | 'end';
 
 /** Simulates expo-video's player on one platform, with the behavior of its native source. */
 export class FakeNativeVideoPlayer implements NativeVideoPlayer {
+  allowsExternalPlayback = true;
   audioMixingMode: AudioMixingMode = 'auto';
   preservesPitch: boolean;
   volume = 1;

@@ -70,7 +70,7 @@ export function createFakeExpoFileSystem(): { library: object; disk: FakeDisk } 
     }
 
     get size(): number {
-      return this.readContent().length;
+      return disk.files.get(this.uri)?.length ?? 0;
     }
 
     delete(): void {

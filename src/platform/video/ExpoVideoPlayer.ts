@@ -27,6 +27,8 @@ export class ExpoVideoPlayer implements VideoPlayer {
     player.preservesPitch = true;
     // The audio library holds the audio focus. A second request would interrupt it.
     player.audioMixingMode = 'mixWithOthers';
+    // By default an AirPlay route takes the picture off the screen, and so from under the pad.
+    player.allowsExternalPlayback = false;
     this.subscriptions = [
       player.addListener('playToEnd', () => {
         // iOS pauses at the end. Android would resume on the next seek.

@@ -3,6 +3,7 @@ import type { VideoPlayer, VideoPlayerEvents } from 'expo-video';
 /** The part of expo-video's player that playback uses. */
 export interface NativeVideoPlayer extends Pick<
   VideoPlayer,
+  | 'allowsExternalPlayback'
   | 'audioMixingMode'
   | 'currentTime'
   | 'pause'

@@ -68,6 +68,12 @@ describe.each(FAKE_PLATFORMS)('ExpoVideoPlayer on %s', (platform) => {
     expect(nativePlayer.preservesPitch).toBe(true);
   });
 
+  test('keeps the picture on the device', async () => {
+    const { nativePlayer } = await createPlayerFixture();
+
+    expect(nativePlayer.allowsExternalPlayback).toBe(false);
+  });
+
   test('does not compete for audio focus', async () => {
     const { nativePlayer } = await createPlayerFixture();
 
