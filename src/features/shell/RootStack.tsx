@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { COLORS } from '../../ui/tokens';
 import { ScreenErrorView } from './ScreenErrorView';
 
-/** From iOS 26, swipe-back covers the whole screen, so a flick to the right would leave these. */
+/** A flick to the right would count as a swipe back on these. */
 const PAD_ROUTE_NAMES = ['videos/[videoId]/index', 'sounds', 'calibration'];
 
 const NAVIGATION_THEME = {
@@ -21,6 +21,8 @@ export function RootStack(): ReactNode {
           headerShown: false,
           statusBarStyle: 'light',
           gestureEnabled: !PAD_ROUTE_NAMES.includes(route.name),
+          // From iOS 26 the default covers the whole screen, and competes with every slider.
+          fullScreenGestureEnabled: false,
         })}
       />
     </ThemeProvider>

@@ -75,3 +75,11 @@ test('restores a crashed screen on retry', async () => {
 
   expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
 });
+
+test('limits the swipe back to the edge of the screen', async () => {
+  await renderApp(createPlatformServices(), '/settings');
+
+  const [nativeScreen] = screen.container.queryAll(({ type }) => type === 'RNSScreen');
+
+  expect(nativeScreen).toHaveProp('fullScreenSwipeEnabled', 'false');
+});
