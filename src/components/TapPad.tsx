@@ -40,6 +40,7 @@ export function TapPad({ onGesture }: { onGesture: GestureListener }): ReactElem
     <View
       {...padProps}
       accessible
+      role="button"
       aria-label="Tap pad"
       accessibilityHint="Tap, hold or flick to play a note"
       hitSlop={LETTERBOX_HIT_SLOP_PT}

@@ -12,7 +12,8 @@ export interface BadgeProps {
   /** Gray text after the label, such as a count. */
   detail?: string;
   icon?: LucideIcon;
-  variant?: 'raised' | 'surface' | 'tinted';
+  /** `selected` is tinted and outlined, so that it differs by more than its color. */
+  variant?: 'raised' | 'surface' | 'tinted' | 'selected';
   /** 24, 32 or 44 pt high. */
   size?: 'small' | 'medium' | 'large';
 }
@@ -26,12 +27,17 @@ export function Badge({
   size = 'medium',
 }: BadgeProps): ReactNode {
   const { accent, tint } = useTheme();
-  const isTinted = variant === 'tinted';
+  const isTinted = variant === 'tinted' || variant === 'selected';
   const textVariant = size === 'small' ? 'caption' : 'chip';
 
   return (
     <View
-      style={[styles.badge, styles[size], { backgroundColor: isTinted ? tint : COLORS[variant] }]}
+      style={[
+        styles.badge,
+        styles[size],
+        { backgroundColor: isTinted ? tint : COLORS[variant] },
+        variant === 'selected' && [styles.outline, { outlineColor: accent }],
+      ]}
     >
       {icon && <Icon icon={icon} sizePt={size === 'small' ? 13 : 16} />}
       <Text
@@ -62,5 +68,6 @@ const styles = StyleSheet.create({
   small: { minHeight: 24, paddingHorizontal: SPACING.sm, gap: SPACING.xs },
   medium: { minHeight: 32, paddingHorizontal: SPACING.md },
   large: { minHeight: 44, paddingHorizontal: SPACING.md },
+  outline: { outlineStyle: 'solid', outlineWidth: 1.5, outlineOffset: -1.5 },
   label: { flexShrink: 1 },
 });

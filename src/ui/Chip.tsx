@@ -33,7 +33,7 @@ export function Chip({
         detail={detail}
         icon={icon}
         size={size}
-        variant={isSelected ? 'tinted' : variant}
+        variant={isSelected ? 'selected' : variant}
       />
     </Pressable>
   );
