@@ -179,8 +179,9 @@ describe('RenameDialog', () => {
 
   test('asks before Android back discards typed text', async () => {
     const { onClose } = await renderTypedName('Chorus');
+    const [modal] = screen.container.queryAll(({ type }) => type === 'Modal');
 
-    await fireEvent(screen.getByLabelText('Name'), 'requestClose');
+    await fireEvent(modal, 'requestClose');
 
     expect(screen.getByRole('heading', { name: 'Discard what you typed?' })).toBeOnTheScreen();
     expect(onClose).not.toHaveBeenCalled();
