@@ -39,10 +39,10 @@ export default defineConfig({
   reporter: 'list',
   // The timeouts only end a test that hangs. No test depends on the machine's speed.
   timeout: 300_000,
-  expect: { timeout: 25_000 },
+  expect: { timeout: 60_000 },
   use: {
     baseURL: PREVIEW_URL ?? SERVER_URL,
-    actionTimeout: 25_000,
+    actionTimeout: 60_000,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-US',

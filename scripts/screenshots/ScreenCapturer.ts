@@ -2,6 +2,15 @@ import { expect, type CDPSession, type Locator, type Page } from '@playwright/te
 
 import type { Device } from './devices';
 
+/** The element that identifies a state. A function is called again after each rotation. */
+export type Subject = Locator | (() => Promise<Locator>);
+
+export async function waitForSubject(subject: Subject): Promise<Locator> {
+  const element = (typeof subject === 'function' ? await subject() : subject).first();
+  await element.waitFor();
+  return element;
+}
+
 /** Polled by `waitForStableLayout`. It runs in the page. */
 async function hasStableLayout(): Promise<boolean> {
   const STABLE_FRAME_COUNT = 4;
@@ -35,6 +44,8 @@ async function hasStableLayout(): Promise<boolean> {
 
 /** Emulates a device on one page, and captures each state in both orientations. */
 export class ScreenCapturer {
+  private orientation: keyof Device | null = null;
+
   constructor(
     private readonly page: Page,
     private readonly cdpSession: CDPSession,
@@ -42,22 +53,24 @@ export class ScreenCapturer {
   ) {}
 
   async setOrientation(orientation: keyof Device): Promise<void> {
+    if (orientation === this.orientation) return;
+    this.orientation = orientation;
     const { viewport, insets } = this.device[orientation];
     await this.cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await this.page.setViewportSize(viewport);
     await this.waitForStableLayout();
   }
 
-  /** Fails unless `subject` is visible in each picture. Leaves the page in portrait. */
-  async captureState(pathPrefix: string, subject: Locator): Promise<void> {
+  /** Fails unless the subject is visible in each screenshot. */
+  async captureState(pathPrefix: string, subject: Subject): Promise<void> {
     for (const orientation of ['portrait', 'landscape'] as const) {
-      await expect(subject).toBeVisible();
       await this.setOrientation(orientation);
-      await subject.scrollIntoViewIfNeeded();
+      const element = await waitForSubject(subject);
+      await element.scrollIntoViewIfNeeded();
+      await this.waitForStableLayout();
       await this.page.screenshot({ path: `${pathPrefix}-${orientation}.png` });
-      await expect(subject).toBeVisible();
+      await expect(element).toBeVisible();
     }
-    await this.setOrientation('portrait');
   }
 
   private async waitForStableLayout(): Promise<void> {

@@ -1,12 +1,11 @@
-import type { Locator } from '@playwright/test';
 import path from 'node:path';
 
 import { test, type Drivers } from '../../test/support/browser/browserTest';
-import { ScreenCapturer } from './ScreenCapturer';
+import { ScreenCapturer, waitForSubject, type Subject } from './ScreenCapturer';
 import { parseScreenshotOptions } from './screenshotOptions';
 
-/** Continues from the previous state, and returns an element that identifies the new one. */
-type ReachState = (drivers: Drivers & { capturer: ScreenCapturer }) => Locator | Promise<Locator>;
+/** Continues from the previous state, in portrait. */
+type ReachState = (drivers: Drivers & { capturer: ScreenCapturer }) => Subject | Promise<Subject>;
 
 interface Flow {
   /** Opened on a fresh install. */
@@ -36,10 +35,11 @@ export function defineFlow({ url, expectedLogPattern, states }: Flow): void {
       await page.goto(url);
       for (const name of names.slice(0, lastIndex + 1)) {
         await test.step(name, async () => {
-          const subject = (await states[name]({ app, pad, player, observer, capturer })).first();
-          await subject.waitFor();
-          if (!namePattern.test(name)) return;
-          await capturer.captureState(path.join(outputDirectory, name), subject);
+          const subject = await states[name]({ app, pad, player, observer, capturer });
+          if (namePattern.test(name))
+            await capturer.captureState(path.join(outputDirectory, name), subject);
+          else await waitForSubject(subject);
+          await capturer.setOrientation('portrait');
         });
       }
     });

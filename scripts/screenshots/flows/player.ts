@@ -22,12 +22,6 @@ defineFlow({
       await app.pressButton('More');
       return app.getControl('dialog', 'More');
     },
-    'player-collapsed': async ({ app, capturer }) => {
-      await app.closeModal();
-      await capturer.setOrientation('landscape');
-      await app.pressButton('Hide controls');
-      return app.getButton('Play');
-    },
     'player-mirrored': async ({ app }) => {
       await app.getControl('switch', 'Mirror').tap();
       return app.page.getByRole('switch', { name: 'Mirror', checked: true });
@@ -58,6 +52,21 @@ defineFlow({
       await app.pickFile('Import', 'Portrait game.mp4');
       await player.waitUntilReady();
       return app.getButton('Play');
+    },
+    'player-collapsed': async ({ app }) => {
+      await app.pressButton('Hide controls');
+      return app.getButton('Show controls');
+    },
+  },
+});
+
+defineFlow({
+  url: '/',
+  states: {
+    'player-first-use': async ({ app }) => {
+      await app.pressButton('Try the sample song');
+      await app.getButton(/^Set BPM, /).waitFor();
+      return app.getButton('Hide tips');
     },
   },
 });

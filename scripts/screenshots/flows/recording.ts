@@ -1,19 +1,25 @@
 import { listSampleSongTaps } from '../../../test/support/browser/listSampleSongTaps';
+import type { TimedTap } from '../../../test/support/browser/PadDriver';
+import { SeededRandom } from '../../SeededRandom';
 import { defineFlow } from '../defineFlow';
 
-const STREAM_TAPS = listSampleSongTaps(22_000, 29_000, -6);
+/** Plays the stream until `endMs`, slightly early and with normal timing error. */
+function simulateStreamTaps(endMs: number): TimedTap[] {
+  const random = new SeededRandom(1);
+  return listSampleSongTaps(22_000, endMs).map((tap) => ({
+    ...tap,
+    videoTimeMs: tap.videoTimeMs + random.sampleNormal(-7, 10),
+  }));
+}
+
+const STREAM_TAPS = simulateStreamTaps(29_000);
 
 defineFlow({
   url: '/videos/unjudged?scenario=example-library',
   states: {
     'result-grid': async ({ app, player }) => {
-      await player.recordPass(listSampleSongTaps(22_000, 25_000, -12));
+      await player.recordPass(simulateStreamTaps(25_000));
       return app.getText('Take saved');
-    },
-    'recording-no-taps': async ({ app, player }) => {
-      await app.closeModal('Close result');
-      await player.recordPass([]);
-      return app.getText(/^No taps, so no take/);
     },
   },
 });
@@ -51,6 +57,20 @@ defineFlow({
     'recording-give-up': async ({ app }) => {
       await app.pressButton('Don’t save');
       return app.getControl('dialog', 'Give up on this take?');
+    },
+  },
+});
+
+defineFlow({
+  url: '/videos/unplayed?scenario=example-library,frozen-timers',
+  states: {
+    'recording-no-taps': async ({ app, player, observer }) => {
+      // A recording that starts during playback has no countdown, which would be frozen.
+      await app.pressButton('Play');
+      await player.startRecording();
+      await observer.waitForVideoTime(5000);
+      await app.pressButton('Stop recording');
+      return app.getText(/^No taps, so no take/);
     },
   },
 });

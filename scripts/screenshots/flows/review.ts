@@ -17,10 +17,13 @@ defineFlow({
       await app.pressButton(/^Take 3/);
       return app.getButton('Against 16ths');
     },
-    'review-selected-dot': async ({ app }) => {
-      await app.getControl('slider', /^Timing of/).tap();
-      return app.getText(/, pass \d$/);
-    },
+    // A rotation clears the selection.
+    'review-selected-dot':
+      ({ app }) =>
+      async () => {
+        await app.getControl('slider', /^Timing of/).tap();
+        return app.getText(/, pass \d$/);
+      },
     'review-subdivision-menu': async ({ app }) => {
       await app.pressButton('Against 16ths');
       return app.getControl('dialog', 'Measure against');
@@ -43,7 +46,7 @@ defineFlow({
     },
     'review-findings': async ({ app }) => {
       await app.getControl('radio', 'All passes').tap();
-      return app.getText(/^You rush/);
+      return app.getText(/ms earlier there/);
     },
     'review-breakdown': ({ app }) => app.getButton('Use as reference'),
     'review-replace-reference': async ({ app }) => {

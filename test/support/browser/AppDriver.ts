@@ -65,6 +65,8 @@ export class AppDriver {
 
   /** Reveals a row's Rename and Delete buttons. */
   async swipeRow(row: Locator): Promise<void> {
+    // Waits until no closing modal covers the row.
+    await row.hover();
     const [start, end] = await this.getPagePoints(row, [
       { x: 0.8, y: 0.5 },
       { x: 0.1, y: 0.5 },

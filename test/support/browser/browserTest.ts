@@ -29,7 +29,7 @@ export const test = baseTest.extend<Fixtures>({
     });
     page.on('pageerror', (error) => messages.push(error.stack ?? error.message));
     // A server that PREVIEW_URL selects would reload the page after each edit.
-    await page.routeWebSocket(/\/(hot|message)/, () => {});
+    await page.routeWebSocket('**', () => {});
 
     await provide(page);
 
