@@ -8,7 +8,7 @@ import type { Session } from './Database';
  * boolean columns. An omitted field is NULL.
  *
  * The rows are one JSON parameter, which SQLite unpacks on its own thread. Drizzle's insert builder
- * blocks the JS thread several times longer, and one statement takes only 32,766 values.
+ * is about twice as slow, and one statement takes only 32,766 values.
  */
 export async function insertRows<
   Table extends SQLiteTable,

@@ -8,7 +8,7 @@ import { flushUpdates, renderApp } from '../../support/renderApp';
 import { LANDSCAPE_SIZE, setWindowSize } from '../../support/setWindowSize';
 import { createPlayerFixture } from './renderPlayer';
 
-/** A visit costs about 0.3 s, and the clean-up code is the same on both platforms. */
+/** Each visit renders the whole screen, and the clean-up code is the same on both platforms. */
 const VISIT_COUNT = Platform.OS === 'android' ? 100 : 3;
 
 /** Leaves the Player while it plays, with clicks queued and a finger holding the pad. */
