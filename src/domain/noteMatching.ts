@@ -49,14 +49,15 @@ interface Matching {
   previous: Matching | null;
 }
 
-/** The best matching for each mask of notes that later events can no longer match. */
+/** The best matching for each mask of closed notes, which later events can no longer match. */
 type MatchingsByMask = Map<number, Matching>;
 
 const EMPTY_MATCHING: Matching = { matchCount: 0, errorMs: 0, lastMatch: null, previous: null };
 
 /**
  * Pairs events with notes one to one and in order, for the most matches and then the least total
- * absolute offset. The notes of a chord match in any order. The inputs need not be sorted.
+ * absolute offset. The notes of a chord match in any order, and so do events of equal time. The
+ * inputs need not be sorted.
  *
  * This is dynamic programming over the events. Its state covers only the notes within
  * `maxOffsetVideoMs` of the current event, so the cost is linear in the number of events.
@@ -69,6 +70,9 @@ export function matchNotes(
   const sortedNotes = sortByTime(notes);
   let matchings: MatchingsByMask = new Map([[0, EMPTY_MATCHING]]);
   let windowStartIndex = 0;
+  let previousTimeMs = -Infinity;
+  // Their matches close earlier notes only for a later event, not for a simultaneous one.
+  let pendingCandidates: Candidate[] = [];
 
   for (const event of sortByTime(events)) {
     const previousStartIndex = windowStartIndex;
@@ -80,7 +84,11 @@ export function matchNotes(
     }
     const maskShift = Math.min(windowStartIndex - previousStartIndex, MAX_WINDOW_NOTE_COUNT);
     const candidates = listCandidates(sortedNotes, windowStartIndex, event, maxOffsetVideoMs);
-    matchings = extendMatchings(matchings, maskShift, candidates);
+    const isSimultaneous = event.videoTimeMs === previousTimeMs;
+    const closingCandidates = isSimultaneous ? [] : pendingCandidates;
+    matchings = extendMatchings(matchings, closingCandidates, maskShift, candidates);
+    pendingCandidates = isSimultaneous ? [...pendingCandidates, ...candidates] : candidates;
+    previousTimeMs = event.videoTimeMs;
   }
 
   const [bestMatching] = [...matchings.values()].sort(compareMatchings);
@@ -134,16 +142,17 @@ function isChord(earlier: TimedPosition, later: TimedPosition, maxOffsetVideoMs:
 /** Returns the matchings after one more event, which is either extra or matches a candidate. */
 function extendMatchings(
   matchings: MatchingsByMask,
+  closingCandidates: readonly Candidate[],
   maskShift: number,
   candidates: readonly Candidate[],
 ): MatchingsByMask {
   const extended: MatchingsByMask = new Map();
   matchings.forEach((matching, previousMask) => {
-    const mask = previousMask >> maskShift;
+    const mask = closeEarlierNotes(previousMask, closingCandidates) >> maskShift;
     storeIfBetter(extended, mask, matching);
     for (const candidate of candidates) {
       if ((mask & candidate.noteMask) !== 0) continue;
-      storeIfBetter(extended, mask | candidate.closedMask, {
+      storeIfBetter(extended, mask | candidate.noteMask, {
         matchCount: matching.matchCount + 1,
         errorMs: matching.errorMs + candidate.errorMs,
         lastMatch: candidate,
@@ -154,6 +163,14 @@ function extendMatchings(
   if (extended.size <= MAX_MATCHING_COUNT) return extended;
   const rankedEntries = [...extended].sort((left, right) => compareMatchings(left[1], right[1]));
   return new Map(rankedEntries.slice(0, MAX_MATCHING_COUNT));
+}
+
+function closeEarlierNotes(mask: number, candidates: readonly Candidate[]): number {
+  let closedMask = mask;
+  for (const candidate of candidates) {
+    if ((mask & candidate.noteMask) !== 0) closedMask |= candidate.closedMask;
+  }
+  return closedMask;
 }
 
 function storeIfBetter(matchings: MatchingsByMask, mask: number, matching: Matching): void {
@@ -171,18 +188,19 @@ function buildResult(
   notes: readonly TimedPosition[],
   events: readonly TimedPosition[],
 ): NoteMatchResult {
-  const matches: NoteMatch[] = [];
-  const isNoteMatched = new Uint8Array(notes.length);
+  const eventIndexByNote = new Int32Array(notes.length).fill(-1);
   const isEventMatched = new Uint8Array(events.length);
   for (let node: Matching | null = matching; node?.lastMatch; node = node.previous) {
     const { noteIndex, eventIndex } = node.lastMatch;
-    matches.push({ noteIndex, eventIndex });
-    isNoteMatched[noteIndex] = 1;
+    eventIndexByNote[noteIndex] = eventIndex;
     isEventMatched[eventIndex] = 1;
   }
+  const noteIndexes = [...notes.keys()];
   return {
-    matches: matches.sort((left, right) => left.noteIndex - right.noteIndex),
-    missedNoteIndexes: [...notes.keys()].filter((index) => isNoteMatched[index] === 0),
+    matches: noteIndexes
+      .filter((noteIndex) => eventIndexByNote[noteIndex] >= 0)
+      .map((noteIndex) => ({ noteIndex, eventIndex: eventIndexByNote[noteIndex] })),
+    missedNoteIndexes: noteIndexes.filter((noteIndex) => eventIndexByNote[noteIndex] < 0),
     extraEventIndexes: [...events.keys()].filter((index) => isEventMatched[index] === 0),
   };
 }
