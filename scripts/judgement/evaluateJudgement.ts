@@ -1,6 +1,6 @@
 /** Measures offsets, judgement and findings on real note times with seeded simulated play. */
 import { analyzeTake } from '../../src/domain/analysis/analyzeTake';
-import { detectSubdivision, type Subdivision } from '../../src/domain/beatGrid';
+import { detectSubdivision, type BeatGrid, type Subdivision } from '../../src/domain/beatGrid';
 import { matchNotes } from '../../src/domain/noteMatching';
 import { EMPTY_REFERENCE_CHART, type ReferenceChart } from '../../src/domain/referenceChart';
 import { getMean, getMeanAbsolute } from '../../src/domain/statistics';
@@ -10,6 +10,7 @@ import { listSections, readManifest, type ChartSection } from './chartCorpus';
 import {
   isAccuratePlayFullCombo,
   isAllLaneTappingFullCombo,
+  isFullComboOnSlowReference,
   isPlantedRushFound,
   isRandomTappingFullCombo,
   judgeDroppedNotes,
@@ -41,6 +42,12 @@ const random = new SeededRandom(Number(seed));
 function listRuns(durationS: number): ChartSection[] {
   const sections = listSections(clips, durationS);
   return Array.from({ length: Math.ceil(MIN_RUN_COUNT / sections.length) }, () => sections).flat();
+}
+
+function listConstantTempoRuns(durationS: number): (ChartSection & { grid: BeatGrid })[] {
+  return listRuns(durationS).flatMap(({ grid, ...section }) =>
+    grid === null ? [] : { ...section, grid },
+  );
 }
 
 function listCharts(durationS: number): ReferenceChart[] {
@@ -76,9 +83,7 @@ function measureGridErrorMs(
 }
 
 function evaluateSubdivision(): Row[] {
-  const windows = listRuns(10).flatMap(({ grid, ...section }) =>
-    grid === null ? [] : { ...section, grid },
-  );
+  const windows = listConstantTempoRuns(10);
   const errorsMs = windows.map((window) => measureGridErrorMs(window, null));
   const beatErrorsMs = windows.map((window) => measureGridErrorMs(window, 1));
   const rejections = windows.map(({ grid, range, noteTimesMs }) => {
@@ -145,6 +150,22 @@ function evaluateFullCombo(durationS: number): Row[] {
   ];
 }
 
+function evaluateSlowReference(durationS: number): Row[] {
+  return [0, 40, 80].map((biasMs) => ({
+    figure: `Full combo on a 50% reference ${biasMs} ms late, ${durationS} s`,
+    result: formatShare(
+      listConstantTempoRuns(durationS).map(({ noteTimesMs, range, grid }) =>
+        isFullComboOnSlowReference(
+          buildLaneChart(noteTimesMs, range, random),
+          grid,
+          biasMs,
+          random,
+        ),
+      ),
+    ),
+  }));
+}
+
 function evaluateDroppedNotes(): Row[] {
   const verdicts = listCharts(60).flatMap((chart) => judgeDroppedNotes(chart, random));
   return [false, true].map((isPlayed) => ({
@@ -201,6 +222,7 @@ function evaluateFindings(durationS: number): Row[] {
 console.table([
   ...evaluateSubdivision(),
   ...[6, 30, 60].flatMap(evaluateFullCombo),
+  ...[6, 30].flatMap(evaluateSlowReference),
   ...evaluateDroppedNotes(),
   ...evaluateLateStream(),
   ...[6, 30].flatMap(evaluateFindings),

@@ -1,7 +1,9 @@
 /** Each function simulates one run on a chart of one range and returns what the app reports. */
 import { analyzeTake, type TakeAnalysis } from '../../src/domain/analysis/analyzeTake';
 import { listNotesInRange } from '../../src/domain/analysis/chartQueries';
+import { createReference } from '../../src/domain/analysis/createReference';
 import { listFindings, type Finding } from '../../src/domain/analysis/findings';
+import type { BeatGrid } from '../../src/domain/beatGrid';
 import { MATCH_WINDOW_REAL_MS } from '../../src/domain/noteMatching';
 import type { ReferenceChart } from '../../src/domain/referenceChart';
 import { DEFAULT_PREFERENCES } from '../../src/domain/settings';
@@ -81,6 +83,36 @@ export function isAllLaneTappingFullCombo(
     taps.push(...LANE_XS.map((x) => buildTapEvent({ videoTimeMs, x })));
   }
   return isFullCombo(chart, taps, speedPct);
+}
+
+/**
+ * Makes the reference from one uncalibrated pass at 50% with 20 ms deviation, then judges accurate
+ * play of the true notes at 100% against it.
+ */
+export function isFullComboOnSlowReference(
+  chart: ReferenceChart,
+  grid: BeatGrid,
+  biasRealMs: number,
+  random: SeededRandom,
+): boolean {
+  const speedPct = 50;
+  const slowStyle = {
+    deviationRealMs: LOOSE_DEVIATION_MS,
+    speedPct,
+    getBiasRealMs: (): number => biasRealMs,
+  };
+  const detail = buildLoopedTake(
+    chart.ranges[0],
+    [simulateTaps(chart.notes, slowStyle, random)],
+    speedPct,
+  );
+  const reference = createReference(
+    { ...detail, take: { ...detail.take, ...grid, id: 'slow-take' } },
+    0,
+  );
+  if (reference === null) return false;
+  const taps = simulateTaps(chart.notes, { deviationRealMs: ACCURATE_DEVIATION_MS }, random);
+  return isFullCombo({ ranges: [reference.range], notes: reference.notes }, taps, 100);
 }
 
 /** Drops 5% of the notes and returns each note's verdict beside the truth. */

@@ -13,6 +13,8 @@ import type { SeededRandom } from '../SeededRandom';
 
 export const STREAM_GRID: BeatGrid = { bpm: 195, firstBeatMs: 1000 };
 export const LANE_XS = [0.125, 0.375, 0.625, 0.875];
+/** Two taps on one note then differ by less than MAX_MATCH_DISTANCE_X. */
+const MAX_ERROR_X = 0.07;
 
 export interface PlayStyle {
   deviationRealMs: number;
@@ -49,7 +51,7 @@ export function simulateTaps(
     const offsetRealMs = random.sampleNormal(getBiasRealMs(note), deviationRealMs);
     return buildTapEvent({
       videoTimeMs: Math.round(note.videoTimeMs + convertToVideoMs(offsetRealMs, speedPct)),
-      x: note.x + random.sampleUniform(-0.08, 0.08),
+      x: note.x + random.sampleUniform(-MAX_ERROR_X, MAX_ERROR_X),
     });
   });
 }

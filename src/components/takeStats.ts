@@ -6,6 +6,8 @@ import { getOffsetColor, getOffsetWord } from '../ui/offsetAppearance';
 export const UNTIMED_TAPS_MESSAGE =
   'Taps made while paused, in the run-up or just after a speed change aren’t timed.';
 
+export const PARTLY_JUDGED_MESSAGE = 'Only the part with reference notes is judged.';
+
 export interface TakeStat {
   value: string;
   label: string;

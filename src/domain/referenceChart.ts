@@ -17,6 +17,7 @@ export interface ReferenceNote {
 export interface ReferenceRange extends TimeRange {
   /** Null once that take is deleted. */
   sourceTakeId: string | null;
+  sourcePassIndex: number;
 }
 
 /** All reference notes of one video. Both lists are ordered by time; ranges do not overlap. */

@@ -36,7 +36,7 @@ test('steps the speed trainer on a full combo of a slow take’s notes', async (
     await player.recordPass(taps);
     await app.closeModal('Review');
     await app.pressButton('Use as reference');
-    await expect(app.getButton('Against reference')).toBeVisible();
+    await expect(app.getControl('heading', 'This take is the reference')).toBeVisible();
     await app.pressButton('Back');
   });
 
@@ -61,4 +61,22 @@ test('steps the speed trainer on a full combo of a slow take’s notes', async (
 
   await expect(app.getControl('slider', 'Speed')).toHaveText('65%');
   expect(await observer.getVideoState()).toMatchObject({ playbackRate: 0.65 });
+});
+
+test('judges mirrored play against the notes of a deleted take', async ({ app, player }) => {
+  const taps = listSampleSongTaps(19_000, 21_000);
+  await player.setLoop(19, 22);
+  await player.decreaseSpeed(100, 60);
+  await player.recordPass(taps);
+  await app.closeModal('Review');
+  await app.pressButton('Use as reference');
+  await app.pressButton('Take options');
+  await app.pressButton('Delete');
+  await app.closeModal('Delete take');
+  await expect(app.getButton('Takes')).toBeVisible();
+
+  await app.getControl('switch', 'Mirror').tap();
+  await player.recordPass(taps.map((tap) => ({ ...tap, x: 1 - tap.x })));
+
+  await expect(app.getControl('heading', 'Full combo at 60%')).toBeVisible();
 });

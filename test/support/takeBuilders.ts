@@ -105,7 +105,7 @@ export function buildReferenceChart(
   range: Partial<ReferenceRange> = {},
 ): ReferenceChart {
   return {
-    ranges: [{ startMs: 0, endMs: 10_000, sourceTakeId: null, ...range }],
+    ranges: [{ startMs: 0, endMs: 10_000, sourceTakeId: null, sourcePassIndex: 0, ...range }],
     notes: notes.map((note) =>
       buildReferenceNote(typeof note === 'number' ? { videoTimeMs: note } : note),
     ),

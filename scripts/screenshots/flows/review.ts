@@ -33,6 +33,11 @@ defineFlow({
       await app.pressButton('Take options');
       return app.getControl('dialog', 'Take 3');
     },
+    'review-reference-source': async ({ app }) => {
+      await app.closeModal();
+      await app.pressButton('Use as reference');
+      return app.getButton('Check notes');
+    },
   },
 });
 

@@ -1,20 +1,28 @@
 import { getLoopRange } from '../loop';
 import type { ReferenceChart } from '../referenceChart';
+import type { TakeDetail, TakePass, TapEvent } from '../take';
 import type { TimeRange } from '../timeRange';
-import { coversTime } from './chartQueries';
+import { coversRange, coversTime, listSourcePassIndexes } from './chartQueries';
 import type { EventOffset } from './eventOffset';
 import { judgePass, type PassJudgement } from './judgePass';
 import { measureGridOffsets, type GridBasis } from './measureGridOffsets';
 import { getOffsetStatistics, type OffsetStatistics } from './offsetStatistics';
+import { getTimeExtent } from './passRanges';
 import {
+  compareReplayOrder,
   correctEvents,
   groupByPassIndex,
   type CorrectedEvent,
-  type RecordedTake,
 } from './passTiming';
 
+interface ReferenceBasis {
+  kind: 'reference';
+  /** True when the notes describe only part of what was played. */
+  isPartial: boolean;
+}
+
 /** What the offsets are measured against. */
-type OffsetBasis = { kind: 'none' } | GridBasis | { kind: 'reference' };
+type OffsetBasis = { kind: 'none' } | GridBasis | ReferenceBasis;
 
 export interface TakeAnalysis {
   basis: OffsetBasis;
@@ -24,7 +32,7 @@ export interface TakeAnalysis {
   offsets: EventOffset[];
   /** Null without offsets. */
   statistics: OffsetStatistics | null;
-  /** One for each pass with a judged note. Empty without reference notes. */
+  /** One for each attempt at the reference notes, except the passes that they were made from. */
   judgements: PassJudgement[];
   /** The fastest full combo, or else the pass closest to one. */
   bestJudgement: PassJudgement | null;
@@ -32,47 +40,50 @@ export interface TakeAnalysis {
 
 /** Measures each event from its reference note, or from the grid where no notes are known. */
 export function analyzeTake(
-  recordedTake: RecordedTake,
+  detail: TakeDetail,
   chart: ReferenceChart,
   hitWindowRealMs: number,
 ): TakeAnalysis {
-  const { take, passes, events } = recordedTake;
+  const { take, passes, events } = detail;
+  const range = getTakeRange(detail);
   const eventsByPassIndex = groupByPassIndex(events);
-  const judgements: PassJudgement[] = [];
-  const unmatchedEventLists: CorrectedEvent[][] = [];
-  for (const pass of passes) {
-    const passEvents = eventsByPassIndex.get(pass.passIndex) ?? [];
-    const judgement = judgePass(take, pass, passEvents, chart, hitWindowRealMs);
-    if (judgement !== null && judgement.noteCount > 0) judgements.push(judgement);
-    unmatchedEventLists.push(judgement?.unmatchedEvents ?? correctEvents(take, pass, passEvents));
-  }
-  const unmatchedEvents = unmatchedEventLists.flat();
-  const range = getTakeRange(recordedTake);
+  const getPassEvents = (pass: TakePass): TapEvent[] => eventsByPassIndex.get(pass.passIndex) ?? [];
+  const correctPassEvents = (pass: TakePass): CorrectedEvent[] =>
+    correctEvents(take, pass, getPassEvents(pass));
+
+  const passResults = passes.map((pass) =>
+    judgePass(take, pass, getPassEvents(pass), chart, hitWindowRealMs),
+  );
+  const attempts = passResults.flatMap((result) => (result?.isAttempted ? result : []));
+  // A pass hits the notes that were made from it by definition, so its judgement says nothing.
+  const sourcePassIndexes = listSourcePassIndexes(chart, take.id);
+  const judgements = attempts.filter(({ passIndex }) => !sourcePassIndexes.includes(passIndex));
 
   if (judgements.length === 0) {
-    const measurement = measureGridOffsets(take, unmatchedEvents);
-    return buildAnalysis(
-      measurement?.basis ?? { kind: 'none' },
-      range,
-      measurement?.offsets ?? [],
-      [],
-    );
+    const measurement = measureGridOffsets(take, passes.flatMap(correctPassEvents));
+    const basis = measurement?.basis ?? { kind: 'none' };
+    return buildAnalysis(basis, range, measurement?.offsets ?? [], []);
   }
 
-  const uncoveredEvents = unmatchedEvents.filter(
-    ({ videoTimeMs }) => !coversTime(chart, videoTimeMs),
-  );
+  const noteOffsets = attempts
+    .flatMap(({ verdicts }) => verdicts.flatMap(({ offset }) => offset ?? []))
+    // An unsnapped note is a copy of its source tap, so it cannot measure that tap.
+    .filter(
+      ({ passIndex, isTargetExact }) => isTargetExact || !sourcePassIndexes.includes(passIndex),
+    );
+  const uncoveredEvents = passes
+    .flatMap((pass, index) => passResults[index]?.unmatchedEvents ?? correctPassEvents(pass))
+    .filter(({ videoTimeMs }) => !coversTime(chart, videoTimeMs));
   const gridOffsets = (measureGridOffsets(take, uncoveredEvents)?.offsets ?? []).filter(
     ({ isTargetExact, targetTimeMs }) =>
       isTargetExact && targetTimeMs < range.endMs && !coversTime(chart, targetTimeMs),
   );
-  const offsets = judgements
-    .flatMap(({ verdicts }) => verdicts.flatMap(({ offset }) => offset ?? []))
-    .concat(gridOffsets)
-    .sort(
-      (left, right) => left.passIndex - right.passIndex || left.videoTimeMs - right.videoTimeMs,
-    );
-  return buildAnalysis({ kind: 'reference' }, range, offsets, judgements);
+  const offsets = noteOffsets.concat(gridOffsets).sort(compareReplayOrder);
+  // A take without a loop can include menus, so only the time that was tapped needs notes.
+  const playedRange =
+    getLoopRange(take) ?? getTimeExtent(events.filter((event) => event.hasValidTiming));
+  const isPartial = !coversRange(chart, playedRange);
+  return buildAnalysis({ kind: 'reference', isPartial }, range, offsets, judgements);
 }
 
 /** Restricts `analysis` to one pass, keeping its basis. A null `passIndex` selects every pass. */
@@ -117,7 +128,7 @@ function compareJudgements(left: PassJudgement, right: PassJudgement): number {
   return noteOrder || speedOrder || left.extraCount - right.extraCount;
 }
 
-function getTakeRange({ take, passes }: RecordedTake): TimeRange {
+function getTakeRange({ take, passes }: TakeDetail): TimeRange {
   const endMs = passes.reduce((max, pass) => Math.max(max, pass.endMs), 0);
   const startMs = passes.reduce((min, pass) => Math.min(min, pass.startMs), endMs);
   return getLoopRange(take) ?? { startMs, endMs };

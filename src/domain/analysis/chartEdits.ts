@@ -14,6 +14,19 @@ export function mergeReference(chart: ReferenceChart, reference: PassReference):
   };
 }
 
+/** Returns true when `reference` was merged and no edit, grid or calibration has changed it since. */
+export function containsReference(chart: ReferenceChart, { range, notes }: PassReference): boolean {
+  const chartNotes = listNotesInRange(chart, range);
+  return (
+    chart.ranges.some(
+      ({ sourceTakeId, sourcePassIndex }) =>
+        sourceTakeId === range.sourceTakeId && sourcePassIndex === range.sourcePassIndex,
+    ) &&
+    chartNotes.length === notes.length &&
+    chartNotes.every((note, index) => Math.abs(note.videoTimeMs - notes[index].videoTimeMs) < 1)
+  );
+}
+
 /** Removes one note, and its range too if no other note remains in it. */
 export function removeReferenceNote(chart: ReferenceChart, noteIndex: number): ReferenceChart {
   const removedNote = chart.notes[noteIndex];

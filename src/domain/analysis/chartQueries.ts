@@ -16,7 +16,7 @@ export function coversRange(chart: ReferenceChart, range: TimeRange): boolean {
       sum + Math.max(0, Math.min(endMs, range.endMs) - Math.max(startMs, range.startMs)),
     0,
   );
-  return coveredMs > 0 && range.endMs - range.startMs - coveredMs <= MAX_UNCOVERED_MS;
+  return range.endMs - range.startMs - coveredMs <= MAX_UNCOVERED_MS;
 }
 
 export function listNotesInRange(chart: ReferenceChart, range: TimeRange): ReferenceNote[] {
@@ -26,6 +26,8 @@ export function listNotesInRange(chart: ReferenceChart, range: TimeRange): Refer
   );
 }
 
-export function isReferenceSource(chart: ReferenceChart, takeId: string): boolean {
-  return chart.ranges.some((range) => range.sourceTakeId === takeId);
+/** Returns the indexes of the take's passes from which reference notes were made. */
+export function listSourcePassIndexes(chart: ReferenceChart, takeId: string): number[] {
+  const sourceRanges = chart.ranges.filter((range) => range.sourceTakeId === takeId);
+  return [...new Set(sourceRanges.map((range) => range.sourcePassIndex))];
 }

@@ -1,9 +1,13 @@
 import { clamp } from '../clamp';
 import { getMaxLoopPointS } from '../loop';
+import type { TakeConditions } from '../take';
 import type { TimeRange } from '../timeRange';
 import type { TakeAnalysis } from './analyzeTake';
 import { findMissedNotes, type MissedNoteFinding } from './findMissedNotes';
 import { findOffsetRange, type OffsetRangeFinding } from './findOffsetRange';
+
+/** Half the default hit window. */
+const MIN_SUSPECTED_LATENCY_MS = 30;
 
 export type Finding = MissedNoteFinding | OffsetRangeFinding;
 
@@ -11,6 +15,18 @@ export type Finding = MissedNoteFinding | OffsetRangeFinding;
 export function listFindings({ judgements, offsets, range }: TakeAnalysis): Finding[] {
   const rangeFinding = findOffsetRange(offsets, range);
   return [...findMissedNotes(judgements), ...(rangeFinding === null ? [] : [rangeFinding])];
+}
+
+/** Returns true when uncalibrated input latency could explain the misses of the best pass. */
+export function isLatencySuspected(
+  { latencyProfile }: TakeConditions,
+  { statistics, bestJudgement }: TakeAnalysis,
+): boolean {
+  if (latencyProfile !== null || statistics === null || bestJudgement === null) return false;
+  const hasLateMiss = bestJudgement.verdicts.some(
+    ({ isHit, offset }) => !isHit && offset !== null && offset.offsetRealMs > 0,
+  );
+  return hasLateMiss && statistics.real.meanMs >= MIN_SUSPECTED_LATENCY_MS;
 }
 
 /** Returns the smallest valid loop around the part of `finding` that lies in `takeRange`. */

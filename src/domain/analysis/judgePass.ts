@@ -1,17 +1,11 @@
-import { getLoopRange } from '../loop';
 import { matchNotes } from '../noteMatching';
 import type { ReferenceChart, ReferenceNote } from '../referenceChart';
 import type { TakeConditions, TakePass, TapEvent } from '../take';
-import { containsTime, type TimeRange } from '../timeRange';
+import { containsTime } from '../timeRange';
 import { coversTime, listNotesInRange } from './chartQueries';
 import { createEventOffset, type EventOffset } from './eventOffset';
-import {
-  correctEvents,
-  getInputLatencyVideoMs,
-  getMatchWindowVideoMs,
-  getScoredRange,
-  type CorrectedEvent,
-} from './passTiming';
+import { getMatchableRange, getPlayableRange, getScoredRange, isWholePass } from './passRanges';
+import { correctEvents, getMatchWindowVideoMs, type CorrectedEvent } from './passTiming';
 
 /** More extra taps than this fraction of the notes forfeit a full combo. */
 const MAX_EXTRA_FRACTION = 0.1;
@@ -31,6 +25,8 @@ export interface PassJudgement {
   missCount: number;
   extraCount: number;
   longestCombo: number;
+  /** False when the user only watched: no tap matched a judged note or counted as extra. */
+  isAttempted: boolean;
   /** True when the pass played the whole loop, or without a loop all notes, with valid timing. */
   isComplete: boolean;
   /** Never true for a partial pass. */
@@ -52,7 +48,7 @@ export function judgePass(
   const scoredRange = getScoredRange(conditions, pass);
   const windowMs = getMatchWindowVideoMs(pass);
   // Notes outside the scored range take part, so that their taps match no scored note instead.
-  const notes = listNotesInRange(chart, expandRange(pass, windowMs));
+  const notes = listNotesInRange(chart, getMatchableRange(pass));
   const isScored = (note: ReferenceNote): boolean => containsTime(scoredRange, note.videoTimeMs);
   if (!notes.some(isScored)) return null;
 
@@ -67,7 +63,7 @@ export function judgePass(
 
   const unmatchedNotes = result.missedNoteIndexes.map((index) => notes[index]);
   const untimedNotes = new Set(listUntimedNotes(unmatchedNotes, events, windowMs).filter(isScored));
-  const playableRange = getPlayableRange(conditions, pass);
+  const playableRange = getPlayableRange(conditions, pass, events, chart);
   const verdicts = notes
     .map((note, index) => gradeNote(note, offsets[index], hitWindowRealMs))
     .filter(({ note }) => isScored(note) && !untimedNotes.has(note))
@@ -94,6 +90,7 @@ export function judgePass(
     missCount: noteCount - hitCount,
     extraCount,
     longestCombo: getLongestCombo(verdicts),
+    isAttempted: extraCount > 0 || verdicts.some(({ offset }) => offset !== null),
     isComplete,
     isFullCombo:
       isComplete && hitCount === noteCount && extraCount <= noteCount * MAX_EXTRA_FRACTION,
@@ -123,29 +120,6 @@ function listUntimedNotes(
   const invalidEvents = events.filter(({ event }) => !event.hasValidTiming);
   const { matches } = matchNotes(unmatchedNotes, invalidEvents, windowMs);
   return matches.map(({ noteIndex }) => unmatchedNotes[noteIndex]);
-}
-
-/** Returns the note times whose whole match window was recorded. */
-function getPlayableRange(conditions: TakeConditions, pass: TakePass): TimeRange {
-  const windowMs = getMatchWindowVideoMs(pass);
-  const { startMs, endMs } = expandRange(pass, -windowMs);
-  const loopRange = getLoopRange(conditions);
-  if (loopRange !== null && pass.endMs + windowMs >= loopRange.endMs) return { startMs, endMs };
-  // Unlike a loop wrap, a stop loses the taps that the input latency was still delaying.
-  return { startMs, endMs: endMs - Math.max(0, getInputLatencyVideoMs(conditions, pass)) };
-}
-
-function isWholePass(conditions: TakeConditions, pass: TakePass, chart: ReferenceChart): boolean {
-  const requiredRange = getLoopRange(conditions) ?? {
-    startMs: chart.notes[0].videoTimeMs,
-    endMs: chart.notes[chart.notes.length - 1].videoTimeMs,
-  };
-  const { startMs, endMs } = expandRange(pass, getMatchWindowVideoMs(pass));
-  return startMs <= requiredRange.startMs && endMs >= requiredRange.endMs;
-}
-
-function expandRange({ startMs, endMs }: TimeRange, marginMs: number): TimeRange {
-  return { startMs: startMs - marginMs, endMs: endMs + marginMs };
 }
 
 function getLongestCombo(verdicts: readonly NoteVerdict[]): number {

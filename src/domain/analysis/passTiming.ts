@@ -1,15 +1,6 @@
-import { getLoopRange, type LoopPoints } from '../loop';
 import { MATCH_WINDOW_REAL_MS } from '../noteMatching';
 import { convertToVideoMs } from '../speed';
 import type { TakeConditions, TakePass, TapEvent } from '../take';
-import type { TimeRange } from '../timeRange';
-
-/** A TakeDetail, or a recording that is not stored yet. */
-export interface RecordedTake {
-  take: TakeConditions;
-  passes: readonly TakePass[];
-  events: readonly TapEvent[];
-}
 
 /** An event in the coordinates of the reference notes. */
 export interface CorrectedEvent {
@@ -29,18 +20,6 @@ export function getMatchWindowVideoMs(pass: TakePass): number {
   return convertToVideoMs(MATCH_WINDOW_REAL_MS, pass.speedPct);
 }
 
-/**
- * Returns the part of `pass` inside the loop, which is empty if the pass ended in the pre-roll. An
- * edge within the match window of A or B counts as that loop point.
- */
-export function getScoredRange(loop: LoopPoints, pass: TakePass): TimeRange {
-  const loopRange = getLoopRange(loop) ?? pass;
-  const windowMs = getMatchWindowVideoMs(pass);
-  const startMs = pass.startMs - windowMs <= loopRange.startMs ? loopRange.startMs : pass.startMs;
-  const endMs = pass.endMs + windowMs >= loopRange.endMs ? loopRange.endMs : pass.endMs;
-  return { startMs, endMs: Math.max(startMs, endMs) };
-}
-
 export function correctEvents(
   conditions: TakeConditions,
   pass: TakePass,
@@ -53,6 +32,12 @@ export function correctEvents(
     videoTimeMs: event.videoTimeMs - latencyVideoMs,
     x: conditions.mirrored ? 1 - event.x : event.x,
   }));
+}
+
+type ReplayPosition = Pick<TapEvent, 'passIndex' | 'videoTimeMs'>;
+
+export function compareReplayOrder(left: ReplayPosition, right: ReplayPosition): number {
+  return left.passIndex - right.passIndex || left.videoTimeMs - right.videoTimeMs;
 }
 
 export function groupByPassIndex<Item extends { passIndex: number }>(

@@ -1,19 +1,15 @@
-import { getLoopRange } from '../loop';
 import type { ReferenceChart } from '../referenceChart';
-import type { TakeSummary } from '../take';
+import type { TakeDetail, TakeSummary } from '../take';
 import { analyzeTake } from './analyzeTake';
-import { coversRange } from './chartQueries';
-import type { RecordedTake } from './passTiming';
 
 export function summarizeTake(
-  recordedTake: RecordedTake,
+  detail: TakeDetail,
   chart: ReferenceChart,
   hitWindowRealMs: number,
 ): TakeSummary {
-  const { basis, statistics, bestJudgement } = analyzeTake(recordedTake, chart, hitWindowRealMs);
-  // A full combo on notes that describe only part of the loop is no record for that loop.
-  const loopRange = getLoopRange(recordedTake.take);
-  const isLoopCovered = loopRange === null || coversRange(chart, loopRange);
+  const { basis, statistics, bestJudgement } = analyzeTake(detail, chart, hitWindowRealMs);
+  // A full combo on notes that describe only part of the take is no record.
+  const isFullyJudged = basis.kind === 'reference' && !basis.isPartial;
   // Offsets from a wrong BPM say nothing about accuracy, so they stay out of the trend.
   const isComparable = statistics !== null && !(basis.kind === 'grid' && basis.isBpmMismatch);
   return {
@@ -21,6 +17,6 @@ export function summarizeTake(
     meanOffsetRealMs: statistics?.real.meanMs ?? null,
     meanAbsoluteOffsetRealMs: isComparable ? statistics.real.meanAbsoluteMs : null,
     bestFullComboSpeedPct:
-      isLoopCovered && bestJudgement?.isFullCombo ? bestJudgement.speedPct : null,
+      isFullyJudged && bestJudgement?.isFullCombo ? bestJudgement.speedPct : null,
   };
 }

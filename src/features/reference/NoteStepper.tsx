@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getSide } from '../../domain/analysis/offsetStatistics';
 import { Card } from '../../ui/Card';
 import { NOTE_TYPE_LABELS } from '../../ui/noteTypeLabels';
 import { Slider } from '../../ui/Slider';
@@ -10,6 +11,7 @@ import { StepButton } from '../../ui/StepButton';
 import { Text } from '../../ui/Text';
 import { COLORS, SPACING } from '../../ui/tokens';
 import { useFormatter } from '../../ui/useFormatter';
+import { useLiveRegion } from '../../ui/useLiveRegion';
 import type { ChartEditor } from './useChartEditor';
 
 interface NoteStepperProps {
@@ -24,9 +26,10 @@ export function NoteStepper({
   const { formatNumber, formatVideoTime } = useFormatter();
   const noteCount = chart.notes.length;
   const { type, videoTimeMs, x } = chart.notes[noteIndex];
-  const side = (mirrored ? 1 - x : x) < 0.5 ? 'left' : 'right';
+  const side = getSide(mirrored ? 1 - x : x);
   const title = `Note ${formatNumber(noteIndex + 1)} of ${formatNumber(noteCount)}`;
   const description = `${NOTE_TYPE_LABELS[type]} on the ${side} at ${formatVideoTime(videoTimeMs)}`;
+  const liveRegionProps = useLiveRegion(`${title}, ${description}`);
 
   return (
     <Card style={noteCount > 1 && styles.cardWithSlider}>
@@ -39,7 +42,7 @@ export function NoteStepper({
           isDisabled={noteIndex === 0}
           onStep={() => selectNote(noteIndex - 1)}
         />
-        <View accessible aria-live="polite" style={styles.texts}>
+        <View accessible {...liveRegionProps} style={styles.texts}>
           <Text variant="heading" align="center">
             {title}
           </Text>

@@ -1,12 +1,11 @@
-import { useRouter } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SUBDIVISION_LABELS } from '../../components/subdivisionLabels';
 import { SUBDIVISIONS, type Subdivision } from '../../domain/beatGrid';
 import { Chip } from '../../ui/Chip';
 import { MenuSheet } from '../../ui/MenuSheet';
-import { SUBDIVISION_LABELS } from '../../components/subdivisionLabels';
 import { useReview } from './useReview';
 import { useTakeGridMutation } from './useTakeGridMutation';
 
@@ -19,8 +18,8 @@ export function BasisChip(): ReactNode {
   const {
     detail: { take },
     analysis: { basis },
+    openReferenceEditor,
   } = useReview();
-  const router = useRouter();
   const gridMutation = useTakeGridMutation();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
@@ -31,7 +30,7 @@ export function BasisChip(): ReactNode {
         icon={Star}
         label="Against reference"
         variant="tinted"
-        onPress={() => router.navigate(`/videos/${take.videoId}/reference`)}
+        onPress={openReferenceEditor}
         style={styles.chip}
       />
     );

@@ -12,8 +12,10 @@ import { ReplayVideo } from './replay/ReplayVideo';
 import { BreakdownCards } from './results/BreakdownCards';
 import { FindingCard } from './results/FindingCard';
 import { GridNoticeCard } from './results/GridNoticeCard';
+import { LatencyNoticeCard } from './results/LatencyNoticeCard';
 import { ReferenceAction } from './results/ReferenceAction';
 import { ReferenceSettings } from './results/ReferenceSettings';
+import { ReferenceSourceCard } from './results/ReferenceSourceCard';
 import { SummaryCard } from './results/SummaryCard';
 import { ReviewHeader } from './ReviewHeader';
 import { ReviewStrip } from './strip/ReviewStrip';
@@ -74,9 +76,11 @@ export function ReviewLayout(): ReactNode {
             <SummaryCard>
               {!isLandscape && hasStrip && <ReviewStrip heightPt={PORTRAIT_STRIP_HEIGHT_PT} />}
             </SummaryCard>
+            <LatencyNoticeCard />
             {findings.map((finding) => (
               <FindingCard key={`${finding.kind}-${finding.range.startMs}`} finding={finding} />
             ))}
+            <ReferenceSourceCard />
             {!isJudged && <ReferenceAction />}
             <BreakdownCards />
             {isJudged && <ReferenceSettings />}

@@ -1,10 +1,12 @@
 import { useRouter } from 'expo-router';
 import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { createStore } from 'zustand';
 
 import { useTakeAnalysis } from '../../components/useTakeAnalysis';
 import { filterAnalysisByPass } from '../../domain/analysis/analyzeTake';
 import { listFindings } from '../../domain/analysis/findings';
 import { useTakeReplayer } from './replay/useTakeReplayer';
+import type { StripPoint } from './strip/stripPoints';
 import { ReviewContext, type ReviewInputs } from './useReview';
 
 export function ReviewProvider({
@@ -16,12 +18,19 @@ export function ReviewProvider({
   const [selectedPassIndex, setSelectedPassIndex] = useState<number | null>(null);
   const [isMirrored, setIsMirrored] = useState(practice.video.mirrored);
   const [isOverlayVisible, setIsOverlayVisible] = useState(true);
+  const [selectionStore] = useState(() =>
+    createStore<{ point: StripPoint | null }>(() => ({ point: null })),
+  );
 
   const takeAnalysis = useTakeAnalysis(detail, chart);
   const findings = useMemo(() => listFindings(takeAnalysis), [takeAnalysis]);
   const analysis = useMemo(
     () => filterAnalysisByPass(takeAnalysis, selectedPassIndex),
     [takeAnalysis, selectedPassIndex],
+  );
+  const tappedPassIndexes = useMemo(
+    () => [...new Set(detail.events.map(({ passIndex }) => passIndex))],
+    [detail.events],
   );
   const replayer = useTakeReplayer(playback.controller, detail, selectedPassIndex, isMirrored);
   if (replayer === null) return null;
@@ -34,13 +43,16 @@ export function ReviewProvider({
         takeAnalysis,
         analysis,
         findings,
+        tappedPassIndexes,
         selectedPassIndex,
         selectPass: setSelectedPassIndex,
+        selectionStore,
         isMirrored,
         setIsMirrored,
         isOverlayVisible,
         setIsOverlayVisible,
         openPlayer: () => router.dismissTo(`/videos/${practice.video.id}`),
+        openReferenceEditor: () => router.navigate(`/videos/${practice.video.id}/reference`),
       }}
     >
       {children}

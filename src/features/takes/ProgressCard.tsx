@@ -23,7 +23,12 @@ export function ProgressCard({ trendRealMs, bestFullComboSpeedPct }: ProgressCar
     <Card style={styles.card}>
       {hasTrend && <Trend valuesMs={trendRealMs} />}
       {bestFullComboSpeedPct !== null && (
-        <Badge icon={Trophy} label={`Best full combo at ${formatPercent(bestFullComboSpeedPct)}`} />
+        <View style={styles.record}>
+          <Badge
+            icon={Trophy}
+            label={`Best full combo at ${formatPercent(bestFullComboSpeedPct)}`}
+          />
+        </View>
       )}
     </Card>
   );
@@ -56,6 +61,7 @@ function Trend({ valuesMs }: { valuesMs: readonly number[] }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, marginBottom: 10 },
+  record: { alignItems: 'flex-start' },
   headline: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -5,13 +5,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { TakeAction } from '../../components/TakeDialogs';
-import { isReferenceSource } from '../../domain/analysis/chartQueries';
+import { listSourcePassIndexes } from '../../domain/analysis/chartQueries';
 import { getLoopRange } from '../../domain/loop';
 import type { ReferenceChart } from '../../domain/referenceChart';
 import type { Take } from '../../domain/take';
 import { useServices } from '../../state/useServices';
-import { Badge } from '../../ui/Badge';
+import { Badge, type BadgeProps } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
+import type { Formatter } from '../../ui/createFormatter';
 import { formatTimeRange } from '../../ui/formatTime';
 import { Pressable } from '../../ui/Pressable';
 import { SwipeableRow } from '../../ui/SwipeableRow';
@@ -27,18 +28,23 @@ interface TakeRowProps {
   onAction: (action: TakeAction) => void;
 }
 
+function getTakeBadge(take: Take, chart: ReferenceChart, formatter: Formatter): BadgeProps | null {
+  if (listSourcePassIndexes(chart, take.id).length > 0) return { icon: Star, label: 'Reference' };
+  const speedPct = take.summary.bestFullComboSpeedPct;
+  if (speedPct === null) return null;
+  // The row shows only the speed of the first pass.
+  const speedText = speedPct === take.speedPct ? '' : ` at ${formatter.formatPercent(speedPct)}`;
+  return { icon: Trophy, label: `Full combo${speedText}` };
+}
+
 export function TakeRow({ take, chart, onAction }: TakeRowProps): ReactNode {
   const router = useRouter();
   const { hostClock } = useServices();
   const formatter = useFormatter();
   const { formatCount, formatPercent, formatRelativeDateTime } = formatter;
-  const { meanOffsetVideoMs, bestFullComboSpeedPct } = take.summary;
+  const { meanOffsetVideoMs } = take.summary;
 
-  const fullComboBadge =
-    bestFullComboSpeedPct === null ? null : { icon: Trophy, label: 'Full combo' };
-  const badge = isReferenceSource(chart, take.id)
-    ? { icon: Star, label: 'Reference' }
-    : fullComboBadge;
+  const badge = getTakeBadge(take, chart, formatter);
   const mean = describeMeanOffset(take, formatter);
   const dateText = formatRelativeDateTime(take.createdAt, hostClock.getUnixTimeMs());
   const details = [

@@ -2,8 +2,8 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 
-import { useReferenceChartQuery, useSectionListQuery, useTakeListQuery } from '../../state/queries';
 import { QueryStatusView } from '../../components/QueryStatusView';
+import { useReferenceChartQuery, useSectionListQuery, useTakeListQuery } from '../../state/queries';
 import { Chip } from '../../ui/Chip';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';

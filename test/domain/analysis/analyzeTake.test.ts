@@ -124,12 +124,73 @@ describe('against reference notes', () => {
     ).toEqual([10]);
   });
 
+  test('does not judge a pass that was only watched', () => {
+    const analysis = analyzeDetail(
+      { passes: [buildTakePass(), buildTakePass({ passIndex: 1 })] },
+      buildReferenceChart([1000]),
+    );
+
+    expect(analysis.judgements).toMatchObject([{ passIndex: 0 }]);
+  });
+
+  test.each([
+    [[1000, 1500], 100],
+    [[1000, 1500, 6000], null],
+  ])(
+    'with notes known up to 2 s, unlooped taps at %j set the record %p',
+    (timesMs, expectedPct) => {
+      const detail = buildTakeDetail({ events: buildTapEvents(timesMs) });
+      const chart = buildReferenceChart([1000, 1500], { endMs: 2000 });
+
+      expect(summarizeTake(detail, chart, 60).bestFullComboSpeedPct).toBe(expectedPct);
+    },
+  );
+
   test('uses the grid where the notes are unknown', () => {
     const chart = buildReferenceChart([1030], { endMs: 2000 });
 
     expect(listOffsetsMs(analyzeDetail({ events: buildTapEvents([1010, 3020]) }, chart))).toEqual([
       -20, 20,
     ]);
+  });
+});
+
+describe('the pass that the notes were made from', () => {
+  const SOURCE = { sourceTakeId: 'take-1', sourcePassIndex: 0 };
+  const chart = buildReferenceChart([1000, 2000], SOURCE);
+  const events = buildTapEvents([990, 2010]);
+
+  test('is measured against the grid without a judgement', () => {
+    expect(analyzeDetail({ events }, chart)).toMatchObject({
+      basis: { kind: 'grid' },
+      offsets: [{ offsetVideoMs: -10 }, { offsetVideoMs: 10 }],
+      judgements: [],
+    });
+  });
+
+  test('sets no record', () => {
+    expect(summarizeTake(buildTakeDetail({ events }), chart, 60).bestFullComboSpeedPct).toBeNull();
+  });
+
+  test('leaves the record to another pass of its take', () => {
+    const detail = buildTakeDetail({
+      passes: [buildTakePass(), buildTakePass({ passIndex: 1, speedPct: 80 })],
+      events: [...events, ...buildTapEvents([1000, 2000], { passIndex: 1 })],
+    });
+
+    expect(summarizeTake(detail, chart, 60).bestFullComboSpeedPct).toBe(80);
+  });
+
+  test('has no offset from an unsnapped copy of its tap', () => {
+    const analysis = analyzeDetail(
+      {
+        passes: [buildTakePass(), buildTakePass({ passIndex: 1 })],
+        events: [...buildTapEvents([1230]), ...buildTapEvents([1250], { passIndex: 1 })],
+      },
+      buildReferenceChart([{ videoTimeMs: 1230, isSnapped: false }], SOURCE),
+    );
+
+    expect(listOffsetsMs(analysis)).toEqual([20]);
   });
 });
 

@@ -6,6 +6,9 @@ import {
   buildTapEvents,
 } from '../../support/takeBuilders';
 
+/** At 120 BPM, each beat followed by an 8th and a 16th note. */
+const GALLOP_NOTES_MS = [1000, 1250, 1375, 1500, 1750, 1875, 2000, 2250, 2375, 2500, 2750, 2875];
+
 function createNotes(overrides) {
   return createReference(buildTakeDetail(overrides), 0)?.notes;
 }
@@ -34,6 +37,24 @@ describe('createReference', () => {
     expect(listNoteTimesMs({ take: { subdivision: 1 }, events })).toEqual([
       1000, 1125, 1250, 1375, 1500, 1625, 1750, 1875,
     ]);
+  });
+
+  test.each([
+    ['on both sides of half a line interval late', [55, 70]],
+    ['nearer to the next line', [75, 85]],
+    ['early', [-30, -20]],
+  ])('recovers the notes from taps that are %s', (_, offsetsMs) => {
+    const events = buildTapEvents(
+      GALLOP_NOTES_MS.map((timeMs, index) => timeMs + offsetsMs[index % 2]),
+    );
+
+    expect(listNoteTimesMs({ events })).toEqual(GALLOP_NOTES_MS);
+  });
+
+  test('keeps accurately played off-beat notes off the beat', () => {
+    const notesMs = GALLOP_NOTES_MS.map((timeMs) => timeMs + 125);
+
+    expect(listNoteTimesMs({ events: buildTapEvents(notesMs) })).toEqual(notesMs);
   });
 
   test('subtracts only the latency without a BPM', () => {
@@ -75,6 +96,7 @@ describe('createReference', () => {
       startMs: 500,
       endMs: 10_000,
       sourceTakeId: 'take-1',
+      sourcePassIndex: 0,
     });
   });
 

@@ -1,8 +1,12 @@
 import { buildLoopedTake } from '../../../scripts/judgement/simulatePlay';
 import { analyzeTake } from '../../../src/domain/analysis/analyzeTake';
-import { getFindingLoop, listFindings } from '../../../src/domain/analysis/findings';
+import {
+  getFindingLoop,
+  isLatencySuspected,
+  listFindings,
+} from '../../../src/domain/analysis/findings';
 import { EMPTY_REFERENCE_CHART } from '../../../src/domain/referenceChart';
-import { buildReferenceChart, buildTapEvents } from '../../support/takeBuilders';
+import { buildReferenceChart, buildTakeDetail, buildTapEvents } from '../../support/takeBuilders';
 
 const RANGE = { startMs: 0, endMs: 10_000 };
 const NOTES_MS = Array.from({ length: 38 }, (_, index) => 250 + index * 250);
@@ -82,6 +86,23 @@ describe('missed notes', () => {
     expect(listPassFindings([dropNotes(3000), [], dropNotes(3000)])).toMatchObject([
       { missCount: 2, passCount: 2 },
     ]);
+  });
+});
+
+describe('isLatencySuspected', () => {
+  test.each([
+    [70, null, true],
+    [40, null, false],
+    [-70, null, false],
+    [70, { inputLatencyMs: 0, outputLatencyMs: 0 }, false],
+  ])('with taps %i ms late under profile %j returns %p', (offsetMs, latencyProfile, expected) => {
+    const detail = buildTakeDetail({
+      take: { latencyProfile },
+      events: buildTapEvents(NOTES_MS.map((timeMs) => timeMs + offsetMs)),
+    });
+    const analysis = analyzeTake(detail, buildReferenceChart(NOTES_MS), 60);
+
+    expect(isLatencySuspected(detail.take, analysis)).toBe(expected);
   });
 });
 

@@ -112,6 +112,18 @@ describe('pass edges', () => {
     });
   });
 
+  test.each([
+    ['after the last tap, 2 s before Stop', [3000, 4000], [3000], { endMs: 6000 }, 0],
+    ['after the last tap, 3 s before Stop', [3000, 4000], [3000], { endMs: 7000 }, 1],
+    ['between two taps just before Stop', [3000, 3500, 4000], [3000, 4000], { endMs: 4500 }, 1],
+    ['before the first tap, just after Record', [3000, 4000], [4000], { startMs: 2500 }, 0],
+    ['after the last tap of a whole pass', [3000, 7500], [3000], {}, 1],
+  ])('grades an unplayed note %s', (_, notes, tapTimesMs, pass, expectedMissCount) => {
+    expect(judgeLoop({ notes, events: buildTapEvents(tapTimesMs), pass })?.missCount).toBe(
+      expectedMissCount,
+    );
+  });
+
   test('counts a miss at A when a pre-roll made the note playable', () => {
     expect(
       judgeLoop({ notes: [2000, 4000], events: buildTapEvents([4000]), pass: { startMs: 1000 } })
@@ -140,7 +152,11 @@ describe('pass edges', () => {
   test('counts no miss for a tap that latency delayed past the stop', () => {
     const judgement = judgeLoop({
       events: buildTapEvents([3300]),
-      conditions: { latencyProfile: { inputLatencyMs: 300, outputLatencyMs: 0 } },
+      conditions: {
+        loopStartS: null,
+        loopEndS: null,
+        latencyProfile: { inputLatencyMs: 300, outputLatencyMs: 0 },
+      },
       pass: { endMs: 4200 },
     });
 

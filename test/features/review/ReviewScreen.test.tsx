@@ -110,12 +110,38 @@ describe('against the grid', () => {
 });
 
 describe('against reference notes', () => {
-  test('judges the take once it is the reference', async () => {
+  test('does not judge a take against its own notes', async () => {
+    await renderReview({ passTimesMs: [[970, 1510], []] });
+
+    await pressControl('Use as reference');
+
+    expect(screen.getByRole('heading', { name: 'This take is the reference' })).toBeOnTheScreen();
+    expect(screen.queryByText('Notes hit')).toBeNull();
+  });
+
+  test('stops offering the pass that is the reference', async () => {
     await renderReview();
 
     await pressControl('Use as reference');
 
-    expect(screen.getByLabelText('Notes hit: 2 / 2')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Use as reference' })).toBeNull();
+  });
+
+  test('judges the other passes of the reference take', async () => {
+    await renderReview({ passTimesMs: [[1000], [970, 1510]] });
+
+    await pressControl('Use as reference');
+
+    expect(screen.getByRole('radio', { name: 'Pass 2, reference' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Notes hit: 1 / 2')).toBeOnTheScreen();
+  });
+
+  test('offers calibration for misses that are all late', async () => {
+    await renderReview({ notes: [900, 1440] });
+
+    await pressControl('Calibrate');
+
+    expect(screen.getByRole('heading', { name: 'Calibrate timing' })).toBeOnTheScreen();
   });
 
   test('replaces existing notes after confirmation', async () => {
@@ -124,8 +150,9 @@ describe('against reference notes', () => {
     await pressControl('Use as reference');
     await pressControl('Replace');
     await finishModalDismissal(services);
+    await pressControl('Check notes');
 
-    expect(screen.getByLabelText('Notes hit: 2 / 2')).toBeOnTheScreen();
+    expect(screen.getByText('Note 1 of 2')).toBeOnTheScreen();
   });
 
   test('grades again when the strictness changes', async () => {
@@ -193,6 +220,15 @@ describe('replay', () => {
     await act(() => setWindowSize(LANDSCAPE_SIZE));
 
     expect(services.nativePlayers.map((player) => player.isPlaying)).toEqual([true]);
+  });
+
+  test('keeps the selected dot through a rotation', async () => {
+    await renderReview();
+    await incrementSlider(STRIP_LABEL);
+
+    await act(() => setWindowSize(LANDSCAPE_SIZE));
+
+    expect(screen.getByText('30 ms early at 0:00.97')).toBeOnTheScreen();
   });
 
   test('keeps its position through a rename', async () => {

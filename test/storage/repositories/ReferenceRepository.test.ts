@@ -31,7 +31,7 @@ test('replaces the whole chart', async () => {
 test('judges earlier takes against a saved chart', async () => {
   const { storage } = await openStorageWithLateTake();
 
-  await storage.references.saveChart(VIDEO_ID, CHART);
+  await storage.references.saveChart(VIDEO_ID, CHART_WITHOUT_SOURCE);
 
   expect(await readSummary(storage)).toMatchObject({
     meanOffsetVideoMs: 50,
@@ -41,7 +41,7 @@ test('judges earlier takes against a saved chart', async () => {
 
 test('withdraws a full combo that a stricter hit window excludes', async () => {
   const { storage } = await openStorageWithLateTake();
-  await storage.references.saveChart(VIDEO_ID, CHART);
+  await storage.references.saveChart(VIDEO_ID, CHART_WITHOUT_SOURCE);
 
   await storage.preferences.updateSettings({ hitWindowRealMs: 40 });
 

@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { findGridSection } from '../../../domain/loopSection';
 import { getBeatGrid } from '../../../domain/tempoSettings';
-import { Card } from '../../../ui/Card';
 import { Chip } from '../../../ui/Chip';
-import { Text } from '../../../ui/Text';
-import { COLORS, SPACING } from '../../../ui/tokens';
 import { useFormatter } from '../../../ui/useFormatter';
 import { useReview } from '../useReview';
 import { useTakeGridMutation } from '../useTakeGridMutation';
+import { NoticeCard } from './NoticeCard';
 
 /** Explains a missing or mismatched BPM, and offers the video's current grid when it differs. */
 export function GridNoticeCard(): ReactNode {
@@ -31,18 +28,21 @@ export function GridNoticeCard(): ReactNode {
     currentGrid !== null &&
     (currentGrid.bpm !== take.bpm || currentGrid.firstBeatMs !== take.firstBeatMs);
 
+  const texts =
+    take.bpm === null
+      ? {
+          title: 'This take has no BPM',
+          message:
+            'The song’s BPM, set in the Player’s metronome, shows how early or late each tap was.',
+        }
+      : {
+          title: `Your taps don’t follow ${formatBpm(take.bpm)}`,
+          message:
+            'Either the BPM is wrong or the taps are too uneven to place, so these figures mean little. Check the BPM, or try a slower speed.',
+        };
+
   return (
-    <Card style={styles.card}>
-      <Text role="heading" variant="heading">
-        {take.bpm === null
-          ? 'This take has no BPM'
-          : `Your taps don’t follow ${formatBpm(take.bpm)}`}
-      </Text>
-      <Text variant="small" color={COLORS.textSecondary}>
-        {take.bpm === null
-          ? 'Set the song’s BPM in the Player’s metronome to see how early or late each tap was.'
-          : 'These figures mean little until they do. Check the BPM in the Player’s metronome, or try a slower speed.'}
-      </Text>
+    <NoticeCard {...texts}>
       {hasOtherGrid ? (
         <Chip
           label={`Use the video’s ${formatBpm(currentGrid.bpm)}`}
@@ -52,10 +52,6 @@ export function GridNoticeCard(): ReactNode {
       ) : (
         <Chip label="Open the Player" variant="tinted" onPress={openPlayer} />
       )}
-    </Card>
+    </NoticeCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { alignItems: 'flex-start', gap: SPACING.xs, paddingBottom: SPACING.sm },
-});

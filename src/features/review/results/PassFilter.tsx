@@ -1,7 +1,10 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Star from 'lucide-react-native/icons/star';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { listSourcePassIndexes } from '../../../domain/analysis/chartQueries';
 import { Chip } from '../../../ui/Chip';
 import { SPACING } from '../../../ui/tokens';
 import { useFormatter } from '../../../ui/useFormatter';
@@ -9,8 +12,17 @@ import { useReview } from '../useReview';
 
 /** Virtualized, because a long take of a short loop has hundreds of passes. */
 export function PassFilter(): ReactNode {
-  const { detail, takeAnalysis, selectedPassIndex, selectPass } = useReview();
+  const { detail, chart, takeAnalysis, tappedPassIndexes, selectedPassIndex, selectPass } =
+    useReview();
   const { formatNumber } = useFormatter();
+
+  function getPassStatus(passIndex: number): { icon: LucideIcon; text: string } | null {
+    if (listSourcePassIndexes(chart, detail.take.id).includes(passIndex)) {
+      return { icon: Star, text: 'reference' };
+    }
+    const judgement = takeAnalysis.judgements.find((each) => each.passIndex === passIndex);
+    return judgement?.isFullCombo ? { icon: Trophy, text: 'full combo' } : null;
+  }
 
   function renderChip(passIndex: number | null): ReactElement {
     const optionProps = {
@@ -20,14 +32,12 @@ export function PassFilter(): ReactNode {
     if (passIndex === null) return <Chip label="All" aria-label="All passes" {...optionProps} />;
 
     const passNumber = formatNumber(passIndex + 1);
-    const isFullCombo = takeAnalysis.judgements.some(
-      (judgement) => judgement.passIndex === passIndex && judgement.isFullCombo,
-    );
+    const status = getPassStatus(passIndex);
     return (
       <Chip
         label={optionProps.isSelected ? `Pass ${passNumber}` : passNumber}
-        aria-label={`Pass ${passNumber}${isFullCombo ? ', full combo' : ''}`}
-        icon={isFullCombo ? Trophy : undefined}
+        aria-label={`Pass ${passNumber}${status === null ? '' : `, ${status.text}`}`}
+        icon={status?.icon}
         {...optionProps}
       />
     );
@@ -38,7 +48,7 @@ export function PassFilter(): ReactNode {
       horizontal
       role="radiogroup"
       aria-label="Pass"
-      data={[null, ...detail.passes.map(({ passIndex }) => passIndex)]}
+      data={[null, ...tappedPassIndexes]}
       keyExtractor={String}
       renderItem={({ item }) => renderChip(item)}
       showsHorizontalScrollIndicator={false}

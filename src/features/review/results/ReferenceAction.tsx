@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { mergeReference } from '../../../domain/analysis/chartEdits';
+import { containsReference, mergeReference } from '../../../domain/analysis/chartEdits';
 import { listNotesInRange } from '../../../domain/analysis/chartQueries';
 import {
   createReference,
@@ -23,9 +22,8 @@ import { useReview } from '../useReview';
 
 /** Saves the selected pass as reference notes, and confirms before it replaces any. */
 export function ReferenceAction(): ReactNode {
-  const { detail, chart, selectedPassIndex } = useReview();
+  const { detail, chart, tappedPassIndexes, selectedPassIndex } = useReview();
   const { storage } = useRuntime();
-  const router = useRouter();
   const showNotice = useShowNotice();
   const { formatCount, formatNumber } = useFormatter();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -40,18 +38,13 @@ export function ReferenceAction(): ReactNode {
     mutationFn: (newReference: PassReference) =>
       storage.references.saveChart(videoId, mergeReference(chart, newReference)),
     onSuccess: (_, { notes }) =>
-      showNotice({
-        message: `Saved ${formatCount(notes.length, 'reference note')}.`,
-        action: {
-          label: 'Check them',
-          onPress: () => router.navigate(`/videos/${videoId}/reference`),
-        },
-      }),
+      showNotice({ message: `Saved ${formatCount(notes.length, 'reference note')}.` }),
   });
-  if (reference === null) return null;
+  if (reference === null || containsReference(chart, reference)) return null;
 
   const replacedNoteCount = listNotesInRange(chart, reference.range).length;
-  const sourceText = detail.passes.length > 1 ? `Pass ${formatNumber(passIndex + 1)}` : 'This take';
+  const sourceText =
+    tappedPassIndexes.length > 1 ? `Pass ${formatNumber(passIndex + 1)}` : 'This take';
   return (
     <View>
       <Button

@@ -5,10 +5,10 @@ import {
   getJudgementTitle,
   listJudgementStats,
   listOffsetStats,
+  PARTLY_JUDGED_MESSAGE,
   UNTIMED_TAPS_MESSAGE,
   type TakeStat,
 } from '../../../components/takeStats';
-import { coversRange } from '../../../domain/analysis/chartQueries';
 import type { PassJudgement } from '../../../domain/analysis/judgePass';
 import type { OffsetStatistics } from '../../../domain/analysis/offsetStatistics';
 import { NORMAL_SPEED_PCT } from '../../../domain/speed';
@@ -25,7 +25,7 @@ import { PassFilter } from './PassFilter';
 /** The figures of the selected passes. `children` follow the first row of figures. */
 export function SummaryCard({ children }: PropsWithChildren): ReactNode {
   const {
-    detail,
+    tappedPassIndexes,
     analysis: { bestJudgement, statistics },
   } = useReview();
   const offsetFigures =
@@ -35,15 +35,16 @@ export function SummaryCard({ children }: PropsWithChildren): ReactNode {
       {bestJudgement === null ? offsetFigures : <JudgementFigures judgement={bestJudgement} />}
       {children}
       {bestJudgement !== null && offsetFigures}
-      {detail.passes.length > 1 && <PassFilter />}
+      {tappedPassIndexes.length > 1 && <PassFilter />}
     </Card>
   );
 }
 
 function JudgementFigures({ judgement }: { judgement: PassJudgement }): ReactNode {
   const {
-    chart,
-    analysis: { judgements, range },
+    analysis: { basis },
+    tappedPassIndexes,
+    selectedPassIndex,
   } = useReview();
   const formatter = useFormatter();
   const { accent } = useTheme();
@@ -57,14 +58,12 @@ function JudgementFigures({ judgement }: { judgement: PassJudgement }): ReactNod
         >
           {getJudgementTitle(judgement, formatter)}
         </Text>
-        {judgements.length > 1 && (
+        {selectedPassIndex === null && tappedPassIndexes.length > 1 && (
           <Caption text={`Best: pass ${formatter.formatNumber(judgement.passIndex + 1)}`} />
         )}
       </View>
       <Stats stats={listJudgementStats(judgement, formatter)} />
-      {!coversRange(chart, range) && (
-        <Caption text="Only the part with reference notes is judged." />
-      )}
+      {basis.kind === 'reference' && basis.isPartial && <Caption text={PARTLY_JUDGED_MESSAGE} />}
     </View>
   );
 }

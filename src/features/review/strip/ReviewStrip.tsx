@@ -1,5 +1,7 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import { describeOffsets } from '../../../components/describeOffsets';
 import { OffsetPlot } from '../../../components/OffsetPlot';
@@ -18,24 +20,28 @@ import { StripSelection } from './StripSelection';
 /** The offset strip with its axis and playhead. Selecting a dot shows its offset and seeks to it. */
 export function ReviewStrip({ heightPt }: { heightPt: number }): ReactNode {
   const {
-    detail,
+    tappedPassIndexes,
     analysis,
     findings,
     playback: { controller },
     replayer,
+    selectionStore,
   } = useReview();
   const formatter = useFormatter();
   const [scale, onLayout] = usePlotScale(analysis, heightPt);
   const points = useMemo(() => listStripPoints(analysis), [analysis]);
   const summary = useMemo(() => describeOffsets(analysis, formatter), [analysis, formatter]);
-  const [lastSelectedPoint, setLastSelectedPoint] = useState<StripPoint | null>(null);
+  const { point: lastSelectedPoint } = useStore(selectionStore);
   // The pass filter can remove the selected point.
-  const selectedIndex = lastSelectedPoint === null ? -1 : points.indexOf(lastSelectedPoint);
+  const selectedIndex = points.findIndex(
+    (point) =>
+      point.videoTimeMs === lastSelectedPoint?.videoTimeMs && shallow(point, lastSelectedPoint),
+  );
   const selectedPoint = selectedIndex < 0 ? null : lastSelectedPoint;
 
   function selectPoint(point: StripPoint | null): void {
     if (point === null) return;
-    setLastSelectedPoint(point);
+    selectionStore.setState({ point });
     controller.pause();
     replayer.seekToEvent(point);
   }
@@ -47,7 +53,7 @@ export function ReviewStrip({ heightPt }: { heightPt: number }): ReactNode {
   function describePoint({ passIndex, videoTimeMs, offsetVideoMs }: StripPoint): string {
     const offsetText = offsetVideoMs === null ? 'Missed' : formatter.formatOffset(offsetVideoMs);
     const passText =
-      detail.passes.length > 1 ? `, pass ${formatter.formatNumber(passIndex + 1)}` : '';
+      tappedPassIndexes.length > 1 ? `, pass ${formatter.formatNumber(passIndex + 1)}` : '';
     return `${offsetText} at ${formatter.formatVideoTime(videoTimeMs)}${passText}`;
   }
 

@@ -1,5 +1,6 @@
 import { getPlotXPt, getPlotYPt, type PlotScale } from '../../../components/offsetPlotGeometry';
 import type { TakeAnalysis } from '../../../domain/analysis/analyzeTake';
+import { compareReplayOrder } from '../../../domain/analysis/passTiming';
 
 /** A dot or a cross that the user can select. */
 export interface StripPoint {
@@ -21,9 +22,7 @@ export function listStripPoints({ offsets, judgements }: TakeAnalysis): StripPoi
       .filter(({ isHit }) => !isHit)
       .map(({ note }) => ({ passIndex, videoTimeMs: note.videoTimeMs, offsetVideoMs: null })),
   );
-  return [...offsets, ...misses].sort(
-    (left, right) => left.passIndex - right.passIndex || left.videoTimeMs - right.videoTimeMs,
-  );
+  return [...offsets, ...misses].sort(compareReplayOrder);
 }
 
 export function getPointPosition(point: StripPoint, scale: PlotScale): PlotPosition {

@@ -1,0 +1,84 @@
+import { getLoopRange, type LoopPoints } from '../loop';
+import type { ReferenceChart } from '../referenceChart';
+import { convertToVideoMs } from '../speed';
+import type { TakeConditions, TakePass } from '../take';
+import type { TimeRange } from '../timeRange';
+import { getInputLatencyVideoMs, getMatchWindowVideoMs, type CorrectedEvent } from './passTiming';
+
+/** Time allowed for moving a hand between the pad and the Record or Stop button. */
+const BUTTON_MARGIN_REAL_MS = 2000;
+
+/** Returns the note times that an event of `pass` can match. */
+export function getMatchableRange(pass: TakePass): TimeRange {
+  return expandRange(pass, getMatchWindowVideoMs(pass));
+}
+
+/**
+ * Returns the part of `pass` inside the loop, which is empty if the pass ended in the pre-roll. An
+ * edge within the match window of A or B counts as that loop point.
+ */
+export function getScoredRange(loop: LoopPoints, pass: TakePass): TimeRange {
+  const loopRange = getLoopRange(loop) ?? pass;
+  const windowMs = getMatchWindowVideoMs(pass);
+  const startMs = pass.startMs - windowMs <= loopRange.startMs ? loopRange.startMs : pass.startMs;
+  const endMs = pass.endMs + windowMs >= loopRange.endMs ? loopRange.endMs : pass.endMs;
+  return { startMs, endMs: Math.max(startMs, endMs) };
+}
+
+/** Returns true when `pass` spans the loop, or without a loop every note of a non-empty `chart`. */
+export function isWholePass(loop: LoopPoints, pass: TakePass, chart: ReferenceChart): boolean {
+  const requiredRange = getRequiredRange(loop, chart);
+  const { startMs, endMs } = getMatchableRange(pass);
+  return startMs <= requiredRange.startMs && endMs >= requiredRange.endMs;
+}
+
+/**
+ * Returns the note times at which an unplayed note is a miss. The note's whole match window must
+ * have been recorded. Where Record or Stop cut the pass short, the range also excludes the notes
+ * between that edge and the nearest tap, for up to BUTTON_MARGIN_REAL_MS.
+ */
+export function getPlayableRange(
+  conditions: TakeConditions,
+  pass: TakePass,
+  events: readonly CorrectedEvent[],
+  chart: ReferenceChart,
+): TimeRange {
+  const windowMs = getMatchWindowVideoMs(pass);
+  const marginMs = convertToVideoMs(BUTTON_MARGIN_REAL_MS, pass.speedPct);
+  const requiredRange = getRequiredRange(conditions, chart);
+  const matchableRange = getMatchableRange(pass);
+  const tappedRange = getTimeExtent(events);
+  const isEndCut = matchableRange.endMs < requiredRange.endMs;
+
+  let { startMs, endMs } = expandRange(pass, -windowMs);
+  // Unlike a loop wrap, a stop loses the taps that the input latency was still delaying.
+  if (isEndCut || getLoopRange(conditions) === null) {
+    endMs -= Math.max(0, getInputLatencyVideoMs(conditions, pass));
+  }
+  if (isEndCut) endMs = Math.min(endMs, Math.max(tappedRange.endMs, pass.endMs - marginMs));
+  if (matchableRange.startMs > requiredRange.startMs) {
+    startMs = Math.max(startMs, Math.min(tappedRange.startMs, pass.startMs + marginMs));
+  }
+  return { startMs, endMs };
+}
+
+/** Returns the range from the first to the last item. Without items, it contains no time. */
+export function getTimeExtent(items: readonly { videoTimeMs: number }[]): TimeRange {
+  return {
+    startMs: items.reduce((min, { videoTimeMs }) => Math.min(min, videoTimeMs), Infinity),
+    endMs: items.reduce((max, { videoTimeMs }) => Math.max(max, videoTimeMs), -Infinity),
+  };
+}
+
+function getRequiredRange(loop: LoopPoints, { notes }: ReferenceChart): TimeRange {
+  return (
+    getLoopRange(loop) ?? {
+      startMs: notes[0].videoTimeMs,
+      endMs: notes[notes.length - 1].videoTimeMs,
+    }
+  );
+}
+
+function expandRange({ startMs, endMs }: TimeRange, marginMs: number): TimeRange {
+  return { startMs: startMs - marginMs, endMs: endMs + marginMs };
+}
