@@ -1,3 +1,4 @@
+import type { PassJudgement } from './analysis/judgePass';
 import { clampSpeedPct, SPEED_STEP_PCT } from './speed';
 
 export interface SpeedTrainerSettings {
@@ -37,14 +38,14 @@ export function getEffectivePreRollS(preRollS: number, settings: SpeedTrainerSet
 
 /**
  * Returns the state after a pass that reached B. `judgement` is null without reference notes, and
- * the pass then counts as a success. A partial pass changes nothing.
+ * the pass then counts as a success. A pass that is partial or only watched returns `state` itself.
  */
 export function advanceSpeedTrainer(
   state: SpeedTrainerState,
   settings: SpeedTrainerSettings,
-  judgement: { isComplete: boolean; isFullCombo: boolean } | null,
+  judgement: Pick<PassJudgement, 'isAttempted' | 'isComplete' | 'isFullCombo'> | null,
 ): SpeedTrainerState {
-  if (judgement !== null && !judgement.isComplete) return state;
+  if (judgement !== null && !(judgement.isComplete && judgement.isAttempted)) return state;
   const { speedPct } = state;
 
   if (judgement !== null && !judgement.isFullCombo) {

@@ -1,5 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { Emitter } from '../domain/Emitter';
 import type { GestureListener } from '../domain/gestureEvent';
 import { getActiveLoopRange } from '../domain/loop';
 import { getEffectivePreRollS } from '../domain/speedTrainer';
@@ -11,7 +12,7 @@ import { MetronomeScheduler } from './scheduling/MetronomeScheduler';
 import { PlaybackController, type PlaybackControllerOptions } from './PlaybackController';
 import { RecordingController } from './recording/RecordingController';
 import { createTakeConditions, getLatencyProfile, type SessionSettings } from './SessionSettings';
-import { SpeedTrainer } from './SpeedTrainer';
+import { SpeedTrainer, type TrainerResult } from './SpeedTrainer';
 import type { RecordingRepository } from './recording/TakeWriter';
 
 interface PracticeSessionOptions extends PlaybackControllerOptions {
@@ -39,6 +40,7 @@ function hasTrainerRestarted(
 export class PracticeSession {
   private readonly metronome: MetronomeScheduler;
   private readonly offsetMeter: LiveOffsetMeter;
+  private readonly trainerResultEmitter = new Emitter<TrainerResult>();
   private speedTrainer: SpeedTrainer | null = null;
   private settings: SessionSettings;
   private isDisposed = false;
@@ -46,6 +48,7 @@ export class PracticeSession {
   readonly controller: PlaybackController;
   readonly recording: RecordingController;
   readonly subscribeToLiveOffsets: LiveOffsetMeter['subscribe'];
+  readonly subscribeToTrainerResults = this.trainerResultEmitter.subscribe;
 
   constructor(private readonly options: PracticeSessionOptions) {
     const { services, audioMixer, takeRepository, settings } = options;
@@ -133,6 +136,7 @@ export class PracticeSession {
       controller: this.controller,
       getSettings: () => this.settings,
       onSpeedChange: (speedPct) => this.applyTrainerSpeed(speedPct),
+      onResult: (result) => this.trainerResultEmitter.emit(result),
     });
   }
 

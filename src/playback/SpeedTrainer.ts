@@ -1,4 +1,4 @@
-import { judgePass } from '../domain/analysis/judgePass';
+import { judgePass, type PassJudgement } from '../domain/analysis/judgePass';
 import type { Unsubscribe } from '../domain/Emitter';
 import type { GestureEvent } from '../domain/gestureEvent';
 import { getLoopRange } from '../domain/loop';
@@ -18,11 +18,21 @@ import { SPEED_SETTLING_MS } from './clocks/VideoClock';
 /** At twice the match window, any tap that can match the last note is nearer to its own pass. */
 const JUDGEMENT_DELAY_MS = 2 * MATCH_WINDOW_REAL_MS;
 
+/** One pass that counted toward a step. */
+export interface TrainerResult {
+  passSpeedPct: number;
+  /** Null without reference notes. */
+  judgement: PassJudgement | null;
+  /** The state after the pass. */
+  state: SpeedTrainerState;
+}
+
 interface SpeedTrainerOptions {
   hostClock: HostClock;
   controller: PlaybackController;
   getSettings: () => SessionSettings;
   onSpeedChange: (speedPct: number) => void;
+  onResult: (result: TrainerResult) => void;
 }
 
 /**
@@ -64,7 +74,7 @@ export class SpeedTrainer {
   }
 
   private applyPassResult(passIndex: number): void {
-    const { hostClock, controller, getSettings, onSpeedChange } = this.options;
+    const { hostClock, controller, getSettings, onSpeedChange, onResult } = this.options;
     const settings = getSettings();
     const { speedPct } = controller.store.getState();
     this.buffer.releaseTouches(hostClock.getHostTimeMs());
@@ -84,6 +94,7 @@ export class SpeedTrainer {
       this.state?.speedPct === speedPct ? this.state : createSpeedTrainerState(speedPct);
     this.state = advanceSpeedTrainer(state, settings.video.speedTrainer, judgement);
     if (this.state.speedPct !== speedPct) onSpeedChange(this.state.speedPct);
+    if (this.state !== state) onResult({ passSpeedPct: speedPct, judgement, state: this.state });
   }
 
   /** The pre-roll is too short for a new speed to settle near 200% and when A is at 0 s. */

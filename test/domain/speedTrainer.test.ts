@@ -5,9 +5,10 @@ import {
 } from '../../src/domain/speedTrainer';
 
 const SETTINGS = { isEnabled: true, startSpeedPct: 60, targetSpeedPct: 100, passCountPerStep: 2 };
-const COMBO = { isComplete: true, isFullCombo: true };
-const FAILURE = { isComplete: true, isFullCombo: false };
-const PARTIAL = { isComplete: false, isFullCombo: false };
+const COMBO = { isAttempted: true, isComplete: true, isFullCombo: true };
+const FAILURE = { ...COMBO, isFullCombo: false };
+const PARTIAL = { ...FAILURE, isComplete: false };
+const WATCHED = { ...FAILURE, isAttempted: false };
 
 function getSpeedAfterPassesPct(speedPct, judgements) {
   return judgements.reduce(
@@ -26,6 +27,7 @@ describe('advanceSpeedTrainer', () => {
     ['subtracts 5% after three consecutive failures', 70, [FAILURE, FAILURE, FAILURE], 65],
     ['resets the failures on a full combo', 70, [FAILURE, FAILURE, COMBO, FAILURE], 70],
     ['ignores partial passes', 70, [PARTIAL, PARTIAL, PARTIAL], 70],
+    ['ignores passes without a tap', 70, [WATCHED, WATCHED, WATCHED], 70],
     ['stops at the target speed', 100, [COMBO, COMBO], 100],
     ['stops at the minimum speed', 10, [FAILURE, FAILURE, FAILURE], 10],
   ])('%s', (_, speedPct, judgements, expectedPct) => {

@@ -22,6 +22,11 @@ describe.each(FAKE_PLATFORMS)('on %s', (platform) => {
     return controller.store.getState().speedPct;
   }
 
+  function failPass(fixture) {
+    fixture.tapAt([NOTE_TIMES_MS[1]]);
+    return finishPass(fixture);
+  }
+
   test('starts 1 s before A at the start speed', async () => {
     const { controller, nativePlayer } = await startTrainer();
 
@@ -53,7 +58,18 @@ describe.each(FAKE_PLATFORMS)('on %s', (platform) => {
   test('slows down after three failed passes', async () => {
     const fixture = await startTrainer({ chart: CHART });
 
-    expect([finishPass(fixture), finishPass(fixture), finishPass(fixture)]).toEqual([90, 90, 85]);
+    expect([failPass(fixture), failPass(fixture), failPass(fixture)]).toEqual([90, 90, 85]);
+  });
+
+  test('reports a played pass but not a watched one', async () => {
+    const fixture = await startTrainer({ chart: CHART });
+    const results = [];
+    fixture.session.subscribeToTrainerResults((result) => results.push(result));
+
+    finishPass(fixture);
+    failPass(fixture);
+
+    expect(results).toMatchObject([{ judgement: { missCount: 2 }, state: { failureCount: 1 } }]);
   });
 
   test('counts a tap on the last note that arrives after B', async () => {

@@ -21,6 +21,7 @@ export function SectionList(): ReactNode {
   const formatter = useFormatter();
   const sections = usePractice((data) => data.sections);
   const selectedSection = usePractice((data) => findSelectedSection(data.sections, data.video));
+  const speedTrainer = usePractice((data) => data.video.speedTrainer);
   const { data: takes } = useTakeListQuery(usePractice((data) => data.video.id));
   const [sectionToRename, setSectionToRename] = useState<LoopSection | null>(null);
   const [sectionToDelete, setSectionToDelete] = useState<LoopSection | null>(null);
@@ -28,8 +29,12 @@ export function SectionList(): ReactNode {
     mutationFn: (sectionId: string) => storage.sections.deleteSection(sectionId),
   });
 
-  function selectSection({ loopStartS, loopEndS }: LoopSection): void {
-    updateVideo({ loopStartS, loopEndS, loopEnabled: true });
+  function selectSection(section: LoopSection): void {
+    updateVideo({ loopStartS: section.loopStartS, loopEndS: section.loopEndS, loopEnabled: true });
+    // The speed that the trainer reached applies only to the previous loop.
+    if (speedTrainer.isEnabled && section !== selectedSection) {
+      updateVideo({ speedPct: speedTrainer.startSpeedPct });
+    }
     session.controller.seekToStart();
   }
 

@@ -104,7 +104,7 @@ export function SpeedTrainerControls(): ReactNode {
           />
           <Text variant="small" color={COLORS.textSecondary}>
             {isJudged
-              ? `${stepText} slower after ${FAILURE_COUNT_PER_STEP} passes in a row without a full combo.`
+              ? `${stepText} slower after ${FAILURE_COUNT_PER_STEP} failed passes in a row. A pass that you only watch doesn’t count.`
               : 'To speed up on full combos only, record a slow take and choose Use as reference.'}
           </Text>
         </View>

@@ -134,6 +134,35 @@ test('starts the speed trainer at its first step', async () => {
   expect(screen.getByRole('radio', { name: '1 s' })).toBeChecked();
 });
 
+test('restarts the speed trainer for another section', async () => {
+  await insertVideo(fixture, { ...TRAINER_VIDEO, loopStartS: 2, loopEndS: 5, speedPct: 90 });
+  await insertSection(fixture);
+  await openSheet();
+
+  await pressSheetControl('radio', /^Chorus/);
+
+  expect(screen.getByLabelText('Speed steps from 60% to 100%, now at 60%')).toBeOnTheScreen();
+});
+
+describe('after a trainer pass of 2.5 s', () => {
+  beforeEach(async () => {
+    await insertVideo(fixture, { ...TRAINER_VIDEO, loopEndS: 11, speedPct: 80 });
+    await openPlayer(fixture);
+    await pressControl('Play');
+    await advanceTime(fixture.services, 3000);
+  });
+
+  test('shows the progress toward the next step', () => {
+    expect(screen.getByText('Pass done · 1 of 2')).toBeOnTheScreen();
+  });
+
+  test('hides the progress after 1 s', async () => {
+    await advanceTime(fixture.services, 1000);
+
+    expect(screen.queryByText(/^Pass done/)).toBeNull();
+  });
+});
+
 test.each([
   ['Increase Start speed', { startSpeedPct: 65 }],
   ['Decrease Target speed', { targetSpeedPct: 95 }],
