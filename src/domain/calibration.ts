@@ -1,5 +1,4 @@
 import { getBeatIntervalMs, type BeatGrid } from './beatGrid';
-import type { LatencyProfile } from './latencyProfile';
 
 /** The clicks of assets/videos/calibration-clicks.mp4, which begin at beat 1. */
 export const CALIBRATION_GRID: BeatGrid = { bpm: 75, firstBeatMs: 0 };
@@ -57,13 +56,7 @@ export function estimateLatency(tapVideoTimesMs: readonly number[]): LatencyEsti
   };
 }
 
-/** Both delays include the user's and the touchscreen's, so their difference is the output's. */
-export function createLatencyProfile(
-  videoClickDelayMs: number,
-  metronomeClickDelayMs: number,
-): LatencyProfile {
-  return {
-    inputLatencyMs: Math.round(videoClickDelayMs),
-    outputLatencyMs: Math.round(wrapLatencyMs(metronomeClickDelayMs - videoClickDelayMs)),
-  };
+/** Taps on the metronome's clicks are late by both latencies, so this subtracts the input's. */
+export function getOutputLatencyMs(inputLatencyMs: number, metronomeTapDelayMs: number): number {
+  return wrapLatencyMs(metronomeTapDelayMs - inputLatencyMs);
 }

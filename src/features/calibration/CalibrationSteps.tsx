@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 
-import { createLatencyProfile } from '../../domain/calibration';
 import type { AudioRoute, LatencyProfile } from '../../domain/latencyProfile';
 import { TapStep } from './TapStep';
 
@@ -10,16 +9,12 @@ interface CalibrationStepsProps {
 }
 
 export function CalibrationSteps({ route, onComplete }: CalibrationStepsProps): ReactNode {
-  const [videoClickDelayMs, setVideoClickDelayMs] = useState<number | null>(null);
+  const [inputLatencyMs, setInputLatencyMs] = useState<number | null>(null);
 
-  if (videoClickDelayMs === null) {
-    return <TapStep route={route} source="video" onComplete={setVideoClickDelayMs} />;
+  function completeStep(latencyMs: number): void {
+    if (inputLatencyMs === null) setInputLatencyMs(latencyMs);
+    else onComplete({ inputLatencyMs, outputLatencyMs: latencyMs });
   }
-  return (
-    <TapStep
-      route={route}
-      source="metronome"
-      onComplete={(delayMs) => onComplete(createLatencyProfile(videoClickDelayMs, delayMs))}
-    />
-  );
+
+  return <TapStep route={route} inputLatencyMs={inputLatencyMs} onComplete={completeStep} />;
 }

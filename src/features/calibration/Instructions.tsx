@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../ui/Text';
 import { COLORS, SPACING } from '../../ui/tokens';
+import { useLiveRegion } from '../../ui/useLiveRegion';
 
 export function Instructions({ title, message }: { title: string; message: string }): ReactNode {
+  const liveRegionProps = useLiveRegion(title);
   return (
-    <View aria-live="polite" style={styles.instructions}>
+    <View {...liveRegionProps} style={styles.instructions}>
       <Text role="heading" variant="title">
         {title}
       </Text>

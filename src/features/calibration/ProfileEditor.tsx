@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { AudioRoute, LatencyProfile } from '../../domain/latencyProfile';
@@ -12,6 +12,7 @@ import { AUDIO_ROUTE_LABELS } from '../../ui/audioRouteAppearance';
 import { SPACING } from '../../ui/tokens';
 import { useFormatter } from '../../ui/useFormatter';
 import { useGoBack } from '../../ui/useGoBack';
+import { DiscardGuard } from './DiscardGuard';
 import { FormLayout } from './FormLayout';
 import { Instructions } from './Instructions';
 import { LatencyField } from './LatencyField';
@@ -32,7 +33,7 @@ export function ProfileEditor({
   const { setLatencyProfile, updateSettings } = usePreferenceActions();
   const { formatCount } = useFormatter();
   const showNotice = useShowNotice();
-  const goBack = useGoBack();
+  const goBack = useEffectEvent(useGoBack());
   const { data: uncalibratedTakeCount = 0 } = useUncalibratedTakeCountQuery(route);
   const isMuteEnabled = usePreferences(({ settings }) => settings.shouldMuteDelayedPadSounds);
   const [profile, setProfile] = useState(initialProfile);
@@ -50,15 +51,23 @@ export function ProfileEditor({
     },
     onSuccess: () => showNotice({ message: `${routeLabel} timing saved` }),
   });
+  const isSaved = saveMutation.isSuccess;
+  const isAdjusted =
+    profile.inputLatencyMs !== initialProfile.inputLatencyMs ||
+    profile.outputLatencyMs !== initialProfile.outputLatencyMs;
+
+  // An effect, because DiscardGuard must render without unsaved values before the screen closes.
+  useEffect(() => {
+    if (isSaved) goBack();
+  }, [isSaved]);
 
   return (
     <FormLayout
       actions={[
         {
           label: 'Save',
-          isBusy: saveMutation.isPending || saveMutation.isSuccess,
-          // A callback passed to mutate does not run once the user has left the screen.
-          onPress: () => saveMutation.mutate(undefined, { onSuccess: goBack }),
+          isBusy: saveMutation.isPending || isSaved,
+          onPress: () => saveMutation.mutate(),
         },
       ]}
     >
@@ -100,6 +109,7 @@ export function ProfileEditor({
           />
         )}
       </View>
+      <DiscardGuard hasUnsavedValues={(isMeasured || isAdjusted) && !isSaved} />
     </FormLayout>
   );
 }

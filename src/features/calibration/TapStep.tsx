@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { getOutputLatencyMs } from '../../domain/calibration';
 import type { AudioRoute } from '../../domain/latencyProfile';
-import type { ClickSource } from '../../playback/calibration/ClickTrack';
 import { AUDIO_ROUTE_ICONS, AUDIO_ROUTE_LABELS } from '../../ui/audioRouteAppearance';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
@@ -14,6 +14,7 @@ import { Text } from '../../ui/Text';
 import { COLORS, SPACING } from '../../ui/tokens';
 import { useFormatter } from '../../ui/useFormatter';
 import { CalibrationPad } from './CalibrationPad';
+import { DiscardGuard } from './DiscardGuard';
 import { getStepText } from './getStepText';
 import { Instructions } from './Instructions';
 import { TapStepLayout } from './TapStepLayout';
@@ -21,19 +22,27 @@ import { useCalibrationSession } from './useCalibrationSession';
 
 interface TapStepProps {
   route: AudioRoute;
-  source: ClickSource;
-  onComplete: (delayMs: number) => void;
+  /** The result of step 1, which step 2 subtracts from its taps. Null in step 1. */
+  inputLatencyMs: number | null;
+  onComplete: (latencyMs: number) => void;
 }
 
-export function TapStep({ route, source, onComplete }: TapStepProps): ReactNode {
+const RESULT_LABELS = { video: 'Tap delay', metronome: 'Sound delay' };
+
+export function TapStep({ route, inputLatencyMs, onComplete }: TapStepProps): ReactNode {
+  const source = inputLatencyMs === null ? 'video' : 'metronome';
   const session = useCalibrationSession(source);
   const { status, tapCount, estimate } = useStore(session.store);
   const { formatMs } = useFormatter();
   const { title, message, padHint, actionLabel } = getStepText(source, status);
   const isPlaying = status === 'countIn' || status === 'tapping';
+  const tapDelayMs = estimate?.latencyMs ?? 0;
+  const latencyMs = Math.round(
+    inputLatencyMs === null ? tapDelayMs : getOutputLatencyMs(inputLatencyMs, tapDelayMs),
+  );
 
   function runAction(): void {
-    if (status === 'complete' && estimate !== null) onComplete(estimate.latencyMs);
+    if (status === 'complete') onComplete(latencyMs);
     else session.startMeasurement();
   }
 
@@ -53,6 +62,7 @@ export function TapStep({ route, source, onComplete }: TapStepProps): ReactNode 
             </Text>
           </View>
           <Instructions title={title} message={message} />
+          <DiscardGuard hasUnsavedValues={source === 'metronome' || status === 'complete'} />
         </>
       }
       pad={
@@ -66,8 +76,8 @@ export function TapStep({ route, source, onComplete }: TapStepProps): ReactNode 
         <Card>
           <StatRow>
             <Stat
-              label={status === 'complete' ? 'Delay' : 'Delay so far'}
-              value={estimate ? formatMs(estimate.latencyMs) : '–'}
+              label={status === 'complete' ? RESULT_LABELS[source] : 'Delay so far'}
+              value={estimate ? formatMs(latencyMs) : '–'}
             />
             <Stat label="Margin" value={estimate ? `±${formatMs(estimate.marginMs)}` : '–'} />
           </StatRow>

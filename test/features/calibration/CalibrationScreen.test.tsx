@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { finishModalDismissal } from '../../support/finishModalDismissal';
 import { tapPad } from '../../support/padTouches';
 import { pressControl } from '../../support/pressControl';
 import { createPlatformServices, renderApp } from '../../support/renderApp';
@@ -143,4 +144,48 @@ test('keeps the values for a retry after a failed save', async () => {
     inputLatencyMs: 0,
     outputLatencyMs: 1,
   });
+});
+
+test('closes without a question after saving', async () => {
+  await renderCalibration();
+  await pressControl('Adjust by hand');
+  await pressControl('Increase Tap delay');
+
+  await pressControl('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+});
+
+test('asks before leaving a completed step', async () => {
+  const { services } = await renderCalibration();
+  await pressControl('Start calibration');
+  await tapThroughStep(services, 40);
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+test('keeps an unsaved measurement when the user stays', async () => {
+  const { services } = await renderCalibration();
+  await completeBothSteps(services);
+  await pressControl('Back');
+
+  await pressControl('Stay');
+  await finishModalDismissal(services);
+
+  expect(screen.getByText('170 ms')).toBeOnTheScreen();
+});
+
+test('discards an unsaved adjustment when the user leaves', async () => {
+  const { services, readStoredState } = await renderCalibration();
+  await pressControl('Adjust by hand');
+  await pressControl('Increase Tap delay');
+  await pressControl('Back');
+
+  await pressControl('Leave');
+  await finishModalDismissal(services);
+
+  expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  expect((await readStoredState()).latencyProfiles.speaker).toBeNull();
 });
