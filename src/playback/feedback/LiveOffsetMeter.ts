@@ -1,5 +1,11 @@
 import { coversTime } from '../../domain/analysis/chartQueries';
-import { detectSubdivision, getGridOffsetVideoMs } from '../../domain/beatGrid';
+import {
+  detectSubdivision,
+  getBeatIntervalMs,
+  getGridOffsetVideoMs,
+  MIN_SUBDIVISION_TAP_COUNT,
+  type Subdivision,
+} from '../../domain/beatGrid';
 import { Emitter } from '../../domain/Emitter';
 import type { GestureEvent } from '../../domain/gestureEvent';
 import { convertToRealMs, convertToVideoMs } from '../../domain/speed';
@@ -10,6 +16,8 @@ import type { VideoClock } from '../clocks/VideoClock';
 
 /** Number of recent taps from which the subdivision is detected. */
 const RECENT_TAP_COUNT = 48;
+/** A tap farther than this from the beat can be an exact 16th or 8th note. */
+const MAX_UNAMBIGUOUS_OFFSET_BEATS = 1 / 6;
 
 export interface LiveOffset {
   /** Corrected for input latency; negative is early. */
@@ -25,6 +33,8 @@ export class LiveOffsetMeter {
   private readonly timeline: PassTimeline;
   private readonly matchers = new WeakMap<TimelinePass, LiveNoteMatcher>();
   private recentTapTimesMs: number[] = [];
+  /** The latest subdivision that fitted, which outlasts a run of loose taps. */
+  private detectedSubdivision: Subdivision | null = null;
 
   readonly subscribe = this.emitter.subscribe;
 
@@ -65,7 +75,15 @@ export class LiveOffsetMeter {
     // Where the notes are known, a tap that matches none is an extra tap and has no offset.
     if (grid === null || coversTime(chart, videoTimeMs)) return null;
     this.recentTapTimesMs = [...this.recentTapTimesMs, videoTimeMs].slice(-RECENT_TAP_COUNT);
-    const subdivision = video.subdivision ?? detectSubdivision(grid, this.recentTapTimesMs) ?? 1;
-    return convertToRealMs(getGridOffsetVideoMs(grid, videoTimeMs, subdivision), speedPct);
+    if (this.recentTapTimesMs.length >= MIN_SUBDIVISION_TAP_COUNT) {
+      this.detectedSubdivision =
+        detectSubdivision(grid, this.recentTapTimesMs) ?? this.detectedSubdivision;
+    }
+
+    const subdivision = video.subdivision ?? this.detectedSubdivision;
+    const offsetVideoMs = getGridOffsetVideoMs(grid, videoTimeMs, subdivision ?? 1);
+    const distanceBeats = Math.abs(offsetVideoMs) / getBeatIntervalMs(grid.bpm);
+    if (subdivision === null && distanceBeats > MAX_UNAMBIGUOUS_OFFSET_BEATS) return null;
+    return convertToRealMs(offsetVideoMs, speedPct);
   }
 }

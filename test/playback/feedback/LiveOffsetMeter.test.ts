@@ -33,6 +33,20 @@ test('measures from the subdivision that recent taps fit', async () => {
   expect((await measureTaps({ video: { bpm: 120 } }, sixteenthTimesMs)).at(-1)).toBe(10);
 });
 
+test('omits taps between beats until a subdivision fits', async () => {
+  expect(await measureTaps({ video: { bpm: 120 } }, [1010, 1135, 1260, 1385, 1510])).toEqual([
+    10, 10,
+  ]);
+});
+
+test('keeps the subdivision through taps that fit none', async () => {
+  const sixteenthTimesMs = Array.from({ length: 24 }, (_, index) => 1000 + index * 125);
+  const driftingTimesMs = Array.from({ length: 48 }, (_, index) => 4000 + index * 173);
+  const tapTimesMs = [...sixteenthTimesMs, ...driftingTimesMs, 13_135];
+
+  expect((await measureTaps({ video: { bpm: 120 } }, tapTimesMs)).at(-1)).toBe(10);
+});
+
 test('measures from a fixed subdivision', async () => {
   expect(await measureTaps({ video: { bpm: 120, subdivision: 2 } }, [1240])).toEqual([-10]);
 });

@@ -4,6 +4,7 @@ import { useTakeAnalysis } from '../../../components/useTakeAnalysis';
 import { isPersonalBest } from '../../../domain/analysis/isPersonalBest';
 import type { ReferenceChart } from '../../../domain/referenceChart';
 import type { TakeDetail } from '../../../domain/take';
+import { selectTempoSettings } from '../../../state/practiceStore';
 import { useTakeListQuery } from '../../../state/queries';
 import { ButtonGroup } from '../../../ui/ButtonGroup';
 import { useFormatter } from '../../../ui/useFormatter';
@@ -34,7 +35,12 @@ export function TakeResultContent({
   const formatter = useFormatter();
   const isTrainerEnabled = usePractice(({ video }) => video.speedTrainer.isEnabled);
   const { data: videoTakes } = useTakeListQuery(take.videoId);
-  const result = describeTakeResult(take, useTakeAnalysis(detail, chart), formatter);
+  const isGridAligned = usePractice((data) => selectTempoSettings(data).isGridAligned);
+  const analysis = useTakeAnalysis(detail, chart);
+  const result = describeTakeResult(
+    { eventCount: take.eventCount, analysis, isGridAligned },
+    formatter,
+  );
 
   // The speed trainer chooses the next speed itself.
   const nextSpeedPct = isTrainerEnabled ? null : result.nextSpeedPct;

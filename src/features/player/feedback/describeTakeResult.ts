@@ -2,13 +2,13 @@ import {
   getJudgementTitle,
   listJudgementStats,
   listOffsetStats,
+  PARTLY_JUDGED_MESSAGE,
   UNTIMED_TAPS_MESSAGE,
   type TakeStat,
 } from '../../../components/takeStats';
 import { filterAnalysisByPass, type TakeAnalysis } from '../../../domain/analysis/analyzeTake';
 import type { PassJudgement } from '../../../domain/analysis/judgePass';
 import { MAX_SPEED_PCT, SPEED_STEP_PCT } from '../../../domain/speed';
-import type { Take } from '../../../domain/take';
 import type { Formatter } from '../../../ui/createFormatter';
 
 export interface TakeResultDescription {
@@ -22,21 +22,29 @@ export interface TakeResultDescription {
   nextSpeedPct: number | null;
 }
 
+interface TakeResult {
+  eventCount: number;
+  analysis: TakeAnalysis;
+  isGridAligned: boolean;
+}
+
 export function describeTakeResult(
-  take: Take,
-  analysis: TakeAnalysis,
+  { eventCount, analysis, isGridAligned }: TakeResult,
   formatter: Formatter,
 ): TakeResultDescription {
-  const { bestJudgement, judgements } = analysis;
+  const { basis, bestJudgement, judgements } = analysis;
   if (bestJudgement === null) {
     const tapCountStat = {
-      value: formatter.formatNumber(take.eventCount),
-      label: take.eventCount === 1 ? 'Tap' : 'Taps',
+      value: formatter.formatNumber(eventCount),
+      label: eventCount === 1 ? 'Tap' : 'Taps',
     };
     return {
       title: 'Take saved',
       stats: [...listOffsetStats(analysis.statistics, formatter).slice(0, 2), tapCountStat],
-      captions: [...listGridCaptions(analysis), ...listRealTimeCaptions(analysis, formatter)],
+      captions: [
+        ...listGridCaptions(analysis, isGridAligned),
+        ...listRealTimeCaptions(analysis, formatter),
+      ],
       analysis,
       nextSpeedPct: null,
     };
@@ -49,6 +57,7 @@ export function describeTakeResult(
     stats: listPassStats(bestJudgement, passAnalysis, formatter),
     captions: [
       ...listPassCaptions(bestJudgement, judgements.length, formatter),
+      ...(basis.kind === 'reference' && basis.isPartial ? [PARTLY_JUDGED_MESSAGE] : []),
       ...listRealTimeCaptions(passAnalysis, formatter),
     ],
     analysis: passAnalysis,
@@ -68,10 +77,15 @@ function listPassStats(
     : [hitStat, ...comboStats, ...offsetStats.slice(0, 1)];
 }
 
-function listGridCaptions({ basis, offsets }: TakeAnalysis): string[] {
+function listGridCaptions({ basis, offsets }: TakeAnalysis, isGridAligned: boolean): string[] {
   if (basis.kind !== 'grid') return ['Set the song’s BPM to see how early or late you tap.'];
   if (offsets.length === 0) return [UNTIMED_TAPS_MESSAGE];
-  return basis.isBpmMismatch ? ['Your taps don’t follow this BPM. Check it in Metronome.'] : [];
+  if (basis.isBpmMismatch) {
+    return [
+      'Your taps don’t follow this BPM closely enough to measure. Check the BPM, or try a slower speed.',
+    ];
+  }
+  return isGridAligned ? [] : ['Measured from the metronome, which isn’t lined up with the song.'];
 }
 
 function listPassCaptions(

@@ -10,6 +10,7 @@ import { Chip } from '../../../ui/Chip';
 import { Text } from '../../../ui/Text';
 import { COLORS, SPACING } from '../../../ui/tokens';
 import { useFormatter } from '../../../ui/useFormatter';
+import { useLiveRegion } from '../../../ui/useLiveRegion';
 import { usePlayer } from '../usePlayer';
 import type { GridActivity, GridEditor } from './GridEditor';
 
@@ -25,9 +26,10 @@ interface PromptProps {
 }
 
 function Prompt({ title, message, children }: PromptProps): ReactNode {
+  const liveRegionProps = useLiveRegion(title);
   return (
     <Card style={styles.card}>
-      <Text aria-live="polite" variant="row" weight="medium">
+      <Text {...liveRegionProps} variant="row" weight="medium">
         {title}
       </Text>
       <Text variant="small" color={COLORS.textSecondary}>

@@ -39,6 +39,7 @@ export function FirstBeatControls({ editor }: { editor: GridEditor }): ReactNode
           label="First beat"
           valueText={formatVideoTime(firstBeatMs, 3)}
           isDisabled={grid === null}
+          isAtMin={firstBeatMs <= 0}
           onStep={(direction) => editor.setFirstBeat(firstBeatMs + direction)}
           style={styles.stepper}
         />

@@ -96,8 +96,9 @@ export class GridEditor {
         return;
       }
       const { estimate } = result;
-      const hasOtherUserBpm = owner.gridSource === 'user' && owner.bpm !== estimate.bpm;
-      if (!estimate.isConfident || hasOtherUserBpm || hasUserFirstBeat(owner)) {
+      // A typed BPM that has been aligned also has the source 'detected'.
+      const hasOtherBpm = owner.gridSource !== 'default' && owner.bpm !== estimate.bpm;
+      if (!estimate.isConfident || hasOtherBpm || hasUserFirstBeat(owner)) {
         this.setActivity(owner, { status: 'offering', estimate });
       } else {
         this.updateTempo(owner, createDetectedTempo(estimate));

@@ -8,6 +8,7 @@ import type { TempoSettings } from '../../../domain/tempoSettings';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { COLORS } from '../../../ui/tokens';
+import { useLiveRegion } from '../../../ui/useLiveRegion';
 import { useTheme } from '../../../ui/useTheme';
 import type { GridActivity } from './GridEditor';
 import { hasUserFirstBeat } from './gridOwner';
@@ -36,15 +37,17 @@ function describeTempo(tempo: TempoSettings): string {
 
 export function GridStatusLine({ tempo, status }: GridStatusLineProps): ReactNode {
   const { accent } = useTheme();
-  const message = STATUS_MESSAGES[status];
+  const statusMessage = STATUS_MESSAGES[status];
+  const message = statusMessage ?? describeTempo(tempo);
+  const liveRegionProps = useLiveRegion(message);
   return (
-    <View role="status" aria-live="polite" style={styles.line}>
+    <View role="status" {...liveRegionProps} style={styles.line}>
       {(status === 'detecting' || status === 'aligning') && (
         <ActivityIndicator aria-hidden color={accent} style={styles.spinner} />
       )}
-      {message === undefined && tempo.isGridAligned && <Icon icon={Check} sizePt={16} />}
+      {statusMessage === undefined && tempo.isGridAligned && <Icon icon={Check} sizePt={16} />}
       <Text variant="small" color={COLORS.textSecondary} align="center" style={styles.text}>
-        {message ?? describeTempo(tempo)}
+        {message}
       </Text>
     </View>
   );

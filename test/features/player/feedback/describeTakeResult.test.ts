@@ -11,9 +11,15 @@ import {
 
 const NOTE_TIMES_MS = [1000, 2000, 3000, 4000];
 
-function describeTake(content, chart = buildReferenceChart(NOTE_TIMES_MS)) {
+function describeTake(
+  { isGridAligned = true, ...content },
+  chart = buildReferenceChart(NOTE_TIMES_MS),
+) {
   const detail = buildTakeDetail(content);
-  return describeTakeResult(detail.take, analyzeTake(detail, chart, 60), createFormatter('en-US'));
+  return describeTakeResult(
+    { eventCount: detail.take.eventCount, analysis: analyzeTake(detail, chart, 60), isGridAligned },
+    createFormatter('en-US'),
+  );
 }
 
 test('shows no offsets without a BPM', () => {
@@ -34,6 +40,21 @@ test('claims no hits without reference notes', () => {
       { label: 'Taps', value: '2' },
     ],
   });
+});
+
+test('qualifies offsets from a grid that is not aligned', () => {
+  expect(describeTake({ isGridAligned: false }, EMPTY_REFERENCE_CHART).captions).toEqual([
+    'Measured from the metronome, which isn’t lined up with the song.',
+  ]);
+});
+
+test('qualifies a take that reference notes cover in part', () => {
+  const chart = buildReferenceChart(NOTE_TIMES_MS, { startMs: 0, endMs: 5000 });
+  const events = buildTapEvents([...NOTE_TIMES_MS, 8000]);
+
+  expect(describeTake({ events }, chart).captions).toContain(
+    'Only the part with reference notes is judged.',
+  );
 });
 
 test('adds the real-time mean at half speed', () => {

@@ -96,6 +96,7 @@ test('applies a confident detection after a reset of the first beat', async () =
 
 test.each([
   ['BPM', { ...USER_TEMPO, isGridAligned: false }],
+  ['aligned BPM', { ...DETECTED_TEMPO, bpm: 75 }],
   ['first beat', { ...USER_TEMPO, bpm: 150 }],
 ])('only offers a detection that would replace the %s of the user', async (_, tempo) => {
   const { editor, getVideo, advanceTime } = await createFixture(tempo);
