@@ -9,6 +9,7 @@ import {
   flushUpdates,
   renderApp,
 } from '../../support/renderApp';
+import { LANDSCAPE_SIZE, PORTRAIT_SIZE, setWindowSize } from '../../support/setWindowSize';
 import { insertTake, insertVideo, openTestStorage } from '../../support/storageFixtures';
 
 const MS_PER_DAY = 86_400_000;
@@ -59,7 +60,15 @@ function suppressNextWarning() {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
 }
 
-test('shows the three-step guide without videos', async () => {
+beforeEach(() => setWindowSize(PORTRAIT_SIZE));
+
+test.each([
+  PORTRAIT_SIZE,
+  LANDSCAPE_SIZE,
+  { width: 320, height: 568 },
+  { width: 1180, height: 820 },
+])('shows the three-step guide without videos at $width x $height', async (windowSize) => {
+  setWindowSize(windowSize);
   await renderEmptyLibrary();
 
   expect(screen.getAllByText(/^(1\. Record|2\. Import|3\. Practice)$/)).toHaveLength(3);
@@ -131,6 +140,15 @@ describe('list', () => {
     await pressButton(services, 'Try again');
 
     expect(listRowTitles()).toEqual(['Starfall', 'Glass 100%']);
+  });
+
+  test('offers no import after a failed read', async () => {
+    const services = await createServicesWithTwoVideos();
+    services.failures.failOnce(/from "videos" left join/);
+
+    await renderApp(services);
+
+    expect(screen.queryByRole('button', { name: 'Import' })).toBeNull();
   });
 
   test('renames a video', async () => {

@@ -4,6 +4,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Card } from '../../../ui/Card';
 import { IconBadge } from '../../../ui/IconBadge';
 import { Text } from '../../../ui/Text';
 import { COLORS, SPACING } from '../../../ui/tokens';
@@ -22,24 +23,28 @@ const STEPS = [
   },
 ];
 
-export function GuideSteps(): ReactNode {
+export function GuideSteps({ variant }: { variant: 'list' | 'cards' }): ReactNode {
+  const hasCards = variant === 'cards';
+  const Step = hasCards ? Card : View;
   return (
-    <View style={styles.steps}>
+    <View style={hasCards ? styles.cards : styles.list}>
       {STEPS.map(({ icon, title, text }) => (
-        <View key={title} accessible style={styles.step}>
+        <Step key={title} accessible style={hasCards ? styles.card : styles.row}>
           <IconBadge icon={icon} />
           <View style={styles.texts}>
             <Text variant="heading">{title}</Text>
             <Text color={COLORS.textSecondary}>{text}</Text>
           </View>
-        </View>
+        </Step>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  steps: { gap: SPACING.lg },
-  step: { flexDirection: 'row', gap: 14 },
-  texts: { flex: 1 },
+  list: { gap: SPACING.lg },
+  row: { flexDirection: 'row', gap: 14 },
+  cards: { flexDirection: 'row', gap: SPACING.sm },
+  card: { flex: 1, gap: 10, paddingVertical: 14 },
+  texts: { flexShrink: 1 },
 });

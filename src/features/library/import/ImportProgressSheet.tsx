@@ -10,6 +10,7 @@ import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { COLORS, SPACING } from '../../../ui/tokens';
 import { useFormatter } from '../../../ui/useFormatter';
+import { useLiveRegion } from '../../../ui/useLiveRegion';
 
 interface ImportProgressSheetProps {
   /** Null hides the sheet. */
@@ -37,12 +38,13 @@ export function ImportProgressSheet({ progress, onCancel }: ImportProgressSheetP
 
 function StepProgress({ step, title, sizeBytes }: VideoImportProgress): ReactNode {
   const { formatBytes } = useFormatter();
+  const liveRegionProps = useLiveRegion(STEP_LABELS[step]);
   const stepNumber = VIDEO_IMPORT_STEPS.indexOf(step) + 1;
   // A step reports no progress of its own, so the bar shows its midpoint.
   const fraction = (stepNumber - 0.5) / VIDEO_IMPORT_STEPS.length;
   return (
     <>
-      <View accessible aria-live="polite" style={styles.row}>
+      <View {...liveRegionProps} accessible style={styles.row}>
         <IconBadge icon={VideoIcon} />
         <View style={styles.texts}>
           <Text variant="heading" numberOfLines={2}>
