@@ -25,6 +25,7 @@ export interface Settings {
   /** Mutes the pad's live sounds while the active profile's output latency is high. */
   shouldMuteDelayedPadSounds: boolean;
   hasOfferedCalibration: boolean;
+  hasHiddenPlayerTips: boolean;
   hitWindowRealMs: HitWindowRealMs;
 }
 
@@ -46,6 +47,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
     audioRoute: 'speaker',
     shouldMuteDelayedPadSounds: false,
     hasOfferedCalibration: false,
+    hasHiddenPlayerTips: false,
     hitWindowRealMs: 60,
   },
   noteStyles: DEFAULT_NOTE_STYLES,

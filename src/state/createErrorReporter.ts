@@ -5,6 +5,8 @@ type ReportError = (error: unknown) => void;
 /** Handles failures of background work, which no screen awaits: each is logged and shown. */
 export interface ErrorReporter {
   reportSaveError: ReportError;
+  /** For a failed write during a recording. Its events stay queued for the next write. */
+  reportRecordingError: ReportError;
   reportLoadError: ReportError;
   reportAudioError: ReportError;
 }
@@ -20,6 +22,9 @@ export function createErrorReporter(showNotice: ShowNotice): ErrorReporter {
   return {
     reportSaveError: createReportFunction(
       'That change wasn’t saved. Check your free space and try again.',
+    ),
+    reportRecordingError: createReportFunction(
+      'Your latest taps aren’t saved yet. Your phone may be full.',
     ),
     reportLoadError: createReportFunction(
       'Your latest changes couldn’t be loaded. Reopen this screen.',

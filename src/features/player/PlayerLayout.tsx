@@ -8,6 +8,7 @@ import { MultiTouchContext } from '../../ui/MultiTouchPressable';
 import { COLORS } from '../../ui/tokens';
 import { useIsLandscape } from '../../ui/useIsLandscape';
 import { OverlayControls } from './overlay/OverlayControls';
+import { PausedControlQueries } from './overlay/PausedControlQueries';
 import { ControlPanel } from './panel/ControlPanel';
 import { PlayerHeader } from './panel/PlayerHeader';
 import { usePlayer, usePractice } from './usePlayer';
@@ -48,6 +49,7 @@ export function PlayerLayout(): ReactNode {
           {!isFullScreen && <PlayerHeader />}
           <VideoArea isFullScreen={isFullScreen} onGesture={trackGesture} />
           {isFullScreen ? <OverlayControls /> : <ControlPanel />}
+          <PausedControlQueries />
         </View>
       </ControlRegistryContext>
     </MultiTouchContext>

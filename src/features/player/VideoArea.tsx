@@ -6,10 +6,11 @@ import { TapPad } from '../../components/TapPad';
 import { VideoViewport } from '../../components/VideoViewport';
 import type { GestureListener } from '../../domain/gestureEvent';
 import { StatusView } from '../../ui/StatusView';
-import { COLORS, SPACING } from '../../ui/tokens';
-import { LiveMeter } from './controls/LiveMeter';
+import { COLORS } from '../../ui/tokens';
 import { OffsetLabels } from './feedback/OffsetLabels';
+import { FeedbackRow } from './panel/FeedbackRow';
 import { Countdown } from './recording/Countdown';
+import { TrainerResultLabel } from './sections/TrainerResultLabel';
 import { usePlayer, usePractice } from './usePlayer';
 
 interface VideoAreaProps {
@@ -17,8 +18,6 @@ interface VideoAreaProps {
   onGesture: GestureListener;
 }
 
-/** In a lower window, the meter floats over the video instead of taking a row below it. */
-const MIN_METER_ROW_WINDOW_HEIGHT_PT = 640;
 /** The control panel scrolls rather than leave the video less than this share of the window. */
 const MIN_HEIGHT_FRACTION = 0.26;
 
@@ -28,7 +27,6 @@ export function VideoArea({ isFullScreen, onGesture }: VideoAreaProps): ReactNod
   const isLoading = useStore(session.controller.store, ({ status }) => status === 'loading');
   const aspectRatio = usePractice(({ video }) => video.widthPx / video.heightPx);
   const mirrored = usePractice(({ video }) => video.mirrored);
-  const hasMeterRow = height >= MIN_METER_ROW_WINDOW_HEIGHT_PT;
 
   return (
     <View style={[styles.area, { flexBasis: height * MIN_HEIGHT_FRACTION }]}>
@@ -38,13 +36,10 @@ export function VideoArea({ isFullScreen, onGesture }: VideoAreaProps): ReactNod
           <OffsetLabels subscribeToOffsets={session.subscribeToLiveOffsets} />
         </VideoViewport>
       </View>
-      {!isFullScreen && (
-        <View style={!hasMeterRow && styles.floatingMeter}>
-          <LiveMeter isOverVideo={!hasMeterRow} />
-        </View>
-      )}
+      {!isFullScreen && <FeedbackRow />}
       <View style={styles.status}>
         {isLoading && <StatusView status="loading" label="Loading video" />}
+        <TrainerResultLabel />
         <Countdown isLarge={isFullScreen} />
       </View>
     </View>
@@ -54,11 +49,5 @@ export function VideoArea({ isFullScreen, onGesture }: VideoAreaProps): ReactNod
 const styles = StyleSheet.create({
   area: { flexGrow: 1, justifyContent: 'center', backgroundColor: COLORS.letterbox },
   video: { flex: 1 },
-  floatingMeter: {
-    position: 'absolute',
-    top: SPACING.xs,
-    alignSelf: 'center',
-    pointerEvents: 'none',
-  },
   status: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

@@ -43,7 +43,7 @@ export function openPlayerSession(
     settings: getSettings(),
     onSpeedChange: (speedPct) => actions.updateVideo({ speedPct }),
     onAudioError: reportAudioError,
-    onSaveError: reportSaveError,
+    onSaveError: errorReporter.reportRecordingError,
   });
   const applySettings = (): void => session.setSettings(getSettings());
 

@@ -138,6 +138,16 @@ describe('a failed save', () => {
     expect(listSavedEventCounts(services)).toEqual([1]);
   });
 
+  test('is reported while the recording continues', async () => {
+    const { services } = await renderRecordingPlayer();
+    services.failures.failOnce(EVENT_INSERT_PATTERN);
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+
+    await advanceTime(services, 5000);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/latest taps aren’t saved yet/);
+  });
+
   test('keeps the Player open when the user was leaving', async () => {
     const { services, nativePlayer } = await renderRecordingPlayer();
     services.failures.failAlways(EVENT_INSERT_PATTERN);

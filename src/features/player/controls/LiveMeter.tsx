@@ -5,8 +5,13 @@ import { selectTempoSettings } from '../../../state/practiceStore';
 import { OffsetMeter } from '../feedback/OffsetMeter';
 import { useIsPlaying, usePlayer, usePractice, useRecordingState } from '../usePlayer';
 
+interface LiveMeterProps {
+  isOverVideo: boolean;
+  isCovered?: boolean;
+}
+
 /** Shows the early/late meter only when it is of use, because over the video it hides notes. */
-export function LiveMeter({ isOverVideo }: { isOverVideo: boolean }): ReactNode {
+export function LiveMeter({ isOverVideo, isCovered = false }: LiveMeterProps): ReactNode {
   const { subscribeToLiveOffsets } = usePlayer().session;
   const isPlaying = useIsPlaying();
   const isRecording = useRecordingState().status === 'recording';
@@ -15,9 +20,10 @@ export function LiveMeter({ isOverVideo }: { isOverVideo: boolean }): ReactNode 
 
   useEffect(() => subscribeToLiveOffsets(() => setHasOffset(true)), [subscribeToLiveOffsets]);
 
-  const isVisible = isOverVideo
+  const isUseful = isOverVideo
     ? isPlaying && (hasOffset || (hasBpm && isRecording))
     : hasOffset || hasBpm;
+  const isVisible = isUseful && !isCovered;
 
   // The meter stays mounted while hidden, so that it receives the first tap.
   return (

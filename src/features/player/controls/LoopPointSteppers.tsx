@@ -11,8 +11,8 @@ import { useLoopActions } from './useLoopActions';
 export function LoopPointSteppers({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   return (
     <View style={[styles.row, style]}>
-      <LoopPointStepper pointName="loopStartS" label="A" />
-      <LoopPointStepper pointName="loopEndS" label="B" />
+      <LoopPointStepper pointName="loopStartS" label="Loop start" letter="A" />
+      <LoopPointStepper pointName="loopEndS" label="Loop end" letter="B" />
     </View>
   );
 }
@@ -20,9 +20,10 @@ export function LoopPointSteppers({ style }: { style?: StyleProp<ViewStyle> }): 
 interface LoopPointStepperProps {
   pointName: LoopPointName;
   label: string;
+  letter: string;
 }
 
-function LoopPointStepper({ pointName, label }: LoopPointStepperProps): ReactNode {
+function LoopPointStepper({ pointName, label, letter }: LoopPointStepperProps): ReactNode {
   const { setPoint, setPointAtPlayhead } = useLoopActions();
   const isRecording = useIsRecording();
   const timeS = usePractice(({ video }) => video[pointName]);
@@ -32,7 +33,8 @@ function LoopPointStepper({ pointName, label }: LoopPointStepperProps): ReactNod
     <Stepper
       label={label}
       valueText={timeS === null ? '–:––' : formatDuration(timeS * 1000)}
-      valueAction={{ label: `Set ${label}`, onPress: () => setPointAtPlayhead(pointName) }}
+      accessibleValueText={timeS === null ? 'Not set' : undefined}
+      valueAction={{ label: `Set ${letter}`, onPress: () => setPointAtPlayhead(pointName) }}
       isAtMin={timeS === null || timeS === 0}
       isAtMax={timeS === null || timeS === maxTimeS}
       isDisabled={isRecording}

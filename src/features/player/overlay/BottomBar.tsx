@@ -6,16 +6,18 @@ import { StyleSheet, View } from 'react-native';
 import { PlayButton } from '../../../components/PlayButton';
 import { TimeReadout } from '../../../components/TimeReadout';
 import { IconButton } from '../../../ui/IconButton';
-import { IconToggle } from '../../../ui/IconToggle';
-import { OVER_VIDEO_STYLE, RADII, SPACING } from '../../../ui/tokens';
+import { COLORS, OVER_VIDEO_STYLE, RADII, SPACING } from '../../../ui/tokens';
 import { FrameStepButtons } from '../controls/FrameStepButtons';
 import { LoopPointSteppers } from '../controls/LoopPointSteppers';
+import { RestartButton } from '../controls/RestartButton';
 import { useLoopActions } from '../controls/useLoopActions';
 import { RecordButton } from '../recording/RecordButton';
 import { Scrubber } from '../scrubber/Scrubber';
 import { usePlayer, usePractice } from '../usePlayer';
 import type { OverlayWidthClass } from './getOverlayWidthClass';
 import { overlayStyles } from './overlayStyles';
+import { PillButton } from './PillButton';
+import { RecordPill } from './RecordPill';
 
 interface BottomBarProps {
   widthClass: OverlayWidthClass;
@@ -30,10 +32,18 @@ export function BottomBar({ widthClass, onCollapse }: BottomBarProps): ReactNode
   const durationMs = usePractice(({ video }) => video.durationMs);
   const loopEnabled = usePractice(({ video }) => video.loopEnabled);
   const { row, trailing } = overlayStyles;
+  const isExtraWide = widthClass === 'extraWide';
 
   const timeReadout = <TimeReadout controller={controller} durationMs={durationMs} />;
   const loopToggle = (
-    <IconToggle icon={Repeat} label="Loop" isOn={loopEnabled} onChange={setEnabled} />
+    <PillButton
+      icon={Repeat}
+      label="Loop"
+      isOn={loopEnabled}
+      isIconOnly={!isExtraWide}
+      onPress={() => setEnabled(!loopEnabled)}
+      style={styles.raised}
+    />
   );
   const collapseButton = (
     <IconButton icon={ChevronDown} label="Hide controls" variant="plain" onPress={onCollapse} />
@@ -70,11 +80,12 @@ export function BottomBar({ widthClass, onCollapse }: BottomBarProps): ReactNode
       </View>
       <View style={row}>
         <PlayButton controller={controller} />
+        {isExtraWide && <RestartButton variant="plain" />}
         <FrameStepButtons />
-        {widthClass === 'wide' && timeReadout}
+        {widthClass !== 'medium' && timeReadout}
         <LoopPointSteppers style={[styles.steppers, trailing]} />
         {loopToggle}
-        <RecordButton />
+        {isExtraWide ? <RecordPill style={styles.raised} /> : <RecordButton />}
       </View>
     </View>
   );
@@ -88,6 +99,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADII.card,
   },
+  raised: { backgroundColor: COLORS.raised },
   fill: { flex: 1 },
   spread: { justifyContent: 'space-between' },
   steppers: { flex: 1, maxWidth: 320 },

@@ -1,6 +1,6 @@
 import Metronome from 'lucide-react-native/icons/metronome';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../../ui/Icon';
 import { Pressable } from '../../../ui/Pressable';
@@ -10,10 +10,14 @@ import { useTheme } from '../../../ui/useTheme';
 import { useMetronomeControls } from '../controls/useMetronomeControls';
 import { overlayStyles } from './overlayStyles';
 
+const MIN_UNIT_WINDOW_WIDTH_PT = 390;
+
 export function MetronomePill(): ReactNode {
   const { accent } = useTheme();
   const { bpmText, toggleProps, bpmButtonProps } = useMetronomeControls();
   const { label, isOn, isDisabled, onChange } = toggleProps;
+  const { width, fontScale } = useWindowDimensions();
+  const hasUnit = width >= MIN_UNIT_WINDOW_WIDTH_PT * fontScale;
 
   return (
     <View style={[overlayStyles.pill, overlayStyles.shrinkable]}>
@@ -29,8 +33,8 @@ export function MetronomePill(): ReactNode {
         </View>
       </Pressable>
       <Pressable {...bpmButtonProps} style={styles.bpmButton}>
-        <Text weight="semibold" isCompact>
-          {`${bpmText ?? 'Set'} BPM`}
+        <Text weight="semibold" isCompact adjustsFontSizeToFit>
+          {hasUnit ? `${bpmText ?? 'Set'} BPM` : (bpmText ?? 'BPM')}
         </Text>
       </Pressable>
     </View>

@@ -3,6 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER_PT, SPACING } from '../../../ui/tokens';
+import { PracticeTip } from '../tips/PracticeTip';
+import { useIsTipVisible } from '../tips/useIsTipVisible';
 import { useIsPlaying, useIsRecording, useRecordingState } from '../usePlayer';
 import { BottomBar } from './BottomBar';
 import { CollapsedBottomBar } from './CollapsedBottomBar';
@@ -19,7 +21,8 @@ export function OverlayControls(): ReactNode {
   const insets = useSafeAreaInsets();
   const isPlaying = useIsPlaying();
   const isRecording = useIsRecording();
-  const isShowingResult = useRecordingState().status === 'saved';
+  const isTipVisible = useIsTipVisible();
+  const { status } = useRecordingState();
   const [isCollapsed, setIsCollapsed] = useState(false);
 
   const gutterPt = Math.min(width, height) < MIN_FULL_GUTTER_SCREEN_PT ? SPACING.sm : GUTTER_PT;
@@ -31,7 +34,8 @@ export function OverlayControls(): ReactNode {
   };
   const widthClass = getOverlayWidthClass(width - padding.paddingLeft - padding.paddingRight);
 
-  if (isShowingResult) return null;
+  // Otherwise the paused controls would flash between Stop and the result card.
+  if (status === 'saving' || status === 'saved') return null;
   if (isPlaying || isRecording) {
     return (
       <View style={[styles.overlay, padding]}>
@@ -44,6 +48,7 @@ export function OverlayControls(): ReactNode {
     <View style={[styles.overlay, padding]}>
       <PausedTopBar widthClass={widthClass} />
       <View style={styles.bottom}>
+        {isTipVisible && !isCollapsed && <PracticeTip isLarge={widthClass === 'extraWide'} />}
         {isCollapsed ? (
           <CollapsedBottomBar onExpand={() => setIsCollapsed(false)} />
         ) : (
@@ -56,5 +61,5 @@ export function OverlayControls(): ReactNode {
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, gap: SPACING.sm, pointerEvents: 'box-none' },
-  bottom: { marginTop: 'auto', pointerEvents: 'box-none' },
+  bottom: { marginTop: 'auto', gap: SPACING.sm, pointerEvents: 'box-none' },
 });

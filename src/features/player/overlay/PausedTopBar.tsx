@@ -1,14 +1,13 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import ChartScatter from 'lucide-react-native/icons/chart-scatter';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
-import { Pressable } from '../../../ui/Pressable';
 import { Text } from '../../../ui/Text';
-import { COLORS, SPACING } from '../../../ui/tokens';
+import { SPACING } from '../../../ui/tokens';
 import { useGoBack } from '../../../ui/useGoBack';
 import { MirrorControl } from '../controls/MirrorControl';
 import { SpeedControl } from '../controls/SpeedControl';
@@ -17,10 +16,12 @@ import { useTakesLink } from '../useTakesLink';
 import type { OverlayWidthClass } from './getOverlayWidthClass';
 import { MetronomePill } from './MetronomePill';
 import { overlayStyles } from './overlayStyles';
+import { PillButton } from './PillButton';
 
 export function PausedTopBar({ widthClass }: { widthClass: OverlayWidthClass }): ReactNode {
   const { openSheet } = usePlayer();
   const goBack = useGoBack();
+  const { takeCountText, openTakes } = useTakesLink();
   const title = usePractice(({ video }) => video.title);
   const { pill, row, shrinkable, trailing } = overlayStyles;
   const settings = (
@@ -44,7 +45,16 @@ export function PausedTopBar({ widthClass }: { widthClass: OverlayWidthClass }):
         </View>
         <View style={[row, trailing]}>
           {widthClass !== 'narrow' && settings}
-          <TakesPill isIconOnly={widthClass === 'medium'} />
+          {widthClass === 'extraWide' && (
+            <PillButton icon={Bookmark} label="Sections" onPress={() => openSheet('sections')} />
+          )}
+          <PillButton
+            icon={ChartScatter}
+            label="Takes"
+            detail={takeCountText}
+            isIconOnly={widthClass === 'medium'}
+            onPress={openTakes}
+          />
           <IconButton
             icon={Ellipsis}
             label="More"
@@ -55,32 +65,6 @@ export function PausedTopBar({ widthClass }: { widthClass: OverlayWidthClass }):
       </View>
       {widthClass === 'narrow' && <View style={row}>{settings}</View>}
     </>
-  );
-}
-
-function TakesPill({ isIconOnly }: { isIconOnly: boolean }): ReactNode {
-  const { takeCountText, openTakes } = useTakesLink();
-  const label = takeCountText === undefined ? 'Takes' : `Takes, ${takeCountText}`;
-
-  if (isIconOnly) {
-    return <IconButton icon={ChartScatter} label={label} variant="overVideo" onPress={openTakes} />;
-  }
-  return (
-    <Pressable
-      aria-label={label}
-      onPress={openTakes}
-      style={[overlayStyles.pill, overlayStyles.pillButton]}
-    >
-      <Icon icon={ChartScatter} sizePt={18} />
-      <Text weight="semibold" isCompact>
-        Takes
-      </Text>
-      {takeCountText !== undefined && (
-        <Text color={COLORS.textSecondary} isCompact>
-          {takeCountText}
-        </Text>
-      )}
-    </Pressable>
   );
 }
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PlayButton } from '../../../components/PlayButton';
+import { TimeReadout } from '../../../components/TimeReadout';
 import { LiveMeter } from '../controls/LiveMeter';
 import { RestartButton } from '../controls/RestartButton';
 import { SpeedControl } from '../controls/SpeedControl';
@@ -15,26 +16,37 @@ export function PlayingTopBar({ widthClass }: { widthClass: OverlayWidthClass })
   const { controller } = usePlayer().session;
   const { status } = useRecordingState();
   const isPlaying = useIsPlaying();
+  const { row, pill, pillButton, trailing } = overlayStyles;
   const isRecording = status === 'recording';
-  const isMeterInline = widthClass !== 'narrow';
+  const isNarrow = widthClass === 'narrow';
   const adjustments = (
     <>
       <RestartButton variant="overVideo" />
       <SpeedControl variant="overVideo" />
     </>
   );
+  // A paused recording has no offsets to show, and its position and speed can change.
+  const meterOrAdjustments = isPlaying ? (
+    <LiveMeter isOverVideo />
+  ) : (
+    <View style={row}>{adjustments}</View>
+  );
 
-  if (status === 'countdown') return <RecordPill />;
+  if (status === 'countdown') return <RecordPill style={trailing} />;
   return (
     <>
-      <View style={overlayStyles.row}>
+      <View style={row}>
         <PlayButton controller={controller} variant="overVideo" iconSizePt={20} />
         {!isRecording && adjustments}
-        {isMeterInline && <LiveMeter isOverVideo />}
-        <RecordPill />
+        {widthClass === 'extraWide' && (
+          <View style={[pill, pillButton]}>
+            <TimeReadout controller={controller} />
+          </View>
+        )}
+        {!isNarrow && meterOrAdjustments}
+        <RecordPill style={trailing} />
       </View>
-      {!isPlaying && <View style={overlayStyles.row}>{adjustments}</View>}
-      {!isMeterInline && <LiveMeter isOverVideo />}
+      {isNarrow && meterOrAdjustments}
     </>
   );
 }

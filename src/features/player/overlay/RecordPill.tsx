@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { Button } from '../../../ui/Button';
 import { Pressable } from '../../../ui/Pressable';
@@ -12,19 +18,19 @@ import { overlayStyles } from './overlayStyles';
 
 const MIN_LABELED_WINDOW_WIDTH_PT = 360;
 
-/** Record, Cancel or Stop, at the end of the top bar. */
-export function RecordPill(): ReactNode {
+/** Record, Cancel or Stop, with a visible label. */
+export function RecordPill({ style }: { style: StyleProp<ViewStyle> }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const buttonProps = useRecordButtonProps();
   const { status } = useRecordingState();
-  const { pill, pillButton, shrinkable, trailing } = overlayStyles;
+  const { pill, pillButton, shrinkable } = overlayStyles;
 
   if (status === 'countdown') {
-    return <Button {...buttonProps} label="Cancel" variant="overVideo" style={trailing} />;
+    return <Button {...buttonProps} label="Cancel" variant="overVideo" style={style} />;
   }
   if (status === 'recording') {
     return (
-      <Pressable {...buttonProps} style={[pill, shrinkable, trailing, styles.stopPill]}>
+      <Pressable {...buttonProps} style={[pill, shrinkable, styles.stopPill, style]}>
         <RecordingStatus />
         <View style={styles.stopCircle}>
           <View style={styles.stopSymbol} />
@@ -33,7 +39,7 @@ export function RecordPill(): ReactNode {
     );
   }
   return (
-    <Pressable {...buttonProps} style={[pill, pillButton, trailing]}>
+    <Pressable {...buttonProps} style={[pill, pillButton, style]}>
       <View style={styles.recordSymbol} />
       {width / fontScale >= MIN_LABELED_WINDOW_WIDTH_PT && (
         <Text weight="semibold" isCompact>

@@ -15,5 +15,6 @@ export const overlayStyles = StyleSheet.create({
     borderRadius: RADII.pill,
   },
   pillButton: { gap: SPACING.sm, paddingHorizontal: 14 },
+  iconOnlyPill: { justifyContent: 'center' },
   shrinkable: { flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import { formatDuration } from '../../../ui/formatTime';
 import { Text } from '../../../ui/Text';
 import { ANIMATION_DURATION_MS, COLORS, SPACING } from '../../../ui/tokens';
 import { useFormatter } from '../../../ui/useFormatter';
+import { useLiveRegion } from '../../../ui/useLiveRegion';
 import { overlayStyles } from '../overlay/overlayStyles';
 import { usePractice, useRecordingState } from '../usePlayer';
 
@@ -13,10 +14,13 @@ export function Countdown({ isLarge }: { isLarge: boolean }): ReactNode {
   const { formatPercent } = useFormatter();
   const state = useRecordingState();
   const speedPct = usePractice(({ video }) => video.speedPct);
+  const liveRegionProps = useLiveRegion(
+    state.status === 'countdown' ? String(state.remainingCount) : null,
+  );
   if (state.status !== 'countdown') return null;
 
   return (
-    <View aria-live="assertive" style={styles.backdrop}>
+    <View {...liveRegionProps} style={styles.backdrop}>
       <Animated.View key={state.remainingCount} entering={ZoomIn.duration(ANIMATION_DURATION_MS)}>
         <Text variant="hero" allowFontScaling={false} style={isLarge && styles.largeCount}>
           {state.remainingCount}
