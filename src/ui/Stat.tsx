@@ -25,6 +25,6 @@ export function Stat({ value, label, color }: StatProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Wider than the usual content, so that the columns of stacked rows line up.
-  stat: { flexGrow: 1, minWidth: 96 },
+  // Lines up the columns of stacked rows, and still fits three in a card on a 320 pt screen.
+  stat: { flexGrow: 1, minWidth: 76 },
 });

@@ -29,7 +29,7 @@ export const EXAMPLE_VIDEOS: ExampleVideo[] = [
     ],
     takes: [
       { speedPct: 50, passCount: 1, biasRealMs: -26, deviationRealMs: 12, isReference: true },
-      { speedPct: 60, passCount: 2, biasRealMs: -22, deviationRealMs: 24 },
+      { speedPct: 60, passCount: 2, biasRealMs: 34, deviationRealMs: 18 },
       { speedPct: 60, passCount: 2, biasRealMs: -16, deviationRealMs: 21 },
       { speedPct: 65, passCount: 2, biasRealMs: 12, deviationRealMs: 25 },
       { speedPct: 70, passCount: 2, biasRealMs: -10, deviationRealMs: 20 },

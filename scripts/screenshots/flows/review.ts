@@ -24,14 +24,17 @@ defineFlow({
         await app.getControl('slider', /^Timing of/).tap();
         return app.getText(/, pass \d$/);
       },
-    'review-subdivision-menu': async ({ app }) => {
-      await app.pressButton('Against 16ths');
-      return app.getControl('dialog', 'Measure against');
-    },
     'review-options': async ({ app }) => {
-      await app.closeModal();
       await app.pressButton('Take options');
       return app.getControl('dialog', 'Take 3');
+    },
+    'review-subdivision-menu': async ({ app }) => {
+      await app.closeModal();
+      const menu = app.getControl('dialog', 'Measure against');
+      return async () => {
+        if (await menu.isHidden()) await app.pressButton('Against 16ths');
+        return menu;
+      };
     },
     'review-reference-source': async ({ app }) => {
       await app.closeModal();
@@ -58,6 +61,13 @@ defineFlow({
       await app.pressButton('Use as reference');
       return app.getControl('dialog', 'Replace the reference notes?');
     },
+  },
+});
+
+defineFlow({
+  url: '/takes/judged-take-2?scenario=example-library',
+  states: {
+    'review-uncalibrated': ({ app }) => app.getButton('Calibrate'),
   },
 });
 

@@ -39,3 +39,17 @@ defineFlow({
     },
   },
 });
+
+defineFlow({
+  url: '/videos/unjudged?scenario=example-library,frozen-timers',
+  states: {
+    'sections-trainer-result': async ({ app }) => {
+      await app.pressButton('Sections');
+      await app.getControl('switch', 'Speed trainer').tap();
+      await app.pressButton('Decrease Passes per step');
+      await app.closeModal();
+      await app.pressButton('Play');
+      return app.getText(/^Pass done · up to/);
+    },
+  },
+});

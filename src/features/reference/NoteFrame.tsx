@@ -1,14 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { ReferenceNoteMarker } from '../../components/ReferenceNoteMarker';
 import { useVideoPlayback } from '../../components/useVideoPlayback';
+import { VideoFailure } from '../../components/VideoFailure';
 import { VideoViewport } from '../../components/VideoViewport';
 import { listNotesInRange } from '../../domain/analysis/chartQueries';
 import type { Video } from '../../domain/video';
 import { StatusView } from '../../ui/StatusView';
-import { Text } from '../../ui/Text';
-import { COLORS, GUTTER_PT } from '../../ui/tokens';
 import type { ChartEditor } from './useChartEditor';
 
 /** A seek shows the frame at or before its target. Half a 60 fps frame makes that the nearest. */
@@ -33,13 +31,7 @@ export function NoteFrame({ video, editor: { chart, noteIndex } }: NoteFrameProp
 
   if (playback.status === 'loading') return <StatusView status="loading" label="Loading video" />;
   if (playback.status === 'failed') {
-    return (
-      <View style={styles.failure}>
-        <Text color={COLORS.textSecondary} align="center">
-          The video won’t open. You can still edit its notes.
-        </Text>
-      </View>
-    );
+    return <VideoFailure message="The video won’t open. You can still edit its notes." />;
   }
 
   const chordNotes = listNotesInRange(chart, {
@@ -63,12 +55,3 @@ export function NoteFrame({ video, editor: { chart, noteIndex } }: NoteFrameProp
     </VideoViewport>
   );
 }
-
-const styles = StyleSheet.create({
-  failure: {
-    flex: 1,
-    justifyContent: 'center',
-    paddingHorizontal: GUTTER_PT,
-    backgroundColor: COLORS.letterbox,
-  },
-});

@@ -11,6 +11,7 @@ import { StepButton } from '../../ui/StepButton';
 import { Text } from '../../ui/Text';
 import { COLORS, SPACING } from '../../ui/tokens';
 import { useFormatter } from '../../ui/useFormatter';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { useLiveRegion } from '../../ui/useLiveRegion';
 import type { ChartEditor } from './useChartEditor';
 
@@ -24,12 +25,18 @@ export function NoteStepper({
   mirrored,
 }: NoteStepperProps): ReactNode {
   const { formatNumber, formatVideoTime } = useFormatter();
+  const hasLargeText = useHasLargeText();
   const noteCount = chart.notes.length;
   const { type, videoTimeMs, x } = chart.notes[noteIndex];
   const side = getSide(mirrored ? 1 - x : x);
   const title = `Note ${formatNumber(noteIndex + 1)} of ${formatNumber(noteCount)}`;
   const description = `${NOTE_TYPE_LABELS[type]} on the ${side} at ${formatVideoTime(videoTimeMs)}`;
   const liveRegionProps = useLiveRegion(`${title}, ${description}`);
+  const descriptionText = (
+    <Text variant="small" color={COLORS.textSecondary} align="center">
+      {description}
+    </Text>
+  );
 
   return (
     <Card style={noteCount > 1 && styles.cardWithSlider}>
@@ -46,9 +53,7 @@ export function NoteStepper({
           <Text variant="heading" align="center">
             {title}
           </Text>
-          <Text variant="small" color={COLORS.textSecondary} align="center">
-            {description}
-          </Text>
+          {!hasLargeText && descriptionText}
         </View>
         <StepButton
           icon={ChevronRight}
@@ -59,6 +64,7 @@ export function NoteStepper({
           onStep={() => selectNote(noteIndex + 1)}
         />
       </View>
+      {hasLargeText && descriptionText}
       {noteCount > 1 && (
         <Slider
           label="Selected note"

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../ui/Card';
@@ -19,6 +19,7 @@ import { ReferenceSourceCard } from './results/ReferenceSourceCard';
 import { SummaryCard } from './results/SummaryCard';
 import { ReviewHeader } from './ReviewHeader';
 import { ReviewStrip } from './strip/ReviewStrip';
+import { SubdivisionMenu } from './SubdivisionMenu';
 import { useReview } from './useReview';
 
 /** Of the window's height, in portrait. */
@@ -35,6 +36,7 @@ export function ReviewLayout(): ReactNode {
   const { width, height } = useWindowDimensions();
   const isLandscape = useIsLandscape();
   const hasLargeText = useHasLargeText();
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   const { widthPx, heightPx } = practice.video;
   const videoHeightPt = Math.min((width * heightPx) / widthPx, height * MAX_VIDEO_HEIGHT_FRACTION);
@@ -43,12 +45,13 @@ export function ReviewLayout(): ReactNode {
   const isBasisInHeader = isTimeInline && !isLandscape;
   const isJudged = takeAnalysis.basis.kind === 'reference';
   const hasStrip = isJudged || takeAnalysis.offsets.length > 0;
+  const basisChip = <BasisChip onOpenSubdivisionMenu={() => setIsMenuVisible(true)} />;
 
   return (
     <Screen isFullWidth>
       <View style={[styles.fill, isLandscape && styles.columns]}>
         <View style={isLandscape && styles.videoColumn}>
-          <ReviewHeader isOverVideo={isLandscape} accessory={isBasisInHeader && <BasisChip />} />
+          <ReviewHeader isOverVideo={isLandscape} accessory={isBasisInHeader && basisChip} />
           <View style={isLandscape ? styles.landscapeVideo : { height: videoHeightPt }}>
             <ReplayVideo hasTime={!isTimeInline} />
           </View>
@@ -71,7 +74,7 @@ export function ReviewLayout(): ReactNode {
           <ScrollView
             contentContainerStyle={[styles.results, !isLandscape && styles.portraitResults]}
           >
-            {!isBasisInHeader && <BasisChip />}
+            {!isBasisInHeader && basisChip}
             <GridNoticeCard />
             <SummaryCard>
               {!isLandscape && hasStrip && <ReviewStrip heightPt={PORTRAIT_STRIP_HEIGHT_PT} />}
@@ -88,6 +91,7 @@ export function ReviewLayout(): ReactNode {
           </ScrollView>
         </View>
       </View>
+      <SubdivisionMenu isVisible={isMenuVisible} onClose={() => setIsMenuVisible(false)} />
     </Screen>
   );
 }

@@ -7,6 +7,8 @@ import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { COLORS, SPACING } from '../../ui/tokens';
 import { useFormatter } from '../../ui/useFormatter';
+import { useHasLargeText } from '../../ui/useHasLargeText';
+import { useIsLandscape } from '../../ui/useIsLandscape';
 import { TrendChart } from './TrendChart';
 
 interface ProgressCardProps {
@@ -14,6 +16,8 @@ interface ProgressCardProps {
   trendRealMs: readonly number[];
   bestFullComboSpeedPct: number | null;
 }
+
+const CHART_HEIGHTS_PT = { belowText: 76, besideText: 56 };
 
 export function ProgressCard({ trendRealMs, bestFullComboSpeedPct }: ProgressCardProps): ReactNode {
   const { formatPercent } = useFormatter();
@@ -36,6 +40,9 @@ export function ProgressCard({ trendRealMs, bestFullComboSpeedPct }: ProgressCar
 
 function Trend({ valuesMs }: { valuesMs: readonly number[] }): ReactNode {
   const { formatCount, formatMs } = useFormatter();
+  const hasLargeText = useHasLargeText();
+  // Stacked, the card would leave a landscape phone no room for a take.
+  const isRow = useIsLandscape() && !hasLargeText;
   const firstMs = Math.round(valuesMs[0]);
   const latestMs = Math.round(valuesMs[valuesMs.length - 1]);
   const direction = latestMs < firstMs ? 'down' : 'up';
@@ -44,24 +51,38 @@ function Trend({ valuesMs }: { valuesMs: readonly number[] }): ReactNode {
   const caption = `${change} in ${formatCount(valuesMs.length, 'take')}`;
 
   return (
-    <View accessible role="img" aria-label={`${title}: ${formatMs(latestMs)}, ${caption}`}>
-      <Text variant="label" color={COLORS.textTertiary}>
-        {title}
-      </Text>
-      <View style={styles.headline}>
-        <Text variant="display">{formatMs(latestMs)}</Text>
-        <Text variant="small" color={COLORS.textSecondary}>
-          {caption}
+    <View
+      accessible
+      role="img"
+      aria-label={`${title}: ${formatMs(latestMs)}, ${caption}`}
+      style={isRow && styles.row}
+    >
+      <View>
+        <Text variant="label" color={COLORS.textTertiary}>
+          {title}
         </Text>
+        <View style={styles.headline}>
+          <Text variant="display">{formatMs(latestMs)}</Text>
+          <Text variant="small" color={COLORS.textSecondary}>
+            {caption}
+          </Text>
+        </View>
       </View>
-      <TrendChart values={valuesMs} />
+      <View style={isRow && styles.fill}>
+        <TrendChart
+          values={valuesMs}
+          heightPt={CHART_HEIGHTS_PT[isRow ? 'besideText' : 'belowText']}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, marginBottom: 10 },
+  card: { gap: SPACING.sm, marginBottom: 10 },
   record: { alignItems: 'flex-start' },
+  row: { flexDirection: 'row', gap: SPACING.lg },
+  fill: { flex: 1 },
   headline: {
     flexDirection: 'row',
     flexWrap: 'wrap',

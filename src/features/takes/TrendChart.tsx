@@ -5,26 +5,30 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { useLayoutWidth } from '../../ui/useLayoutWidth';
 import { useTheme } from '../../ui/useTheme';
 
-const HEIGHT_PT = 76;
 const END_DOT_RADIUS_PT = 5;
 
+interface TrendChartProps {
+  values: readonly number[];
+  heightPt: number;
+}
+
 /** A line through two or more non-negative values, on an axis that starts at 0. */
-export function TrendChart({ values }: { values: readonly number[] }): ReactNode {
+export function TrendChart({ values, heightPt }: TrendChartProps): ReactNode {
   const { accent, tint } = useTheme();
   const [widthPt, onLayout] = useLayoutWidth();
   const maxValue = Math.max(...values, 1);
   const points = values.map((value, index) => ({
     xPt: END_DOT_RADIUS_PT + (index / (values.length - 1)) * (widthPt - 2 * END_DOT_RADIUS_PT),
-    yPt: END_DOT_RADIUS_PT + (1 - value / maxValue) * (HEIGHT_PT - 2 * END_DOT_RADIUS_PT),
+    yPt: END_DOT_RADIUS_PT + (1 - value / maxValue) * (heightPt - 2 * END_DOT_RADIUS_PT),
   }));
   const linePath = `M${points.map(({ xPt, yPt }) => `${xPt} ${yPt}`).join('L')}`;
   const lastPoint = points[points.length - 1];
 
   return (
-    <View onLayout={onLayout} style={{ height: HEIGHT_PT }}>
+    <View onLayout={onLayout} style={{ height: heightPt }}>
       {widthPt > 0 && (
-        <Svg width={widthPt} height={HEIGHT_PT}>
-          <Path d={`${linePath}V${HEIGHT_PT}H${points[0].xPt}z`} fill={tint} />
+        <Svg width={widthPt} height={heightPt}>
+          <Path d={`${linePath}V${heightPt}H${points[0].xPt}z`} fill={tint} />
           <Path
             d={linePath}
             fill="none"

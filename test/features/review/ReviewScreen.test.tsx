@@ -72,6 +72,15 @@ describe('against the grid', () => {
     expect(screen.getByLabelText('Mean, late: +10 ms')).toBeOnTheScreen();
   });
 
+  test('keeps the subdivision menu open through a rotation', async () => {
+    await renderReview();
+    await pressControl('Against the beat');
+
+    await act(() => setWindowSize(LANDSCAPE_SIZE));
+
+    expect(screen.getByRole('radio', { name: 'Automatic' })).toBeChecked();
+  });
+
   test('reports taps that do not follow the BPM', async () => {
     await renderReview({ passTimesMs: [Array.from({ length: 40 }, (_, index) => index * 193)] });
 
@@ -186,7 +195,7 @@ describe('against reference notes', () => {
     await renderReview({ notes: [1000] });
     await incrementSlider(STRIP_LABEL);
 
-    await pressControl('Show reference notes', 'switch');
+    await pressControl('Show notes', 'switch');
 
     expect(queryMarkers()).toEqual([]);
   });

@@ -1,21 +1,14 @@
-import VideoOff from 'lucide-react-native/icons/video-off';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { NoteEffects, type NoteEffectsHandle } from '../../../components/NoteEffects';
 import { TimeReadout } from '../../../components/TimeReadout';
+import { VideoFailure } from '../../../components/VideoFailure';
 import { VideoViewport } from '../../../components/VideoViewport';
 import { useServices } from '../../../state/useServices';
-import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
-import {
-  COLORS,
-  MAX_COMPACT_FONT_SCALE,
-  OVER_VIDEO_STYLE,
-  RADII,
-  SPACING,
-} from '../../../ui/tokens';
+import { COLORS, OVER_VIDEO_STYLE, RADII, SPACING } from '../../../ui/tokens';
 import { useFormatter } from '../../../ui/useFormatter';
 import { useIsLandscape } from '../../../ui/useIsLandscape';
 import { useReview } from '../useReview';
@@ -46,16 +39,7 @@ export function ReplayVideo({ hasTime }: { hasTime: boolean }): ReactNode {
 
   if (status === 'failed') {
     return (
-      <View style={styles.failure}>
-        <Icon icon={VideoOff} sizePt={28} />
-        <Text
-          color={COLORS.textSecondary}
-          align="center"
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        >
-          The video file is missing or can’t be played. Your results are still here.
-        </Text>
-      </View>
+      <VideoFailure message="The video file is missing or can’t be played. Your results are still here." />
     );
   }
   const hasPassNumber = detail.passes.length > 1;
@@ -86,14 +70,6 @@ export function ReplayVideo({ hasTime }: { hasTime: boolean }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  failure: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.xxl,
-    backgroundColor: COLORS.surface,
-  },
   position: {
     ...OVER_VIDEO_STYLE,
     position: 'absolute',

@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { ON_TIME_WINDOW_MS } from '../../../domain/analysis/eventOffset';
 import type { HistogramBin } from '../../../domain/analysis/offsetStatistics';
 import { getOffsetColor } from '../../../ui/offsetAppearance';
+import { Text } from '../../../ui/Text';
 import { COLORS } from '../../../ui/tokens';
 import { useFormatter } from '../../../ui/useFormatter';
 
-const HEIGHT_PT = 48;
+const HEIGHT_PT = 40;
 const MIN_BAR_HEIGHT_PT = 2;
 
 /** At least one of `bins` must be non-empty. */
@@ -20,19 +21,30 @@ export function Histogram({ bins }: { bins: readonly HistogramBin[] }): ReactNod
   const summary = `Offsets run from about ${centerTexts[0]} to ${centerTexts[centerTexts.length - 1]} and peak at ${formatSignedMs(peakBin.centerVideoMs)}`;
 
   return (
-    <View accessible role="img" aria-label={summary} style={styles.chart}>
-      {bins.map(({ centerVideoMs, count }) => {
-        const height =
-          MIN_BAR_HEIGHT_PT + (count / peakBin.count) * (HEIGHT_PT - MIN_BAR_HEIGHT_PT);
-        const backgroundColor =
-          count === 0 ? COLORS.track : getOffsetColor(centerVideoMs, ON_TIME_WINDOW_MS);
-        return <View key={centerVideoMs} style={[styles.bar, { height, backgroundColor }]} />;
-      })}
+    <View accessible role="img" aria-label={summary}>
+      <View style={styles.chart}>
+        {bins.map(({ centerVideoMs, count }) => {
+          const height =
+            MIN_BAR_HEIGHT_PT + (count / peakBin.count) * (HEIGHT_PT - MIN_BAR_HEIGHT_PT);
+          const backgroundColor =
+            count === 0 ? COLORS.track : getOffsetColor(centerVideoMs, ON_TIME_WINDOW_MS);
+          return <View key={centerVideoMs} style={[styles.bar, { height, backgroundColor }]} />;
+        })}
+      </View>
+      <View style={styles.axis}>
+        <Text variant="caption" color={COLORS.early} isCompact>
+          Early
+        </Text>
+        <Text variant="caption" color={COLORS.late} isCompact>
+          Late
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   chart: { height: HEIGHT_PT, flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
+  axis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: 2 },
   bar: { flex: 1, borderRadius: 2 },
 });

@@ -30,14 +30,10 @@ export function ReferenceSettings(): ReactNode {
       </View>
       <Card isList>
         <ListRow
-          title="Show reference notes"
+          title="Show notes"
           subtitle="Dashed rings over the replay"
           trailing={
-            <Toggle
-              label="Show reference notes"
-              isOn={isOverlayVisible}
-              onChange={setIsOverlayVisible}
-            />
+            <Toggle label="Show notes" isOn={isOverlayVisible} onChange={setIsOverlayVisible} />
           }
         />
       </Card>
