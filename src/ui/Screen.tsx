@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, GUTTER_PT, READABLE_WIDTH_STYLE, SPACING } from './tokens';
+import { useScrollEndStyle } from './useScrollEndStyle';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -12,6 +13,8 @@ interface ScreenProps {
   isScrollable?: boolean;
   /** Lifts the readable-width limit. */
   isFullWidth?: boolean;
+  /** False for content that scrolls under the home indicator, with `useScrollEndStyle`. */
+  hasBottomInset?: boolean;
   children?: ReactNode;
 }
 
@@ -21,13 +24,15 @@ export function Screen({
   footer,
   isScrollable = false,
   isFullWidth = false,
+  hasBottomInset = !isScrollable || Boolean(footer),
   children,
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const scrollEndStyle = useScrollEndStyle();
   const widthStyle = isFullWidth ? null : READABLE_WIDTH_STYLE;
   const safeAreaStyle = {
     paddingTop: Math.max(insets.top, SPACING.sm),
-    paddingBottom: insets.bottom,
+    paddingBottom: hasBottomInset ? insets.bottom : 0,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
@@ -39,7 +44,7 @@ export function Screen({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           automaticallyAdjustKeyboardInsets
-          contentContainerStyle={[styles.scrollContent, widthStyle]}
+          contentContainerStyle={[styles.scrollContent, widthStyle, scrollEndStyle]}
         >
           {children}
         </ScrollView>
@@ -64,6 +69,6 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: COLORS.background },
   content: { flex: 1 },
-  scrollContent: { flexGrow: 1, paddingHorizontal: GUTTER_PT, paddingBottom: GUTTER_PT },
+  scrollContent: { flexGrow: 1, paddingHorizontal: GUTTER_PT },
   footer: { gap: SPACING.sm, paddingHorizontal: GUTTER_PT, paddingTop: SPACING.sm },
 });

@@ -6,6 +6,7 @@ import { Screen } from '../../ui/Screen';
 import { GUTTER_PT, RADII, READABLE_WIDTH_STYLE, SPACING } from '../../ui/tokens';
 import { useHasLargeText } from '../../ui/useHasLargeText';
 import { useIsLandscape } from '../../ui/useIsLandscape';
+import { useScrollEndStyle } from '../../ui/useScrollEndStyle';
 import { BasisChip } from './BasisChip';
 import { ReplayControls } from './replay/ReplayControls';
 import { ReplayVideo } from './replay/ReplayVideo';
@@ -35,6 +36,7 @@ export function ReviewLayout(): ReactNode {
   const { practice, takeAnalysis, findings } = useReview();
   const { width, height } = useWindowDimensions();
   const isLandscape = useIsLandscape();
+  const scrollEndStyle = useScrollEndStyle();
   const hasLargeText = useHasLargeText();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
@@ -48,7 +50,7 @@ export function ReviewLayout(): ReactNode {
   const basisChip = <BasisChip onOpenSubdivisionMenu={() => setIsMenuVisible(true)} />;
 
   return (
-    <Screen isFullWidth>
+    <Screen isFullWidth hasBottomInset={isLandscape}>
       <View style={[styles.fill, isLandscape && styles.columns]}>
         <View style={isLandscape && styles.videoColumn}>
           <ReviewHeader isOverVideo={isLandscape} accessory={isBasisInHeader && basisChip} />
@@ -72,7 +74,10 @@ export function ReviewLayout(): ReactNode {
             <ReplayControls hasTime={isTimeInline} />
           </View>
           <ScrollView
-            contentContainerStyle={[styles.results, !isLandscape && styles.portraitResults]}
+            contentContainerStyle={[
+              styles.results,
+              !isLandscape && [styles.portraitResults, scrollEndStyle],
+            ]}
           >
             {!isBasisInHeader && basisChip}
             <GridNoticeCard />
@@ -118,5 +123,5 @@ const styles = StyleSheet.create({
   wideSideColumn: { minWidth: 334 },
   portraitControls: { paddingHorizontal: GUTTER_PT, paddingVertical: GAP_PT },
   results: { gap: GAP_PT },
-  portraitResults: { paddingHorizontal: GUTTER_PT, paddingBottom: GUTTER_PT },
+  portraitResults: { paddingHorizontal: GUTTER_PT },
 });

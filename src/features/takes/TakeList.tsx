@@ -14,6 +14,7 @@ import type { ReferenceChart } from '../../domain/referenceChart';
 import type { Take } from '../../domain/take';
 import { StatusView } from '../../ui/StatusView';
 import { GUTTER_PT, SPACING } from '../../ui/tokens';
+import { useScrollEndStyle } from '../../ui/useScrollEndStyle';
 import { ProgressCard } from './ProgressCard';
 import { SectionFilter } from './SectionFilter';
 import { TakeRow } from './TakeRow';
@@ -26,6 +27,7 @@ interface TakeListProps {
 }
 
 export function TakeList({ takes, sections, chart, onOpenPlayer }: TakeListProps): ReactNode {
+  const scrollEndStyle = useScrollEndStyle();
   const [sectionId, setSectionId] = useState<string | null>(null);
   const [action, setAction] = useState<TakeAction | null>(null);
   const section = sections.find(({ id }) => id === sectionId) ?? null;
@@ -68,7 +70,7 @@ export function TakeList({ takes, sections, chart, onOpenPlayer }: TakeListProps
               bestFullComboSpeedPct={section && getBestFullComboSpeedPct(takes, section)}
             />
           }
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, scrollEndStyle]}
         />
       )}
       <TakeDialogs action={action} onClose={() => setAction(null)} />
@@ -77,5 +79,5 @@ export function TakeList({ takes, sections, chart, onOpenPlayer }: TakeListProps
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER_PT, paddingVertical: SPACING.xs },
+  content: { paddingHorizontal: GUTTER_PT, paddingTop: SPACING.xs },
 });

@@ -31,7 +31,7 @@ export function TakesScreen(): ReactNode {
     </ScreenHeader>
   );
   return (
-    <Screen header={header}>
+    <Screen header={header} hasBottomInset={false}>
       {takes && sections && chart ? (
         <TakeList
           takes={takes}
