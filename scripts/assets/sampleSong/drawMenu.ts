@@ -6,6 +6,7 @@ import {
   fillGlow,
   fillPolygon,
   strokePolyline,
+  type Point,
 } from '../drawing';
 import { SAMPLE_SONG_GRID, SAMPLE_SONG_NOTES } from './chart';
 import { CUE_TIMES_MS } from './cues';
@@ -16,6 +17,7 @@ const COVER_SIZE_PX = 300;
 const DETAILS_LEFT_PX = 556;
 const DIFFICULTIES = ['EASY 5', 'HARD 14', 'EXPERT 22'];
 const DARK_TEXT_COLOR = '#140A3A';
+const INACTIVE_COLOR = '#FFFFFF1E';
 
 function drawCoverArt(context: SKRSContext2D): void {
   context.save();
@@ -76,22 +78,31 @@ function drawCoverArt(context: SKRSContext2D): void {
   context.restore();
 }
 
-function drawButton(
-  context: SKRSContext2D,
-  label: string,
-  [leftPx, topPx, widthPx, heightPx]: readonly number[],
-  fillColor: string | null,
-): void {
+function drawDifficulty(context: SKRSContext2D, index: number, isSelected: boolean): void {
+  const leftPx = DETAILS_LEFT_PX + index * 166;
   context.beginPath();
-  context.roundRect(leftPx, topPx, widthPx, heightPx, heightPx / 2);
-  context.fillStyle = fillColor ?? '#FFFFFF1E';
+  context.roundRect(leftPx, 280, 154, 46, 23);
+  context.fillStyle = isSelected ? '#FF7AB0' : INACTIVE_COLOR;
   context.fill();
-  const sizePx = Math.round(heightPx * 0.42);
-  drawText(context, label, [leftPx + widthPx / 2, topPx + heightPx / 2 + sizePx * 0.35], {
-    sizePx,
-    color: fillColor === null ? CAPTION_STYLE.color : DARK_TEXT_COLOR,
+  drawText(context, DIFFICULTIES[index], [leftPx + 77, 310], {
+    sizePx: 19,
+    color: isSelected ? DARK_TEXT_COLOR : CAPTION_STYLE.color,
     letterSpacingPx: 2,
   });
+}
+
+/** The Player opens paused on the menu, where a drawn Start button would pass for a real one. */
+function drawLoadingBar(context: SKRSContext2D, videoTimeMs: number): void {
+  const progress = Math.min(0.2 + (0.8 * videoTimeMs) / CUE_TIMES_MS.songLoaded, 1);
+  const getBarPoint = (fraction: number): Point => [DETAILS_LEFT_PX + 4 + fraction * 478, 424];
+  drawText(context, 'GET READY', [DETAILS_LEFT_PX, 398], {
+    sizePx: 28,
+    color: '#6FE4FF',
+    align: 'left',
+    letterSpacingPx: 6,
+  });
+  strokePolyline(context, [getBarPoint(0), getBarPoint(1)], INACTIVE_COLOR, 8);
+  strokePolyline(context, [getBarPoint(0), getBarPoint(progress)], '#6FE4FF', 8);
 }
 
 export function drawMenu(context: SKRSContext2D, videoTimeMs: number): void {
@@ -101,10 +112,6 @@ export function drawMenu(context: SKRSContext2D, videoTimeMs: number): void {
   drawText(context, details, [DETAILS_LEFT_PX, 238], { ...CAPTION_STYLE, align: 'left' });
 
   const selectedIndex = videoTimeMs < CUE_TIMES_MS.selectDifficulty ? 1 : 2;
-  DIFFICULTIES.forEach((label, index) => {
-    const fillColor = index === selectedIndex ? '#FF7AB0' : null;
-    drawButton(context, label, [DETAILS_LEFT_PX + index * 166, 280, 154, 46], fillColor);
-  });
-  const startColor = videoTimeMs < CUE_TIMES_MS.pressStart ? '#6FE4FF' : '#FFFFFF';
-  drawButton(context, 'START', [DETAILS_LEFT_PX, 360, 486, 70], startColor);
+  DIFFICULTIES.forEach((_, index) => drawDifficulty(context, index, index === selectedIndex));
+  drawLoadingBar(context, videoTimeMs);
 }

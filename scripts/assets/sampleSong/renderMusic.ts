@@ -103,7 +103,7 @@ export function renderMusic(): Float32Array[] {
   const track: StereoTrack = [new Float32Array(sampleCount), new Float32Array(sampleCount)];
 
   addChime(track, ['E6'], CUE_TIMES_MS.selectDifficulty);
-  addChime(track, ['G5', 'C6', 'G6'], CUE_TIMES_MS.pressStart);
+  addChime(track, ['G5', 'C6', 'G6'], CUE_TIMES_MS.songLoaded);
   SCORE.forEach((bar, barIndex) => {
     addDrums(track, bar, barIndex);
     addHarmony(track, bar, barIndex);
