@@ -50,3 +50,14 @@ defineFlow({
     },
   },
 });
+
+defineFlow({
+  url: '/licenses',
+  states: {
+    licenses: ({ app }) => app.getButton(/^AndroidX Media3/),
+    'licenses-text': async ({ app }) => {
+      await app.pressButton(/^AndroidX Media3/);
+      return app.getControl('dialog', 'AndroidX Media3');
+    },
+  },
+});

@@ -1,13 +1,52 @@
-import type { ReactNode } from 'react';
+import { useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 
 import { DividedList } from '../../ui/DividedList';
 import { ListRow } from '../../ui/ListRow';
-import type { ModalProps } from '../../ui/ModalLayer';
 import { Sheet } from '../../ui/Sheet';
+import { useDismissalAction } from '../../ui/useDismissalAction';
+import { LicenseSheet } from './licenses/LicenseSheet';
 
-export function CreditsSheet(modalProps: ModalProps): ReactNode {
+const THIRD_PARTY_CREDITS = [
+  {
+    title: 'Audio playback',
+    subtitle: 'React Native Audio API by Software Mansion, under the MIT License.',
+    workName: 'react-native-audio-api',
+  },
+  {
+    title: 'Audio decoding',
+    subtitle: 'Libraries from the FFmpeg project, under the GNU LGPL 2.1 or later.',
+    workName: 'FFmpeg',
+  },
+  {
+    title: 'Typeface',
+    subtitle: 'Outfit, under the SIL Open Font License 1.1.',
+    workName: 'Outfit',
+  },
+];
+
+interface CreditsSheetProps {
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function CreditsSheet({ isVisible, onClose }: CreditsSheetProps): ReactNode {
+  const router = useRouter();
+  const { deferAction, runDeferredAction } = useDismissalAction();
+  const [selectedWorkName, setSelectedWorkName] = useState<string | null>(null);
+
+  function openLicenses(): void {
+    deferAction(() => router.navigate('/licenses'));
+    onClose();
+  }
+
   return (
-    <Sheet {...modalProps} title="Sound credits">
+    <Sheet
+      isVisible={isVisible}
+      title="Sound credits"
+      onClose={onClose}
+      onDismissed={runDeferredAction}
+    >
       <DividedList>
         <ListRow
           title="Built-in sounds"
@@ -17,20 +56,22 @@ export function CreditsSheet(modalProps: ModalProps): ReactNode {
           title="Sample song"
           subtitle="“Starfall Circuit” and its game footage were made for this app."
         />
+        {THIRD_PARTY_CREDITS.map(({ workName, ...rowTexts }) => (
+          <ListRow
+            key={workName}
+            {...rowTexts}
+            hasChevron
+            onPress={() => setSelectedWorkName(workName)}
+          />
+        ))}
         <ListRow
-          title="Audio playback"
-          subtitle="React Native Audio API by Software Mansion, under the MIT License."
+          title="All licenses"
+          subtitle="The open-source software behind this app."
+          hasChevron
+          onPress={openLicenses}
         />
-        <ListRow
-          title="Audio decoding"
-          subtitle="Libraries from the FFmpeg project, under the GNU LGPL 2.1 or later. Their source code is at ffmpeg.org."
-        />
-        <ListRow
-          title="Typeface"
-          subtitle="Outfit, © 2021 The Outfit Project Authors, under the SIL Open Font License 1.1."
-        />
-        <ListRow title="Icons" subtitle="Lucide, under the ISC License." />
       </DividedList>
+      <LicenseSheet workName={selectedWorkName} onClose={() => setSelectedWorkName(null)} />
     </Sheet>
   );
 }

@@ -18,8 +18,8 @@ export function PrivacySheet(modalProps: ModalProps): ReactNode {
   return (
     <Sheet {...modalProps} title="Privacy and ads">
       <Text color={COLORS.textSecondary}>
-        There is no account, and the app uploads none of your videos, takes or sounds. If a banner
-        shows in the Library, the ad service may process your advertising ID.
+        This app collects no personal data. It has no account and uploads none of your videos, takes
+        or sounds. If a banner shows in the Library, the ad service may process your advertising ID.
       </Text>
       <SectionLabel>Ads</SectionLabel>
       <View role="radiogroup" aria-label="Ads">

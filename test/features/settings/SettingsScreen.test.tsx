@@ -1,16 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { ANIMATION_DURATION_MS } from '../../../src/ui/tokens';
 import { incrementSlider } from '../../support/incrementSlider';
 import { pressControl } from '../../support/pressControl';
-import { createPlatformServices, renderApp } from '../../support/renderApp';
+import { advanceTime, createPlatformServices, renderApp } from '../../support/renderApp';
 import { openTestStorage, readStoredPreferences } from '../../support/storageFixtures';
 
-const PROMOTED_APPS = [
-  { name: 'Example App', description: 'A test entry', url: 'https://example.com/app' },
-];
-
-async function renderSettings(serviceOverrides = {}) {
-  const services = { ...createPlatformServices(), ...serviceOverrides };
+async function renderSettings() {
+  const services = createPlatformServices();
   await renderApp(services, '/settings');
   return services;
 }
@@ -90,14 +87,6 @@ test('shows the build number', async () => {
   expect(screen.getByText('1.0.0 (build 42)')).toBeOnTheScreen();
 });
 
-test('credits FFmpeg under the LGPL', async () => {
-  await renderSettings();
-
-  await pressControl('Sound credits');
-
-  expect(screen.getByText(/FFmpeg project, under the GNU LGPL/)).toBeOnTheScreen();
-});
-
 test('stores ad consent in a region that does not require it', async () => {
   const services = await renderSettings();
   await pressControl('Privacy and ads');
@@ -107,63 +96,46 @@ test('stores ad consent in a region that does not require it', async () => {
   expect((await readSettings(services)).adConsent).toBe('personalized');
 });
 
-describe('More apps', () => {
-  test('has an empty state', async () => {
+test('links to More apps', async () => {
+  await renderSettings();
+
+  await pressControl('More apps');
+
+  expect(screen.getByRole('heading', { name: 'More apps' })).toBeOnTheScreen();
+});
+
+describe('Sound credits', () => {
+  test.each([
+    [/^Audio playback/, /^Permission is hereby granted/],
+    [/^Audio decoding, .*FFmpeg.*LGPL/, 'GNU LESSER GENERAL PUBLIC LICENSE'],
+    [/^Typeface/, /^SIL OPEN FONT LICENSE Version 1.1/],
+  ])('shows the license text of %s', async (rowName, expectedText) => {
     await renderSettings();
+    await pressControl('Sound credits');
 
-    await pressControl('More apps');
+    await pressControl(rowName);
 
-    expect(screen.getByText('No other apps yet')).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('is not available offline', async () => {
-    await renderSettings({ isOnline: async () => false });
-
-    await pressControl('More apps');
-
-    expect(screen.getByText('Not available offline')).toBeOnTheScreen();
-  });
-
-  test('leaves the offline state once the connection is back', async () => {
+  test('links to the source of the bundled FFmpeg version', async () => {
     const services = await renderSettings();
-    services.system.isOnline = false;
-    await pressControl('More apps');
-    services.system.isOnline = true;
+    await pressControl('Sound credits');
+    await pressControl(/^Audio decoding/);
 
-    await pressControl('Try again');
+    await pressControl(/^Source code/, 'link');
 
-    expect(screen.queryByText('Not available offline')).toBeNull();
+    expect(services.system.openedUrls).toEqual(['https://github.com/FFmpeg/FFmpeg/tree/n8.0.1']);
   });
 
-  test('opens an entry with the system link handler', async () => {
-    const services = await renderSettings({ promotedApps: PROMOTED_APPS });
-    await pressControl('More apps');
+  test('leads to the license of any other library', async () => {
+    const services = await renderSettings();
+    await pressControl('Sound credits');
+    await pressControl(/^All licenses/);
+    await advanceTime(services, ANIMATION_DURATION_MS);
 
-    await pressControl(/^Example App/, 'link');
+    await pressControl('AndroidX Media3, Apache-2.0');
 
-    expect(services.system.openedUrls).toEqual(['https://example.com/app']);
-  });
-
-  test('opens no entry after the connection drops', async () => {
-    const services = await renderSettings({ promotedApps: PROMOTED_APPS });
-    await pressControl('More apps');
-    services.system.isOnline = false;
-
-    await pressControl(/^Example App/, 'link');
-
-    expect(services.system.openedUrls).toEqual([]);
-    expect(screen.getByText('Not available offline')).toBeOnTheScreen();
-  });
-
-  test('reports a link that fails to open', async () => {
-    await renderSettings({
-      promotedApps: PROMOTED_APPS,
-      openUrl: () => Promise.reject(new Error('No handler for url')),
-    });
-    await pressControl('More apps');
-
-    await pressControl(/^Example App/, 'link');
-
-    expect(screen.getByRole('alert')).toHaveTextContent('That link didn’t open. Try again.');
+    expect(screen.getByText(/^Apache License Version 2.0/)).toBeOnTheScreen();
   });
 });

@@ -1,0 +1,39 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Divider } from '../../../ui/Divider';
+import { ListRow } from '../../../ui/ListRow';
+import { Screen } from '../../../ui/Screen';
+import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { SPACING } from '../../../ui/tokens';
+import { LICENSED_WORKS } from './licensedWorks';
+import { LicenseSheet } from './LicenseSheet';
+
+export function LicensesScreen(): ReactNode {
+  const [selectedName, setSelectedName] = useState<string | null>(null);
+
+  return (
+    <Screen header={<ScreenHeader title="Licenses" />}>
+      <FlashList
+        data={LICENSED_WORKS}
+        keyExtractor={({ name }) => name}
+        contentContainerStyle={styles.list}
+        ItemSeparatorComponent={Divider}
+        renderItem={({ item: { name, licenseName } }) => (
+          <ListRow
+            title={name}
+            subtitle={licenseName}
+            hasChevron
+            onPress={() => setSelectedName(name)}
+          />
+        )}
+      />
+      <LicenseSheet workName={selectedName} onClose={() => setSelectedName(null)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACING.xl },
+});
