@@ -19,6 +19,8 @@ export interface Formatter {
   formatOffset: (offsetMs: number) => string;
   /** `14 s`, `0.18 s`. */
   formatSeconds: (durationMs: number) => string;
+  /** `3.00 s`, `0.18 s`: always two decimals, for a column. */
+  formatFixedSeconds: (durationMs: number) => string;
   /** `1:14.35`, or `0:08.214` with three digits. */
   formatVideoTime: (videoTimeMs: number, fractionDigitCount?: 2 | 3) => string;
   /** `340 MB`, `1.2 GB`. */
@@ -46,6 +48,10 @@ function countDaysSince(unixTimeMs: number, nowMs: number): number {
 /** Uses only NumberFormat and DateTimeFormat: Hermes lacks RelativeTimeFormat and PluralRules. */
 export function createFormatter(locale: string): Formatter {
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
+  const fixedFormat = new Intl.NumberFormat(locale, {
+    minimumFractionDigits: 2,
+    maximumFractionDigits: 2,
+  });
   const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
   const timeFormat = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' });
   const dayOptions = { month: 'short', day: 'numeric' } as const;
@@ -80,6 +86,7 @@ export function createFormatter(locale: string): Formatter {
       return word === null ? 'On time' : `${formatMs(Math.abs(offsetMs))} ${word}`;
     },
     formatSeconds: (durationMs) => `${formatNumber(durationMs / 1000)} s`,
+    formatFixedSeconds: (durationMs) => `${fixedFormat.format(durationMs / 1000)} s`,
     formatVideoTime: (videoTimeMs, fractionDigitCount = 2) => {
       const sign = Math.round(videoTimeMs) < 0 ? MINUS_SIGN : '';
       const timeMs = Math.abs(Math.round(videoTimeMs));

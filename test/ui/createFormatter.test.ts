@@ -64,3 +64,7 @@ test.each([
 ])('follows the German locale in "%s"', (expected, actual) => {
   expect(actual).toBe(expected);
 });
+
+test('pads fixed seconds to two decimals in the locale', () => {
+  expect(german.formatFixedSeconds(3000)).toBe('3,00 s');
+});

@@ -95,5 +95,11 @@ const styles = StyleSheet.create({
   },
   sample: { bottom: SPACING.xl, alignItems: 'center', justifyContent: 'center' },
   outline: { position: 'absolute' },
-  hint: { alignSelf: 'center', margin: SPACING.md },
+  hint: {
+    alignSelf: 'center',
+    marginBottom: SPACING.md,
+    paddingHorizontal: SPACING.xs,
+    // A large sample reaches under the hint on a small screen.
+    backgroundColor: COLORS.background,
+  },
 });

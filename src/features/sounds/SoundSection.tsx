@@ -9,7 +9,7 @@ import { usePreferenceActions } from '../../state/usePreferences';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { SectionLabel } from '../../ui/SectionLabel';
-import { SoundPickerSheet } from './SoundPickerSheet';
+import { SoundPickerSheet } from './picker/SoundPickerSheet';
 import { useSoundAudition } from './useSoundAudition';
 
 export function SoundSection({ noteStyle }: { noteStyle: NoteStyle }): ReactNode {

@@ -11,12 +11,14 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { GUTTER_PT, SPACING } from '../../ui/tokens';
 import { useIsLandscape } from '../../ui/useIsLandscape';
+import { useScrollEndStyle } from '../../ui/useScrollEndStyle';
 import { PreviewPad } from './PreviewPad';
 import { SoundSection } from './SoundSection';
 import { VisualSection } from './VisualSection';
 
 export function SoundsScreen(): ReactNode {
   const isLandscape = useIsLandscape();
+  const scrollEndStyle = useScrollEndStyle();
   const noteStyles = usePreferences((preferences) => preferences.noteStyles);
   const { updateNoteStyle } = usePreferenceActions();
   const [selectedType, setSelectedType] = useState<NoteType>('tap');
@@ -26,6 +28,7 @@ export function SoundsScreen(): ReactNode {
   return (
     <Screen
       isFullWidth={isLandscape}
+      hasBottomInset={isLandscape}
       header={
         <ScreenHeader title="Sounds & Visuals">
           <Chip label="Reset" variant="raised" onPress={() => setIsConfirmingReset(true)} />
@@ -50,7 +53,7 @@ export function SoundsScreen(): ReactNode {
         </View>
         <ScrollView
           style={isLandscape ? styles.landscapeControls : styles.bottomControls}
-          contentContainerStyle={styles.controls}
+          contentContainerStyle={[styles.controls, !isLandscape && scrollEndStyle]}
           keyboardShouldPersistTaps="handled"
         >
           <SoundSection noteStyle={noteStyle} />
@@ -73,9 +76,10 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   landscapeBody: { flexDirection: 'row' },
   preview: { gap: SPACING.md, marginLeft: GUTTER_PT },
-  topPreview: { flexGrow: 1, minHeight: 210, marginRight: GUTTER_PT },
+  topPreview: { flexGrow: 1, minHeight: 210, marginRight: GUTTER_PT, marginBottom: SPACING.xs },
   landscapePreview: { flex: 1, marginBottom: GUTTER_PT },
   bottomControls: { flexGrow: 0 },
-  landscapeControls: { flex: 1, minWidth: 320, maxWidth: 440 },
+  // With `flex: 1`, Yoga would add this column's share of the row to its minWidth.
+  landscapeControls: { flexGrow: 0, width: '50%', minWidth: 320, maxWidth: 440 },
   controls: { paddingHorizontal: GUTTER_PT, paddingBottom: GUTTER_PT },
 });

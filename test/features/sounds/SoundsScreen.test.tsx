@@ -14,11 +14,11 @@ import {
 
 const MODAL_TRANSITION_MS = 250;
 
-async function renderSounds(seedStorage = async () => {}) {
+async function renderSounds(seedStorage = async () => {}, url = '/sounds') {
   const fixture = await openTestStorage(createPlatformServices());
   const { services } = fixture;
   await seedStorage(fixture);
-  await renderApp(services, '/sounds');
+  await renderApp(services, url);
 
   async function pressAndSettle(name, role) {
     await pressControl(name, role);
@@ -173,4 +173,26 @@ test('plays the default sound after the assigned one is deleted', async () => {
   await tapPad(services);
 
   expect(getLastSoundUri()).toMatch(/tap-tick\.wav$/);
+});
+
+test('lists the custom sounds after retrying a failed query', async () => {
+  const { services, pressAndSettle } = await renderSounds(assignCustomTapSound, '/settings');
+  services.failures.failAlways(/from "custom_sounds"/);
+  await pressAndSettle('Sounds & Visuals');
+  await pressAndSettle(/Change$/);
+  services.failures.reset();
+
+  await pressAndSettle('Couldn’t load your sounds. Try again');
+
+  expect(screen.getByRole('radio', { name: 'Cowbell, 0.20 s' })).toBeChecked();
+});
+
+test('explains silent auditions at volume 0', async () => {
+  const { pressAndSettle } = await renderSounds(({ storage }) =>
+    storage.preferences.updateNoteStyle('tap', { volume: 0 }),
+  );
+
+  await pressAndSettle('Tick, Change');
+
+  expect(screen.getByText('Volume is 0')).toBeOnTheScreen();
 });

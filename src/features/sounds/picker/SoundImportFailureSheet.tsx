@@ -6,11 +6,11 @@ import Music from 'lucide-react-native/icons/music';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
 
-import { MAX_SOUND_SOURCE_DURATION_MS } from '../../domain/limits';
-import { useOpenSystemSettings } from '../../state/useOpenSystemSettings';
-import type { MessageProps } from '../../ui/Message';
-import { MessageSheet } from '../../ui/MessageSheet';
-import { useDismissalAction } from '../../ui/useDismissalAction';
+import { MAX_SOUND_SOURCE_DURATION_MS } from '../../../domain/limits';
+import { useOpenSystemSettings } from '../../../state/useOpenSystemSettings';
+import type { MessageProps } from '../../../ui/Message';
+import { MessageSheet } from '../../../ui/MessageSheet';
+import { useDismissalAction } from '../../../ui/useDismissalAction';
 import type { SoundImportFailure } from './useSoundImport';
 
 const MAX_SOURCE_DURATION_MINUTES = MAX_SOUND_SOURCE_DURATION_MS / 60_000;
@@ -34,7 +34,7 @@ const FAILURE_MESSAGES: Record<SoundImportFailure, MessageProps> = {
   tooLong: {
     icon: Clock,
     title: 'This track is too long',
-    message: `Tracks can be up to ${MAX_SOURCE_DURATION_MINUTES} minutes. Choose a shorter one.`,
+    message: `Choose one that is ${MAX_SOURCE_DURATION_MINUTES} minutes or shorter.`,
   },
   silent: {
     icon: VolumeX,

@@ -1,25 +1,22 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { BUILT_IN_SOUNDS } from '../../domain/builtInSounds';
-import type { CustomSound } from '../../domain/customSound';
-import type { NoteStyle } from '../../domain/noteStyle';
-import { useCustomSoundListQuery } from '../../state/queries';
-import { DividedList } from '../../ui/DividedList';
-import { Divider } from '../../ui/Divider';
-import { SectionLabel } from '../../ui/SectionLabel';
-import { Text } from '../../ui/Text';
-import { COLORS, SPACING } from '../../ui/tokens';
+import { BUILT_IN_SOUNDS } from '../../../domain/builtInSounds';
+import type { CustomSound } from '../../../domain/customSound';
+import type { NoteStyle } from '../../../domain/noteStyle';
+import { useCustomSoundListQuery } from '../../../state/queries';
+import { DividedList } from '../../../ui/DividedList';
+import { Divider } from '../../../ui/Divider';
+import { ListRow } from '../../../ui/ListRow';
+import { SectionLabel } from '../../../ui/SectionLabel';
+import { SPACING } from '../../../ui/tokens';
+import { EmptySoundList } from './EmptySoundList';
 import { SoundRow, type SoundActions } from './SoundRow';
 
 const ROW_HEIGHT_PT = 51;
 const SECTION_LABELS_HEIGHT_PT = 68;
-const EMPTY_MESSAGES = {
-  pending: 'Loading your sounds…',
-  error: 'Your sounds couldn’t be loaded. Reopen this screen to try again.',
-  success: 'Add your game’s hit sound, or any short clip.',
-};
 
 interface SoundListProps extends SoundActions {
   noteStyle: NoteStyle;
@@ -29,22 +26,45 @@ interface SoundListProps extends SoundActions {
 /** The built-in sounds of a note type, followed by all custom sounds. */
 export function SoundList({ noteStyle, onOpenMenu, ...actions }: SoundListProps): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const { data: customSounds = [], status } = useCustomSoundListQuery();
+  const listRef = useRef<FlashListRef<CustomSound>>(null);
+  const query = useCustomSoundListQuery();
+  const customSounds = query.data ?? [];
   const { type, soundRef } = noteStyle;
+  const isMuted = noteStyle.volume === 0;
   const builtInSounds = BUILT_IN_SOUNDS.filter((sound) => sound.type === type);
   // FlashList has no intrinsic height, and a bottom sheet is as high as its content.
-  const rowCount = builtInSounds.length + Math.max(customSounds.length, 1);
+  const rowCount = (isMuted ? 1 : 0) + builtInSounds.length + Math.max(customSounds.length, 1);
   const height = (rowCount * ROW_HEIGHT_PT + SECTION_LABELS_HEIGHT_PT) * Math.max(fontScale, 1);
+
+  // An added sound becomes the selected last row, which can be outside the viewport.
+  const isLastRowSelected = customSounds.at(-1)?.id === soundRef;
+  useEffect(() => {
+    if (isLastRowSelected) listRef.current?.scrollToEnd({ animated: false });
+  }, [isLastRowSelected, soundRef]);
+
+  function scrollToSelectedRow(): void {
+    const index = customSounds.findIndex(({ id }) => id === soundRef);
+    if (index >= 0) void listRef.current?.scrollToIndex({ index, viewPosition: 1 });
+  }
 
   return (
     <View role="radiogroup" aria-label="Sound" style={[styles.list, { height }]}>
       <FlashList
+        ref={listRef}
         data={customSounds}
+        onLoad={scrollToSelectedRow}
         keyExtractor={(sound) => sound.id}
         contentContainerStyle={styles.content}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
           <>
+            {isMuted && (
+              <ListRow
+                icon={VolumeX}
+                title="Volume is 0"
+                subtitle="Turn it up to hear these sounds."
+              />
+            )}
             <SectionLabel>Built in</SectionLabel>
             <DividedList>
               {builtInSounds.map((sound) => (
@@ -52,6 +72,7 @@ export function SoundList({ noteStyle, onOpenMenu, ...actions }: SoundListProps)
                   key={sound.id}
                   sound={sound}
                   isSelected={sound.id === soundRef}
+                  hasMenuColumn={customSounds.length > 0}
                   {...actions}
                 />
               ))}
@@ -59,11 +80,12 @@ export function SoundList({ noteStyle, onOpenMenu, ...actions }: SoundListProps)
             <SectionLabel>Your sounds</SectionLabel>
           </>
         }
-        ListEmptyComponent={<Text color={COLORS.textSecondary}>{EMPTY_MESSAGES[status]}</Text>}
+        ListEmptyComponent={<EmptySoundList query={query} />}
         renderItem={({ item: sound }) => (
           <SoundRow
             sound={sound}
             isSelected={sound.id === soundRef}
+            hasMenuColumn
             onOpenMenu={() => onOpenMenu(sound)}
             {...actions}
           />

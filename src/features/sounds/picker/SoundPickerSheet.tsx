@@ -1,16 +1,16 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Music from 'lucide-react-native/icons/music';
 import Plus from 'lucide-react-native/icons/plus';
-import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useState, type ReactNode } from 'react';
 
-import type { CustomSound } from '../../domain/customSound';
-import type { NoteStyle } from '../../domain/noteStyle';
-import { Badge } from '../../ui/Badge';
-import { Button } from '../../ui/Button';
-import { MenuSheet } from '../../ui/MenuSheet';
-import { NOTE_TYPE_LABELS } from '../../ui/noteTypeLabels';
-import { Sheet } from '../../ui/Sheet';
+import type { CustomSound } from '../../../domain/customSound';
+import type { NoteStyle } from '../../../domain/noteStyle';
+import { Button } from '../../../ui/Button';
+import { Chip } from '../../../ui/Chip';
+import { MenuSheet } from '../../../ui/MenuSheet';
+import { NOTE_TYPE_LABELS } from '../../../ui/noteTypeLabels';
+import { Sheet } from '../../../ui/Sheet';
+import { useIsLandscape } from '../../../ui/useIsLandscape';
 import { CustomSoundMenu } from './CustomSoundMenu';
 import { SoundImportFailureSheet } from './SoundImportFailureSheet';
 import { SoundList } from './SoundList';
@@ -32,21 +32,24 @@ export function SoundPickerSheet({
   const [menuSound, setMenuSound] = useState<CustomSound | null>(null);
   const [isOriginMenuVisible, setIsOriginMenuVisible] = useState(false);
   const { isImporting, failure, startImport, clearFailure } = useSoundImport(actions.onSelect);
+  const isLandscape = useIsLandscape();
+  const addControlProps = {
+    label: isImporting ? 'Adding…' : 'Add sound',
+    icon: Plus,
+    onPress: () => setIsOriginMenuVisible(true),
+  };
 
   return (
     <Sheet
       isVisible={isVisible}
       isScrollable={false}
       title={`${NOTE_TYPE_LABELS[noteStyle.type]} sound`}
-      accessory={noteStyle.volume === 0 && <Badge icon={VolumeX} label="Volume is 0" />}
+      // In landscape, a footer would leave no height for the custom sounds.
+      accessory={
+        isLandscape && <Chip {...addControlProps} variant="tinted" isDisabled={isImporting} />
+      }
       footer={
-        <Button
-          label="Add sound"
-          icon={Plus}
-          variant="secondary"
-          isBusy={isImporting}
-          onPress={() => setIsOriginMenuVisible(true)}
-        />
+        !isLandscape && <Button {...addControlProps} variant="secondary" isBusy={isImporting} />
       }
       // The sheet stays open during an import, because it shows the outcome.
       onClose={isImporting ? undefined : onClose}

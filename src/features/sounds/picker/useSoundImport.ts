@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { MAX_CUSTOM_SOUND_DURATION_MS } from '../../domain/limits';
-import { useShowNotice } from '../../state/useNotice';
-import { useRuntime } from '../../state/useRuntime';
-import { useServices } from '../../state/useServices';
-import { importSound } from '../../storage/import/importSound';
-import { useFormatter } from '../../ui/useFormatter';
+import { MAX_CUSTOM_SOUND_DURATION_MS } from '../../../domain/limits';
+import { useShowNotice } from '../../../state/useNotice';
+import { useRuntime } from '../../../state/useRuntime';
+import { useServices } from '../../../state/useServices';
+import { importSound } from '../../../storage/import/importSound';
+import { useFormatter } from '../../../ui/useFormatter';
 
 type SoundOrigin = 'musicLibrary' | 'files';
 

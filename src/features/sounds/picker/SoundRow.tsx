@@ -3,11 +3,11 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { CustomSound } from '../../domain/customSound';
-import { IconButton } from '../../ui/IconButton';
-import { ListRow } from '../../ui/ListRow';
-import { SPACING } from '../../ui/tokens';
-import { useFormatter } from '../../ui/useFormatter';
+import type { CustomSound } from '../../../domain/customSound';
+import { IconButton } from '../../../ui/IconButton';
+import { ListRow } from '../../../ui/ListRow';
+import { MIN_TOUCH_TARGET_PT, SPACING } from '../../../ui/tokens';
+import { useFormatter } from '../../../ui/useFormatter';
 
 export interface SoundActions {
   onSelect: (soundRef: string) => void;
@@ -17,17 +17,20 @@ export interface SoundActions {
 interface SoundRowProps extends SoundActions {
   sound: Pick<CustomSound, 'id' | 'name' | 'durationMs'>;
   isSelected: boolean;
+  /** Reserves the menu button's width, which aligns rows that have one with rows that do not. */
+  hasMenuColumn: boolean;
   onOpenMenu?: () => void;
 }
 
 export function SoundRow({
   sound,
   isSelected,
+  hasMenuColumn,
   onSelect,
   onAudition,
   onOpenMenu,
 }: SoundRowProps): ReactNode {
-  const { formatSeconds } = useFormatter();
+  const { formatFixedSeconds } = useFormatter();
 
   return (
     <View style={styles.row}>
@@ -41,19 +44,22 @@ export function SoundRow({
       <View style={styles.option}>
         <ListRow
           title={sound.name}
-          value={formatSeconds(sound.durationMs)}
+          value={formatFixedSeconds(sound.durationMs)}
           isSelected={isSelected}
           onPress={() => onSelect(sound.id)}
         />
       </View>
-      {onOpenMenu && (
-        <IconButton
-          icon={Ellipsis}
-          label={`Rename or delete ${sound.name}`}
-          variant="plain"
-          onPress={onOpenMenu}
-          style={styles.menuButton}
-        />
+      {hasMenuColumn && (
+        <View style={styles.menuColumn}>
+          {onOpenMenu && (
+            <IconButton
+              icon={Ellipsis}
+              label={`Rename or delete ${sound.name}`}
+              variant="plain"
+              onPress={onOpenMenu}
+            />
+          )}
+        </View>
       )}
     </View>
   );
@@ -62,5 +68,5 @@ export function SoundRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginLeft: -SPACING.md },
   option: { flex: 1 },
-  menuButton: { marginRight: -SPACING.md },
+  menuColumn: { width: MIN_TOUCH_TARGET_PT, marginRight: -SPACING.md },
 });
