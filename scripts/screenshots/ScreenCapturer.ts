@@ -2,15 +2,6 @@ import { expect, type CDPSession, type Locator, type Page } from '@playwright/te
 
 import type { Device } from './devices';
 
-/** The element that identifies a state. A function is called again after each rotation. */
-export type Subject = Locator | (() => Promise<Locator>);
-
-export async function waitForSubject(subject: Subject): Promise<Locator> {
-  const element = (typeof subject === 'function' ? await subject() : subject).first();
-  await element.waitFor();
-  return element;
-}
-
 /** Polled by `waitForStableLayout`. It runs in the page. */
 async function hasStableLayout(): Promise<boolean> {
   const STABLE_FRAME_COUNT = 4;
@@ -61,15 +52,14 @@ export class ScreenCapturer {
     await this.waitForStableLayout();
   }
 
-  /** Fails unless the subject is visible in each screenshot. */
-  async captureState(pathPrefix: string, subject: Subject): Promise<void> {
+  /** Fails unless `subject` is visible in each screenshot. */
+  async captureState(pathPrefix: string, subject: Locator): Promise<void> {
     for (const orientation of ['portrait', 'landscape'] as const) {
       await this.setOrientation(orientation);
-      const element = await waitForSubject(subject);
-      await element.scrollIntoViewIfNeeded();
+      await subject.scrollIntoViewIfNeeded();
       await this.waitForStableLayout();
       await this.page.screenshot({ path: `${pathPrefix}-${orientation}.png` });
-      await expect(element).toBeVisible();
+      await expect(subject).toBeVisible();
     }
   }
 

@@ -1,11 +1,12 @@
+import type { Locator } from '@playwright/test';
 import path from 'node:path';
 
 import { test, type Drivers } from '../../test/support/browser/browserTest';
-import { ScreenCapturer, waitForSubject, type Subject } from './ScreenCapturer';
+import { ScreenCapturer } from './ScreenCapturer';
 import { parseScreenshotOptions } from './screenshotOptions';
 
-/** Continues from the previous state, in portrait. */
-type ReachState = (drivers: Drivers & { capturer: ScreenCapturer }) => Subject | Promise<Subject>;
+/** Continues from the previous state, in portrait. Returns an element that identifies its own. */
+type ReachState = (drivers: Drivers & { capturer: ScreenCapturer }) => Locator | Promise<Locator>;
 
 interface Flow {
   /** Opened on a fresh install. */
@@ -35,10 +36,11 @@ export function defineFlow({ url, expectedLogPattern, states }: Flow): void {
       await page.goto(url);
       for (const name of names.slice(0, lastIndex + 1)) {
         await test.step(name, async () => {
-          const subject = await states[name]({ app, pad, player, observer, capturer });
-          if (namePattern.test(name))
+          const subject = (await states[name]({ app, pad, player, observer, capturer })).first();
+          await subject.waitFor();
+          if (namePattern.test(name)) {
             await capturer.captureState(path.join(outputDirectory, name), subject);
-          else await waitForSubject(subject);
+          }
           await capturer.setOrientation('portrait');
         });
       }

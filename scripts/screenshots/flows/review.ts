@@ -17,24 +17,18 @@ defineFlow({
       await app.pressButton(/^Take 3/);
       return app.getButton('Against 16ths');
     },
-    // A rotation clears the selection.
-    'review-selected-dot':
-      ({ app }) =>
-      async () => {
-        await app.getControl('slider', /^Timing of/).tap();
-        return app.getText(/, pass \d$/);
-      },
+    'review-selected-dot': async ({ app }) => {
+      await app.getControl('slider', /^Timing of/).tap();
+      return app.getText(/, pass \d$/);
+    },
     'review-options': async ({ app }) => {
       await app.pressButton('Take options');
       return app.getControl('dialog', 'Take 3');
     },
     'review-subdivision-menu': async ({ app }) => {
       await app.closeModal();
-      const menu = app.getControl('dialog', 'Measure against');
-      return async () => {
-        if (await menu.isHidden()) await app.pressButton('Against 16ths');
-        return menu;
-      };
+      await app.pressButton('Against 16ths');
+      return app.getControl('dialog', 'Measure against');
     },
     'review-reference-source': async ({ app }) => {
       await app.closeModal();

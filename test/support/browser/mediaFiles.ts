@@ -8,7 +8,7 @@ const H264 = '-c:v libx264 -preset ultrafast -pix_fmt yuv420p -g 30';
 export const MEDIA_FILE_ARGUMENTS = {
   // A steady tone has no beat, so the BPM stays unset.
   'Practice run.mp4': `-f lavfi -i gradients=s=160x90:r=30:c0=indigo:c1=teal:seed=1 -f lavfi -i sine=r=22050 -t 60 ${H264}`,
-  'Portrait game.mp4': `-i ${SAMPLE_SONG_PATH} -ss 8 -t 4 -an -vf crop=800:576,scale=390:844,setsar=1 ${H264}`,
+  'Portrait game.mp4': `-i ${SAMPLE_SONG_PATH} -ss 8 -t 4 -an -vf crop=740:576,scale=390:844,setsar=1 ${H264}`,
   // Two tempos make detection unsure.
   'Tempo change.mp4': `-i ${SAMPLE_SONG_PATH} -t 24 -c:v copy -af asplit[a][b];[a]atrim=0:12[slow];[b]atrim=12,asetpts=N/SR/TB,atempo=1.07[fast];[slow][fast]concat=v=0:a=1`,
   'Too short.mp4': `-f lavfi -i color -t 0.5 ${H264}`,
