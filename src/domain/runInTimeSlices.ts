@@ -8,7 +8,7 @@ export interface SliceScheduler {
 }
 
 /** Leaves most of a 16 ms frame for the step that crosses the limit and for other work. */
-const SLICE_DURATION_MS = 5;
+const SLICE_DURATION_MS = 4;
 
 /** Runs `task` to its end, blocking the JS thread for one slice at a time. The first runs at once. */
 export async function runInTimeSlices<Result>(

@@ -1,7 +1,8 @@
 import { getBeatIntervalMs, getGridOffsetVideoMs } from '../beatGrid';
 import type { SlicedTask } from '../runInTimeSlices';
 import type { TimeRange } from '../timeRange';
-import { estimateCoarseTempo, isOctaveEquivalent } from './estimateCoarseTempo';
+import { estimateBpm } from './estimateBpm';
+import { isOctaveEquivalent } from './estimateCoarseTempo';
 import { findBeatPhase } from './findBeatPhase';
 import { fitBeatGrid } from './fitBeatGrid';
 import { isolateSong } from './isolateSong';
@@ -19,16 +20,17 @@ export function* alignBpm(
 ): SlicedTask<number | null> {
   const song = yield* isolateSong(features, range);
   if (song === null) return null;
+  const tempo = yield* estimateBpm(song);
+  if (tempo === null) return null;
 
   // Onsets also fold sharply at 2/3 or 4/3 of the tempo, though those beats are not the song's.
-  const coarseTempo = yield* estimateCoarseTempo(song.spectralFlux);
-  const coarseBpm = [coarseTempo.bpm, ...coarseTempo.alternativeBpms].find((candidateBpm) =>
+  const relatedBpm = [tempo.bpm, ...tempo.alternativeBpms].find((candidateBpm) =>
     isOctaveEquivalent(bpm, candidateBpm),
   );
-  if (coarseBpm === undefined) return null;
+  if (relatedBpm === undefined) return null;
 
   // At half tempo the off-beat is a beat too, so a slower `bpm` is fitted at the song's own octave.
-  const tempoRatio = 2 ** Math.max(0, Math.round(Math.log2(coarseBpm / bpm)));
+  const tempoRatio = 2 ** Math.max(0, Math.round(Math.log2(relatedBpm / bpm)));
   const fittedBpm = bpm * tempoRatio;
   const songBpm = yield* refineBpm(song, fittedBpm);
   if (Math.abs(songBpm / fittedBpm - 1) * getDurationMs(song) > MAX_DRIFT_MS) return null;

@@ -42,8 +42,10 @@ export function* detectOnsets(trebleEnergies: Float32Array, startMs: number): Sl
   }
 
   const peakIndexes = yield* findPeakIndexes(rises, MIN_ONSET_INTERVAL_MS / BLOCK_INTERVAL_MS);
-  return peakIndexes.map((index) => ({
-    timeMs: startMs + index * BLOCK_INTERVAL_MS,
-    strength: rises[index],
-  }));
+  const onsets: Onset[] = [];
+  for (const index of peakIndexes) {
+    onsets.push({ timeMs: startMs + index * BLOCK_INTERVAL_MS, strength: rises[index] });
+    yield;
+  }
+  return onsets;
 }

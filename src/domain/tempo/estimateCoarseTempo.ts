@@ -3,7 +3,6 @@ import type { SlicedTask } from '../runInTimeSlices';
 import { autocorrelateFlux } from './autocorrelateFlux';
 import { interpolateValue } from './interpolateValue';
 import { FRAME_INTERVAL_MS } from './SpectrumAnalyzer';
-import { sumValues } from './sumValues';
 
 interface TempoCandidate {
   bpm: number;
@@ -22,9 +21,6 @@ const MAX_SEARCH_BPM = 2 * MIN_SEARCH_BPM;
 const SEARCH_STEP_RATIO = 1.0005;
 const SAME_TEMPO_TOLERANCE_OCTAVES = 0.02;
 const MAX_RUNNER_UP_RATIO = 0.9;
-/** A beat of three sixteenths or three eighths. */
-const TRIPLET_TEMPO_RATIOS = [4 / 3, 2 / 3];
-const MIN_TRIPLET_CORRELATION_RATIO = 1.02;
 /** Below this ratio of the correlations at one and two beats, every other beat is empty. */
 const MIN_BEAT_CORRELATION_RATIO = 0.2;
 
@@ -53,22 +49,6 @@ function findMostPeriodic(candidates: readonly TempoCandidate[]): TempoCandidate
   return candidates.reduce((best, next) => (next.periodicity > best.periodicity ? next : best));
 }
 
-function getMeanBeatCorrelation(correlations: Float32Array, bpm: number): number {
-  const beatCount = Math.floor(MAX_LAG_MS / getBeatIntervalMs(bpm));
-  const beatCorrelations = new Float32Array(beatCount).map((_, index) =>
-    getCorrelation(correlations, bpm, index + 1),
-  );
-  return sumValues(beatCorrelations) / beatCount;
-}
-
-/** Even triplets read as eighths or sixteenths of `bpm`, but repeat better in groups of three. */
-function listTripletBpms(correlations: Float32Array, bpm: number): number[] {
-  const minCorrelation = getMeanBeatCorrelation(correlations, bpm) * MIN_TRIPLET_CORRELATION_RATIO;
-  return TRIPLET_TEMPO_RATIOS.map((ratio) => bpm * ratio).filter(
-    (tripletBpm) => getMeanBeatCorrelation(correlations, tripletBpm) > minCorrelation,
-  );
-}
-
 /**
  * Finds the tempo to about 0.1%. A related tempo, such as 2/3 or 4/5 of the true one, repeats at
  * some metrical levels too, but only the true one repeats at all of them.
@@ -87,7 +67,7 @@ export function* estimateCoarseTempo(spectralFlux: Float32Array): SlicedTask<Coa
   const runnerUp = findMostPeriodic(
     candidates.filter((candidate) => !isOctaveEquivalent(candidate.bpm, bpm)),
   );
-  const alternativeBpms = listTripletBpms(correlations, bpm);
+  const alternativeBpms: number[] = [];
   if (runnerUp.periodicity > periodicity * MAX_RUNNER_UP_RATIO) alternativeBpms.push(runnerUp.bpm);
 
   const hasEveryBeat =

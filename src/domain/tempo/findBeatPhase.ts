@@ -1,11 +1,12 @@
-import { getBeatIntervalMs, getBeatTimeMs, type BeatGrid } from '../beatGrid';
+import { getBeatIntervalMs, type BeatGrid } from '../beatGrid';
 import type { SlicedTask } from '../runInTimeSlices';
+import { correctSwingPhase } from './correctSwingPhase';
 import { findPeakIndexes } from './findPeakIndexes';
 import { foldOnsets } from './foldOnsets';
 import { getContrast } from './getContrast';
-import { interpolateValue } from './interpolateValue';
+import { measureAccent } from './measureAccent';
 import { measureSpectralChange } from './measureSpectralChange';
-import { getDurationMs, getFramePosition, type RhythmFeatures } from './rhythmFeatures';
+import type { RhythmFeatures } from './rhythmFeatures';
 
 interface BeatPhase {
   /** Its first beat is the earliest one in the audio. */
@@ -19,22 +20,6 @@ const BIN_WIDTH_MS = 1;
 const MIN_PEAK_RATIO = 0.5;
 /** Accent contrasts are typically a third of spectral change contrasts. */
 const ACCENT_WEIGHT = 3;
-
-/** Returns the root mean square of the spectral flux on the beats of `grid`. */
-function* measureAccent(features: RhythmFeatures, grid: BeatGrid): SlicedTask<number> {
-  const beatCount = Math.floor(getDurationMs(features) / getBeatIntervalMs(grid.bpm));
-  let squaredFluxSum = 0;
-  for (let beatIndex = 0; beatIndex < beatCount; beatIndex += 1) {
-    const position = getFramePosition(features, getBeatTimeMs(grid, beatIndex));
-    // Frames overlap, so an attack raises the level over two of them.
-    const flux =
-      interpolateValue(features.spectralFlux, position - 0.25) +
-      interpolateValue(features.spectralFlux, position + 0.75);
-    squaredFluxSum += flux * flux;
-    yield;
-  }
-  return Math.sqrt(squaredFluxSum / Math.max(beatCount, 1));
-}
 
 /** Returns the times, within the audio's first half beat, at which onsets recur each half beat. */
 function* findOnsetPhasesMs(features: RhythmFeatures, halfBeatMs: number): SlicedTask<number[]> {
@@ -71,8 +56,6 @@ export function* findBeatPhase(features: RhythmFeatures, bpm: number): SlicedTas
   const { firstBeatMs, beatAccent, offBeatAccent } = best;
   const changeContrast = yield* measureSpectralChange(features, { bpm, firstBeatMs });
   const margin = ACCENT_WEIGHT * getContrast(beatAccent, offBeatAccent) + changeContrast;
-  return {
-    grid: { bpm, firstBeatMs: margin >= 0 ? firstBeatMs : firstBeatMs + halfBeatMs },
-    offBeatMargin: Math.abs(margin),
-  };
+  const grid = { bpm, firstBeatMs: margin >= 0 ? firstBeatMs : firstBeatMs + halfBeatMs };
+  return { grid: yield* correctSwingPhase(features, grid), offBeatMargin: Math.abs(margin) };
 }

@@ -1,7 +1,9 @@
 import type { TempoEstimate } from '../audioAnalysis';
 import { getBeatIntervalMs, getBeatTimeMs, type BeatGrid } from '../beatGrid';
 import type { SlicedTask } from '../runInTimeSlices';
+import { checkOtherParts } from './checkOtherParts';
 import { findBeatPhase } from './findBeatPhase';
+import type { Song } from './isolateSong';
 import { measureGridFit } from './measureGridFit';
 import { getDurationMs, type RhythmFeatures } from './rhythmFeatures';
 
@@ -30,17 +32,17 @@ function* findFirstAudibleBeatMs({ onsets }: RhythmFeatures, grid: BeatGrid): Sl
 }
 
 /** Positions a grid of `bpm` on the audio, and decides whether it can be trusted throughout. */
-export function* fitBeatGrid(features: RhythmFeatures, bpm: number): SlicedTask<TempoEstimate> {
-  const { grid, offBeatMargin } = yield* findBeatPhase(features, bpm);
-  const { overallFit, minWindowFit } = yield* measureGridFit(features, grid);
-  const evidenceRatio = Math.min(1, getDurationMs(features) / FULL_EVIDENCE_DURATION_MS);
+export function* fitBeatGrid(song: Song, bpm: number): SlicedTask<TempoEstimate> {
+  const { grid, offBeatMargin } = yield* findBeatPhase(song, bpm);
+  const { overallFit, minWindowFit } = yield* measureGridFit(song, grid);
+  const evidenceRatio = Math.min(1, getDurationMs(song) / FULL_EVIDENCE_DURATION_MS);
 
   const isOnBeat = offBeatMargin * Math.sqrt(evidenceRatio) >= MIN_OFF_BEAT_MARGIN;
   const isPrecise = overallFit * evidenceRatio >= MIN_OVERALL_FIT;
   const isSteady = minWindowFit >= overallFit * MIN_WINDOW_FIT_RATIO;
   return {
     bpm,
-    firstBeatMs: Math.round(yield* findFirstAudibleBeatMs(features, grid)),
-    isConfident: isOnBeat && isPrecise && isSteady,
+    firstBeatMs: Math.round(yield* findFirstAudibleBeatMs(song, grid)),
+    isConfident: isOnBeat && isPrecise && isSteady && (yield* checkOtherParts(song, grid)),
   };
 }

@@ -3,7 +3,7 @@ import type { RhythmFeatures } from './rhythmFeatures';
 import { sumValues } from './sumValues';
 
 const SMOOTHING_RADIUS_BINS = 5;
-const ONSETS_PER_STEP = 2048;
+const ONSETS_PER_STEP = 1024;
 
 /** Applies a circular triangular filter. */
 function smoothProfile(profile: Float32Array): Float32Array {
@@ -35,6 +35,7 @@ export function* foldOnsets(
     if (index % ONSETS_PER_STEP === 0) yield;
   }
   const profile = smoothProfile(strengths);
+  yield;
   const mean = sumValues(profile) / binCount + Number.EPSILON;
   return profile.map((value) => value / mean);
 }

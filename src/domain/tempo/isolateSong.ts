@@ -4,12 +4,18 @@ import { sliceFeatures, type RhythmFeatures } from './rhythmFeatures';
 import { BAND_COUNT, FRAME_INTERVAL_MS } from './SpectrumAnalyzer';
 import { sumValues } from './sumValues';
 
+/** The longest run of sound in a recording. */
+export interface Song extends RhythmFeatures {
+  /** The other long runs: menus, more of the song after a rest or a pause, or another song. */
+  otherParts: RhythmFeatures[];
+}
+
 /** About 28 dB below the mean level. */
 const SILENCE_LEVEL_RATIO = 0.2;
 /** Longer than a rest in a song, shorter than a loading screen. */
 const MIN_SILENCE_DURATION_MS = 1200;
-/** A run of sound shorter than this fraction of the longest is a menu or a results screen. */
-const MIN_SONG_PART_RATIO = 0.25;
+/** A run of sound shorter than this fraction of the longest is ignored. */
+const MIN_PART_DURATION_RATIO = 0.25;
 const MIN_SONG_DURATION_MS = 2000;
 /** A steady tone aliases with the frame rate into a faint periodic flux. Music has about 0.1. */
 const MIN_MEAN_FLUX = 0.03;
@@ -29,7 +35,8 @@ function* findAudibleRanges({ startMs, bandLevels }: RhythmFeatures): SlicedTask
 
   const ranges: TimeRange[] = [];
   for (let frameIndex = 0; frameIndex < frameLevels.length; frameIndex += 1) {
-    if (frameLevels[frameIndex] <= silenceLevel) continue;
+    const isAudible = frameLevels[frameIndex] > silenceLevel;
+    if (!isAudible) continue;
     const timeMs = startMs + frameIndex * FRAME_INTERVAL_MS;
     const lastRange = ranges.at(-1);
     if (lastRange !== undefined && timeMs - lastRange.endMs < MIN_SILENCE_DURATION_MS) {
@@ -49,17 +56,25 @@ function* findAudibleRanges({ startMs, bandLevels }: RhythmFeatures): SlicedTask
 export function* isolateSong(
   features: RhythmFeatures,
   range: TimeRange | null,
-): SlicedTask<RhythmFeatures | null> {
+): SlicedTask<Song | null> {
   const audibleRanges = yield* findAudibleRanges(
     range === null ? features : sliceFeatures(features, range),
   );
   if (audibleRanges.length === 0) return null;
-  const minLengthMs = Math.max(...audibleRanges.map(getLengthMs)) * MIN_SONG_PART_RATIO;
-  const parts = audibleRanges.filter((audibleRange) => getLengthMs(audibleRange) >= minLengthMs);
-  const songRange = { startMs: parts[0].startMs, endMs: parts[parts.length - 1].endMs };
+  const [songRange, ...otherRanges] = audibleRanges.sort(
+    (left, right) => getLengthMs(right) - getLengthMs(left),
+  );
   if (getLengthMs(songRange) < MIN_SONG_DURATION_MS) return null;
 
   const song = sliceFeatures(features, songRange);
   const meanFlux = sumValues(song.spectralFlux) / song.spectralFlux.length;
-  return meanFlux >= MIN_MEAN_FLUX ? song : null;
+  if (meanFlux < MIN_MEAN_FLUX) return null;
+
+  const otherParts: RhythmFeatures[] = [];
+  for (const partRange of otherRanges) {
+    if (getLengthMs(partRange) < getLengthMs(songRange) * MIN_PART_DURATION_RATIO) break;
+    yield;
+    otherParts.push(sliceFeatures(features, partRange));
+  }
+  return { ...song, otherParts };
 }

@@ -43,6 +43,10 @@ test.each([
   ],
   ['sixteenth notes', { hiHatOffsetsBeats: [0, 0.25, 0.5, 0.75] }],
   ['swing', { hiHatOffsetsBeats: [0, 2 / 3] }],
+  [
+    'swing that accents the short note',
+    { hiHatOffsetsBeats: [2 / 3], hiHatGain: 0.5, kickGain: 0.3 },
+  ],
   ['three beats per bar', { beatsPerBar: 3 }],
 ])('finds the beat of a song with %s', async (_, options) => {
   const estimate = await detectPcmTempo([synthesizeSong(options)]);
@@ -75,19 +79,51 @@ test('detects a song that is only in the second channel', async () => {
   });
 });
 
-test('ignores menu music that silence separates from the song', async () => {
-  const menuSamples = synthesizeSong({ bpm: 110, firstBeatMs: 0, durationMs: 2000 });
-  const samples = concatenateSamples(menuSamples, synthesizeSong({ firstBeatMs: 1500 }));
+test.each([
+  { menuDurationMs: 2000, isConfident: true },
+  { menuDurationMs: 7000, isConfident: true },
+  { menuDurationMs: 10_000, isConfident: false },
+])(
+  'finds the song after $menuDurationMs ms of other music',
+  async ({ menuDurationMs, isConfident }) => {
+    const menuSamples = synthesizeSong({ bpm: 110, firstBeatMs: 0, durationMs: menuDurationMs });
+    const samples = concatenateSamples(menuSamples, synthesizeSong({ firstBeatMs: 1500 }));
 
-  expect(await detectPcmTempo([samples])).toEqual({
+    expect(await detectPcmTempo([samples])).toEqual({
+      bpm: 150,
+      firstBeatMs: matchTimeMs(menuDurationMs + 1500),
+      isConfident,
+    });
+  },
+);
+
+test('offers the tempo of a song that directly follows louder menu music', async () => {
+  const menuSamples = synthesizeSong({ bpm: 110, durationMs: 10_000 }).map((sample) => sample * 10);
+  const songSamples = synthesizeSong({ firstBeatMs: 0, durationMs: 20_000 });
+
+  expect(await detectPcmTempo([concatenateSamples(menuSamples, songSamples)])).toMatchObject({
     bpm: 150,
-    firstBeatMs: matchTimeMs(3500),
-    isConfident: true,
+    isConfident: false,
   });
 });
 
-test('is unsure of even triplets, which also read as sixteenths of a slower tempo', async () => {
-  const samples = synthesizeSong({ hiHatOffsetsBeats: [0, 1 / 3, 2 / 3], durationMs: 30_000 });
+test.each([72, 100, 150])('offers %s BPM for even triplets', async (bpm) => {
+  const samples = synthesizeSong({ bpm, hiHatOffsetsBeats: [0, 1 / 3, 2 / 3], durationMs: 30_000 });
+
+  expect(await detectPcmTempo([samples])).toEqual({
+    bpm,
+    firstBeatMs: matchTimeMs(1000),
+    isConfident: false,
+  });
+});
+
+test('is unsure of triplets that are as loud as the beat', async () => {
+  const samples = synthesizeSong({
+    bpm: 100,
+    hiHatOffsetsBeats: [0, 1 / 3, 2 / 3],
+    hiHatGain: 0.4,
+    durationMs: 30_000,
+  });
 
   expect(await detectPcmTempo([samples])).toMatchObject({ isConfident: false });
 });
@@ -105,14 +141,21 @@ test('is unsure of a song that changes tempo', async () => {
   });
 });
 
-test('is unsure of a song that resumes off the grid after a pause', async () => {
-  const samples = concatenateSamples(
-    synthesizeSong({ durationMs: 24_000 }),
-    synthesizeSong({ firstBeatMs: 2270 }),
-  );
+test.each([
+  { position: 'on the beat', silenceMs: 2200, isConfident: true },
+  { position: '70 ms off the beat', silenceMs: 2270, isConfident: false },
+  { position: 'on the off-beat', silenceMs: 2400, isConfident: false },
+])(
+  'reports isConfident $isConfident for a song that resumes $position',
+  async ({ silenceMs, isConfident }) => {
+    const samples = concatenateSamples(
+      synthesizeSong({ durationMs: 24_000 }),
+      synthesizeSong({ firstBeatMs: silenceMs }),
+    );
 
-  expect(await detectPcmTempo([samples])).toMatchObject({ isConfident: false });
-});
+    expect(await detectPcmTempo([samples])).toMatchObject({ bpm: 150, isConfident });
+  },
+);
 
 test.each([
   ['silence', () => renderSignal(5000, () => 0)],
