@@ -17,6 +17,8 @@ export const MIN_SUBDIVISION_TAP_COUNT = 8;
 const MIN_SUBDIVISION_SCORE = 6;
 /** Passes repeat the same notes, so a chance fit to a wrong BPM also grows with the tap count. */
 const MIN_SUBDIVISION_SCORE_PER_TAP = 0.1;
+/** Taps that span more than this hit more distinct notes, whose chance fits cancel. */
+const SHORT_LOOP_DURATION_MS = 10_000;
 export const MS_PER_MINUTE = 60_000;
 
 export function getBeatIntervalMs(bpm: number): number {
@@ -38,6 +40,16 @@ export function getGridOffsetVideoMs(
   return elapsedMs - Math.round(elapsedMs / lineIntervalMs) * lineIntervalMs;
 }
 
+function getMinSubdivisionScore(videoTimesMs: readonly number[]): number {
+  const startMs = videoTimesMs.reduce((minMs, timeMs) => Math.min(minMs, timeMs));
+  const endMs = videoTimesMs.reduce((maxMs, timeMs) => Math.max(maxMs, timeMs));
+  const repetitionRatio = Math.min(1, SHORT_LOOP_DURATION_MS / (endMs - startMs));
+  return Math.max(
+    MIN_SUBDIVISION_SCORE,
+    MIN_SUBDIVISION_SCORE_PER_TAP * repetitionRatio * videoTimesMs.length,
+  );
+}
+
 /**
  * Returns the subdivision on which the taps concentrate most, the beat when there are too few taps
  * to tell, or null when none fits.
@@ -53,9 +65,6 @@ export function detectSubdivision(
   );
   const scores = SUBDIVISIONS.map((lineCount) => scoreSubdivision(bins, beatIntervalMs, lineCount));
   const bestScore = Math.max(...scores);
-  const minScore = Math.max(
-    MIN_SUBDIVISION_SCORE,
-    MIN_SUBDIVISION_SCORE_PER_TAP * videoTimesMs.length,
-  );
+  const minScore = getMinSubdivisionScore(videoTimesMs);
   return bestScore >= minScore ? SUBDIVISIONS[scores.indexOf(bestScore)] : null;
 }

@@ -72,6 +72,12 @@ describe('detectSubdivision', () => {
     expect(detectSubdivision(GRID, timesMs)).toBe(1);
   });
 
+  test('finds loosely played 16th notes in a long take', () => {
+    const timesMs = simulateTimesMs({ intervalMs: 125, deviationMs: 34, count: 480 });
+
+    expect(detectSubdivision(GRID, timesMs)).toBe(4);
+  });
+
   test.each([0, 4, 7])('returns the beat for only %i taps', (count) => {
     expect(detectSubdivision(GRID, simulateTimesMs({ intervalMs: 125, count }))).toBe(1);
   });
