@@ -3,7 +3,7 @@ export interface ObservedSeek {
   toMs: number;
 }
 
-export interface VideoSample {
+interface VideoSample {
   unixTimeMs: number;
   videoTimeMs: number;
   playbackRate: number;
