@@ -37,21 +37,9 @@ function buildFfmpegArguments(
     ['-framerate', `${frameRateHz}`, '-i', 'pipe:0', '-i', audioPath],
     ['-vf', 'scale=out_color_matrix=bt709:flags=accurate_rnd,format=yuv420p'],
     ['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709'],
+    ['-c:v', 'libx264', '-preset', 'veryslow', '-refs', '4', '-bf', '3', '-crf', '31.5'],
     // aq-mode 3 spends more bits on dark gradients, which otherwise show bands.
-    [
-      '-c:v',
-      'libx264',
-      '-preset',
-      'veryslow',
-      '-refs',
-      '4',
-      '-bf',
-      '3',
-      '-crf',
-      '31.5',
-      '-aq-mode',
-      '3',
-    ],
+    ['-aq-mode', '3'],
     // One keyframe a second keeps seeks to loop points short.
     ['-g', `${frameRateHz}`, '-sc_threshold', '0'],
     // The output of x264 depends on its thread count.
