@@ -43,6 +43,16 @@ defineFlow({
       await app.pressButton('Delete');
       return app.getControl('dialog', 'Delete “Chime”?');
     },
+    'sounds-long-name': async ({ app }) => {
+      await app.pressButton('Cancel');
+      await app.pressButton('Rename or delete Chime');
+      await app.pressButton('Rename');
+      await app.submitText(
+        'Critical hit 判定音 from the anniversary update, trimmed and normalized',
+      );
+      await app.getControl('textbox').waitFor({ state: 'detached' });
+      return app.getControl('radio', /^Critical hit/);
+    },
   },
 });
 
@@ -78,6 +88,38 @@ defineFlow({
       await app.pressButton('Add sound');
       await app.pressButton('Music library');
       return app.getText('This track is copy-protected');
+    },
+  },
+});
+
+defineFlow({
+  url: '/settings?scenario=queries-pending',
+  states: {
+    'sounds-loading': async ({ app }) => {
+      await app.pressButton('Sounds & Visuals');
+      await app.pressButton('Tick, Change');
+      return app.getText('Loading your sounds…');
+    },
+    'sounds-adding': async ({ app }) => {
+      await app.pressButton('Add sound');
+      await app.pickFile('Files', 'Chime.wav');
+      return app.getButton('Adding…');
+    },
+  },
+});
+
+defineFlow({
+  url: '/settings?scenario=queries-fail',
+  states: {
+    'sounds-error': async ({ app }) => {
+      await app.pressButton('Sounds & Visuals');
+      await app.pressButton('Tick, Change');
+      return app.getButton('Couldn’t load your sounds. Try again');
+    },
+    'sounds-save-failed': async ({ app }) => {
+      await app.pressButton('Add sound');
+      await app.pickFile('Files', 'Chime.wav');
+      return app.getText('This sound wasn’t saved');
     },
   },
 });
