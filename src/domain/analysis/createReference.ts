@@ -1,9 +1,13 @@
+import { getLoopRange } from '../loop';
 import type { ReferenceNote, ReferenceRange } from '../referenceChart';
 import type { TakeDetail } from '../take';
 import { containsTime } from '../timeRange';
-import { getScoredRange } from './passRanges';
+import { expandRange, getScoredRange, getTimeExtent } from './passRanges';
 import { correctEvents, groupByPassIndex } from './passTiming';
 import { snapToGrid } from './snapToGrid';
+
+/** Without a loop, video time further than this from the taps was watched, not charted. */
+const UNLOOPED_MARGIN_MS = 1000;
 
 /** The notes of one pass and the video time that they describe. */
 export interface PassReference {
@@ -38,9 +42,11 @@ export function createReference(
   const firstValidTimeMs = validEvents[0].videoTimeMs;
   const lastInvalidEvent = passEvents.findLast(({ videoTimeMs }) => videoTimeMs < firstValidTimeMs);
   const { startMs, endMs } = getScoredRange(take, pass);
+  const chartedRange =
+    getLoopRange(take) ?? expandRange(getTimeExtent(validEvents), UNLOOPED_MARGIN_MS);
   const range = {
-    startMs: Math.max(startMs, Math.ceil(lastInvalidEvent?.videoTimeMs ?? 0)),
-    endMs,
+    startMs: Math.max(startMs, chartedRange.startMs, Math.ceil(lastInvalidEvent?.videoTimeMs ?? 0)),
+    endMs: Math.min(endMs, chartedRange.endMs),
     sourceTakeId: take.id,
     sourcePassIndex: passIndex,
   };

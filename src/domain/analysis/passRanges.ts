@@ -79,6 +79,6 @@ function getRequiredRange(loop: LoopPoints, { notes }: ReferenceChart): TimeRang
   );
 }
 
-function expandRange({ startMs, endMs }: TimeRange, marginMs: number): TimeRange {
+export function expandRange({ startMs, endMs }: TimeRange, marginMs: number): TimeRange {
   return { startMs: startMs - marginMs, endMs: endMs + marginMs };
 }

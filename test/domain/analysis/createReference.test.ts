@@ -94,10 +94,16 @@ describe('createReference', () => {
 
     expect(createReference(buildTakeDetail({ events }), 0)?.range).toEqual({
       startMs: 500,
-      endMs: 10_000,
+      endMs: 2000,
       sourceTakeId: 'take-1',
       sourcePassIndex: 0,
     });
+  });
+
+  test('limits the range of an unlooped take to 1 s around its taps', () => {
+    const detail = buildTakeDetail({ events: buildTapEvents([4000, 5000]) });
+
+    expect(createReference(detail, 0)?.range).toMatchObject({ startMs: 3000, endMs: 6000 });
   });
 
   test('returns null for a pass without a valid event', () => {

@@ -154,7 +154,7 @@ describe('against reference notes', () => {
   });
 
   test('replaces existing notes after confirmation', async () => {
-    const services = await renderReview({ notes: [1000, 1500, 3000] });
+    const services = await renderReview({ notes: [1000, 1500, 2000] });
 
     await pressControl('Use as reference');
     await pressControl('Replace');
