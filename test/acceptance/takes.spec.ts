@@ -34,6 +34,9 @@ test('6. Recording a take', async ({ app }) => {
 
 test('7. Replaying a take', async ({ app, player, observer }) => {
   await app.pressButton(/^Take 1, /);
+  // Opening the take replays it once at its own speed.
+  await app.getButton('Pause').waitFor();
+  await app.getButton('Play').waitFor();
   await player.decreaseSpeed(100, 50);
   await observer.clearLogs();
 

@@ -1,5 +1,5 @@
-import { useRouter } from 'expo-router';
-import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { createStore } from 'zustand';
 
 import { useTakeAnalysis } from '../../components/useTakeAnalysis';
@@ -15,6 +15,7 @@ export function ReviewProvider({
 }: PropsWithChildren<ReviewInputs>): ReactNode {
   const { detail, chart, practice, playback } = inputs;
   const router = useRouter();
+  const { autoplay } = useLocalSearchParams<{ autoplay?: string }>();
   const [selectedPassIndex, setSelectedPassIndex] = useState<number | null>(null);
   const [isMirrored, setIsMirrored] = useState(practice.video.mirrored);
   const [isOverlayVisible, setIsOverlayVisible] = useState(true);
@@ -33,6 +34,9 @@ export function ReviewProvider({
     [detail.events],
   );
   const replayer = useTakeReplayer(playback.controller, detail, selectedPassIndex, isMirrored);
+  useEffect(() => {
+    if (autoplay === 'true') replayer?.play();
+  }, [autoplay, replayer]);
   if (replayer === null) return null;
 
   return (

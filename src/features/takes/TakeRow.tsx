@@ -64,7 +64,7 @@ export function TakeRow({ take, chart, onAction }: TakeRowProps): ReactNode {
         {(rowActionProps) => (
           <Pressable
             aria-label={labelParts.filter(Boolean).join(', ')}
-            onPress={() => router.navigate(`/takes/${take.id}`)}
+            onPress={() => router.navigate(`/takes/${take.id}?autoplay=true`)}
             {...rowActionProps}
           >
             <Card style={styles.card}>

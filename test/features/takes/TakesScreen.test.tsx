@@ -127,6 +127,14 @@ test('opens the review of a take', async () => {
   expect(screen.getByLabelText('Mean, late: +10 ms')).toBeOnTheScreen();
 });
 
+test('replays the take that is opened', async () => {
+  const services = await renderTakes([buildChorusTake(10)]);
+
+  await pressControl(/^Take 1/);
+
+  expect(services.nativePlayers[0]).toMatchObject({ isPlaying: true, seekTargetsMs: [10_000] });
+});
+
 test('renames a take', async () => {
   await renderTakes([{}]);
 
