@@ -34,12 +34,12 @@ export function VideoArea({ isFullScreen, onGesture }: VideoAreaProps): ReactNod
         <VideoViewport VideoSurface={VideoSurface} aspectRatio={aspectRatio} mirrored={mirrored}>
           <TapPad onGesture={onGesture} />
           <OffsetLabels subscribeToOffsets={session.subscribeToLiveOffsets} />
+          <TrainerResultLabel />
         </VideoViewport>
       </View>
       {!isFullScreen && <FeedbackRow />}
       <View style={styles.status}>
         {isLoading && <StatusView status="loading" label="Loading video" />}
-        <TrainerResultLabel />
         <Countdown isLarge={isFullScreen} />
       </View>
     </View>

@@ -52,6 +52,14 @@ export function TrainerResultLabel(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  // Below the full-screen top bar and far from the judgement line.
+  container: {
+    position: 'absolute',
+    top: '22%',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
   pill: { maxWidth: '95%', paddingHorizontal: SPACING.lg },
 });
