@@ -7,18 +7,20 @@ import { ListRow } from '../../../ui/ListRow';
 import { Screen } from '../../../ui/Screen';
 import { ScreenHeader } from '../../../ui/ScreenHeader';
 import { SPACING } from '../../../ui/tokens';
+import { useScrollEndStyle } from '../../../ui/useScrollEndStyle';
 import { LICENSED_WORKS } from './licensedWorks';
 import { LicenseSheet } from './LicenseSheet';
 
 export function LicensesScreen(): ReactNode {
+  const scrollEndStyle = useScrollEndStyle();
   const [selectedName, setSelectedName] = useState<string | null>(null);
 
   return (
-    <Screen header={<ScreenHeader title="Licenses" />}>
+    <Screen hasBottomInset={false} header={<ScreenHeader title="Licenses" />}>
       <FlashList
         data={LICENSED_WORKS}
         keyExtractor={({ name }) => name}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={[styles.list, scrollEndStyle]}
         ItemSeparatorComponent={Divider}
         renderItem={({ item: { name, licenseName } }) => (
           <ListRow
