@@ -23,6 +23,7 @@ defineFlow({
       return app.getControl('dialog', 'More');
     },
     'player-mirrored': async ({ app }) => {
+      await app.closeModal();
       await app.getControl('switch', 'Mirror').tap();
       return app.page.getByRole('switch', { name: 'Mirror', checked: true });
     },

@@ -22,7 +22,7 @@ async function startRenderLog(windowSize, buttonNames) {
   for (const buttonName of buttonNames) await pressControl(buttonName);
 
   VideoSurface.mockClear();
-  const controls = [screen.getByLabelText('Tap pad'), ...screen.getAllByRole(/button|switch/)];
+  const controls = screen.getAllByRole(/button|switch/);
   const initialStyles = controls.map(({ props }) => props.style);
   return {
     services,

@@ -172,7 +172,9 @@ describe('full-screen layout', () => {
 
     await pressControl('Play');
 
-    expect(screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel)).toEqual([
+    const buttons = screen.getAllByRole('button');
+    expect(buttons.map(({ props }) => props.accessibilityLabel ?? props['aria-label'])).toEqual([
+      'Tap pad',
       'Pause',
       'Restart',
       'Decrease Speed',
