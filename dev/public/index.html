@@ -25,6 +25,10 @@
       [data-touch-surface] {
         touch-action: none;
       }
+      /* A modal that opens before any input focuses its backdrop. */
+      [aria-hidden='true']:focus-visible {
+        outline: none;
+      }
     </style>
   </head>
   <body>
