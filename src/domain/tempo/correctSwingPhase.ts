@@ -20,7 +20,8 @@ function* findLongNoteTimeMs(features: RhythmFeatures, grid: BeatGrid): SlicedTa
   const gridPhaseBeats = (grid.firstBeatMs - features.startMs) / beatMs;
   const strengths = profile.map((strength, binIndex) => {
     const delayBeats = (binIndex / profile.length - gridPhaseBeats + 1) % 1;
-    return delayBeats >= MIN_SHORT_NOTE_BEATS && delayBeats <= MAX_SHORT_NOTE_BEATS ? strength : 0;
+    const isCandidate = delayBeats >= MIN_SHORT_NOTE_BEATS && delayBeats <= MAX_SHORT_NOTE_BEATS;
+    return isCandidate ? strength : -Infinity;
   });
   return features.startMs + (strengths.indexOf(Math.max(...strengths)) / profile.length) * beatMs;
 }

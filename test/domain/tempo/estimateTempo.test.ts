@@ -65,6 +65,20 @@ test('does not double a slow pulse that has no off-beats', async () => {
   expect(await detectPcmTempo([samples])).toMatchObject({ bpm: 75 });
 });
 
+test('positions the beat on clicks that have silence between them', async () => {
+  const samples = synthesizeSong({
+    bpm: 75,
+    kickGain: 0,
+    chordGain: 0,
+    hiHatOffsetsBeats: [0],
+    firstBeatMs: 800,
+  });
+
+  const estimate = await detectPcmTempo([samples]);
+
+  expect(getGridOffsetVideoMs(estimate, 800, 1)).toEqual(matchTimeMs(0));
+});
+
 test('does not depend on volume', async () => {
   const quietSamples = synthesizeSong().map((sample) => sample / 1000);
 
