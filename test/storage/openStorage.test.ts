@@ -168,3 +168,13 @@ describe('with a database that cannot be used', () => {
     expect(services.database.queryRows('SELECT id FROM takes')).toEqual([['unfinished']]);
   });
 });
+
+test('repeats a failed migration at the next start', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const services = createFakeServices();
+  services.failures.failOnce(/PRAGMA user_version = 1/);
+
+  const results = [await openStorage(services), await openStorage(services)];
+
+  expect(results).toMatchObject([{ status: 'unreadable' }, { status: 'ready' }]);
+});

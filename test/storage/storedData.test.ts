@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 
-import { openStorage } from '../../src/storage/openStorage';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { buildVideoFile } from '../fakes/FakeFile';
 import { openTestStorage } from '../support/storageFixtures';
@@ -113,7 +112,7 @@ describe('a version 1 database', () => {
 
   test('keeps its reference notes', async () => {
     expect(await storage.references.getChart('video-1')).toMatchObject({
-      ranges: [{ startMs: 10_000, endMs: 12_000, sourceTakeId: 'take-1' }],
+      ranges: [{ startMs: 10_000, endMs: 12_000, sourceTakeId: 'take-1', sourcePassIndex: 1 }],
       notes: [
         { type: 'flick', videoTimeMs: 11_000, durationMs: 60, x: 0.25, y: 0.8, isSnapped: true },
       ],
@@ -164,15 +163,4 @@ describe('a version 1 database', () => {
   test('has its pending deletion completed', () => {
     expect(services.fileStore.listDocumentPaths()).toEqual(['videos/video-1.mp4']);
   });
-});
-
-test('a failed migration is repeated at the next start', async () => {
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
-  const services = await createVersion1Services();
-  services.failures.failOnce(/PRAGMA user_version = 2/);
-  expect(await openStorage(services)).toEqual({ status: 'unreadable' });
-
-  const { storage } = await openTestStorage(services);
-
-  expect(await storage.takes.listTakes('video-1')).toMatchObject([{ name: 'Slow run' }]);
 });

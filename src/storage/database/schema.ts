@@ -141,7 +141,7 @@ export const referenceRanges = sqliteTable(
     startMs: real().notNull(),
     endMs: real().notNull(),
     sourceTakeId: text().references(() => takes.id, { onDelete: 'set null' }),
-    sourcePassIndex: integer().notNull().default(0),
+    sourcePassIndex: integer().notNull(),
   },
   (table) => [index('reference_ranges_by_video').on(table.videoId, table.startMs)],
 );

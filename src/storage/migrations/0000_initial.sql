@@ -66,6 +66,7 @@ CREATE TABLE `reference_ranges` (
 	`start_ms` real NOT NULL,
 	`end_ms` real NOT NULL,
 	`source_take_id` text,
+	`source_pass_index` integer NOT NULL,
 	FOREIGN KEY (`video_id`) REFERENCES `videos`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`source_take_id`) REFERENCES `takes`(`id`) ON UPDATE no action ON DELETE set null
 );
@@ -106,6 +107,7 @@ CREATE TABLE `takes` (
 	`latency_profile` text,
 	`event_count` integer NOT NULL,
 	`summary` text NOT NULL,
+	`has_stale_summary` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`video_id`) REFERENCES `videos`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint

@@ -1,1 +1,0 @@
-ALTER TABLE `takes` ADD `has_stale_summary` integer DEFAULT false NOT NULL;

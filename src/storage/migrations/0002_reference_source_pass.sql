@@ -1,1 +1,0 @@
-ALTER TABLE `reference_ranges` ADD `source_pass_index` integer DEFAULT 0 NOT NULL;
