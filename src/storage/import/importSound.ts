@@ -13,7 +13,9 @@ import { commitFiles } from './commitFiles';
 import { getSoundExtension } from './getSoundExtension';
 
 /** The output rate of most phones, so that loading the stored sound rarely resamples it. */
-const STORED_SAMPLE_RATE_HZ = 48_000;
+const FULL_SAMPLE_RATE_HZ = 48_000;
+/** A longer source is decoded at half the rate, which halves the peak memory at the limit. */
+const MAX_FULL_RATE_DURATION_MS = MAX_SOUND_SOURCE_DURATION_MS / 2;
 
 export type SoundImportResult =
   | { status: 'imported'; sound: CustomSound; isShortened: boolean }
@@ -42,7 +44,9 @@ export async function importSound(
     if (sourceDurationMs === null) return { status: 'unreadable' };
     if (sourceDurationMs > MAX_SOUND_SOURCE_DURATION_MS) return { status: 'tooLong' };
 
-    const sourceAudio = await audioDevice.decodePcm(sourceUri, STORED_SAMPLE_RATE_HZ);
+    const sampleRateHz =
+      sourceDurationMs > MAX_FULL_RATE_DURATION_MS ? FULL_SAMPLE_RATE_HZ / 2 : FULL_SAMPLE_RATE_HZ;
+    const sourceAudio = await audioDevice.decodePcm(sourceUri, sampleRateHz);
     if (sourceAudio === null) return { status: 'unreadable' };
     const trimmed = await runInTimeSlices(trimSound(sourceAudio), {
       getHostTimeMs: () => hostClock.getHostTimeMs(),

@@ -41,6 +41,19 @@ test('decodes a file without an extension under the extension of its MIME type',
   expect(decodedUris).toEqual([expect.stringMatching(/\.m4a$/)]);
 });
 
+test.each([
+  { durationS: 450, sampleRateHz: 48_000 },
+  { durationS: 451, sampleRateHz: 24_000 },
+])('decodes a source of $durationS s at $sampleRateHz Hz', async ({ durationS, sampleRateHz }) => {
+  const { services, storage } = await openTestStorage();
+  const decodePcm = jest.spyOn(services.audioDevice, 'decodePcm').mockResolvedValue(null);
+  const file = buildConstantSoundFile(durationS, 0.5);
+
+  await importSound(services, storage, services.soundPicker.createPickedSound('a.wav', file, null));
+
+  expect(decodePcm).toHaveBeenCalledWith(expect.any(String), sampleRateHz);
+});
+
 test('does not decode a source over 15 minutes', async () => {
   expect((await importFile(buildConstantSoundFile(901, 0.5))).decodedUris).toEqual([]);
 });
