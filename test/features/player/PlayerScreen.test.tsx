@@ -299,6 +299,23 @@ describe('lifecycle', () => {
     expect(services.system.keepAwakeCount).toBe(0);
   });
 
+  test.each([
+    { delayMs: 150, hasLeft: false },
+    { delayMs: 300, hasLeft: true },
+  ])(
+    'Back $delayMs ms after Pause leaves the full screen: $hasLeft',
+    async ({ delayMs, hasLeft }) => {
+      const { services, nativePlayer } = await renderPlayer({}, LANDSCAPE_SIZE);
+      await pressControl('Play');
+      await pressControl('Pause');
+      await advanceTime(services, delayMs);
+
+      await pressControl('Back');
+
+      expect(nativePlayer.isReleased).toBe(hasLeft);
+    },
+  );
+
   test('reaches the takes of a video whose file is missing', async () => {
     const fixture = await createPlayerFixture();
     const { fileStore } = fixture.services;

@@ -12,6 +12,7 @@ import { getOverlayWidthClass } from './getOverlayWidthClass';
 import { PausedTopBar } from './PausedTopBar';
 import { PlayingTopBar } from './PlayingTopBar';
 import { ProgressLine } from './ProgressLine';
+import { useGuardedGoBack } from './useGuardedGoBack';
 
 const MIN_FULL_GUTTER_SCREEN_PT = 375;
 
@@ -23,6 +24,7 @@ export function OverlayControls(): ReactNode {
   const isRecording = useIsRecording();
   const isTipVisible = useIsTipVisible();
   const { status } = useRecordingState();
+  const goBack = useGuardedGoBack();
   const [isCollapsed, setIsCollapsed] = useState(false);
 
   const gutterPt = Math.min(width, height) < MIN_FULL_GUTTER_SCREEN_PT ? SPACING.sm : GUTTER_PT;
@@ -46,7 +48,7 @@ export function OverlayControls(): ReactNode {
   }
   return (
     <View style={[styles.overlay, padding]}>
-      <PausedTopBar widthClass={widthClass} />
+      <PausedTopBar widthClass={widthClass} onBack={goBack} />
       <View style={styles.bottom}>
         {isTipVisible && !isCollapsed && <PracticeTip isLarge={widthClass === 'extraWide'} />}
         {isCollapsed ? (

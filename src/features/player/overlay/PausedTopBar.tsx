@@ -8,7 +8,6 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
-import { useGoBack } from '../../../ui/useGoBack';
 import { MirrorControl } from '../controls/MirrorControl';
 import { SpeedControl } from '../controls/SpeedControl';
 import { usePlayer, usePractice } from '../usePlayer';
@@ -18,9 +17,13 @@ import { MetronomePill } from './MetronomePill';
 import { overlayStyles } from './overlayStyles';
 import { PillButton } from './PillButton';
 
-export function PausedTopBar({ widthClass }: { widthClass: OverlayWidthClass }): ReactNode {
+interface PausedTopBarProps {
+  widthClass: OverlayWidthClass;
+  onBack: () => void;
+}
+
+export function PausedTopBar({ widthClass, onBack }: PausedTopBarProps): ReactNode {
   const { openSheet } = usePlayer();
-  const goBack = useGoBack();
   const { takeCountText, openTakes } = useTakesLink();
   const title = usePractice(({ video }) => video.title);
   const { pill, row, shrinkable, trailing } = overlayStyles;
@@ -36,7 +39,7 @@ export function PausedTopBar({ widthClass }: { widthClass: OverlayWidthClass }):
     <>
       <View style={row}>
         <View style={[pill, shrinkable]}>
-          <IconButton icon={ChevronLeft} label="Back" variant="plain" onPress={goBack} />
+          <IconButton icon={ChevronLeft} label="Back" variant="plain" onPress={onBack} />
           {widthClass !== 'medium' && (
             <Text role="heading" weight="semibold" isCompact style={styles.title}>
               {title}
