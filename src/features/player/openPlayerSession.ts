@@ -52,12 +52,21 @@ export function openPlayerSession(
     applySettings();
   }
 
+  async function analyzeAudio(): Promise<void> {
+    try {
+      await audioAnalyzer.analyzeVideo(video);
+    } catch (error) {
+      // The analysis outlives the Player, and fails if the user deletes the video meanwhile.
+      if ((await storage.videos.getVideo(video.id)) !== null) throw error;
+    }
+  }
+
   async function loadVideo(): Promise<void> {
     const { controller } = session;
     await controller.load(services.fileStore.getUri(video.fileUri), video.durationMs);
     if (!controller.isReady) return;
     if (getActiveLoopRange(video) !== null) controller.seekToStart();
-    audioAnalyzer.analyzeVideo(video).catch(reportSaveError);
+    analyzeAudio().catch(reportSaveError);
   }
 
   const unsubscribes = [
