@@ -1,4 +1,5 @@
 import { openStorage } from '../../src/storage/openStorage';
+import { createFakeServices } from '../fakes/createFakeServices';
 import { buildVideoFile } from '../fakes/FakeFile';
 import { VIDEO_ID } from '../support/buildVideo';
 import {
