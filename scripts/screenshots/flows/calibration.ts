@@ -78,5 +78,10 @@ defineFlow({
       await app.pressButton('Adjust by hand');
       return app.getText(/^Correct \d+ earlier takes/);
     },
+    'calibration-unsaved': async ({ app }) => {
+      await app.pressButton('Increase Tap delay');
+      await app.pressButton('Back');
+      return app.getText('Leave without saving?');
+    },
   },
 });

@@ -35,6 +35,12 @@ export function CalibrationIntro({ onStart, onAdjust }: CalibrationIntroProps): 
 
   return (
     <FormLayout
+      instructions={
+        <Instructions
+          title="What are you listening on?"
+          message="Speakers and headphones each add their own delay, which makes good taps look late. Measure it once and your takes leave it out."
+        />
+      }
       actions={[
         { label: 'Start calibration', onPress: onStart },
         {
@@ -43,10 +49,6 @@ export function CalibrationIntro({ onStart, onAdjust }: CalibrationIntroProps): 
         },
       ]}
     >
-      <Instructions
-        title="What are you listening on?"
-        message="Speakers and headphones each add their own delay, which makes good taps look late. Measure it once and your takes leave it out."
-      />
       <Card isList role="radiogroup" aria-label="Sound output">
         {AUDIO_ROUTES.map((route) => (
           <ListRow

@@ -19,10 +19,7 @@ export function CalibrationScreen(): ReactNode {
   const isLandscape = useIsLandscape();
 
   return (
-    <Screen
-      header={<ScreenHeader title="Calibrate timing" />}
-      isFullWidth={isLandscape && stage.name === 'measuring'}
-    >
+    <Screen header={<ScreenHeader title="Calibrate timing" />} isFullWidth={isLandscape}>
       {stage.name === 'intro' && (
         <CalibrationIntro
           onStart={() => setStage({ name: 'measuring' })}

@@ -24,7 +24,7 @@ export function LatencyField({
   const { formatMs } = useFormatter();
   return (
     <Card style={styles.card}>
-      <View>
+      <View style={styles.text}>
         <Text variant="row" weight="medium">
           {label}
         </Text>
@@ -38,11 +38,14 @@ export function LatencyField({
         isAtMin={latencyMs <= MIN_LATENCY_MS}
         isAtMax={latencyMs >= MAX_LATENCY_MS}
         onStep={(direction) => onChange(latencyMs + direction)}
+        style={styles.stepper}
       />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: 260, justifyContent: 'space-between', gap: SPACING.sm },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
+  stepper: { flexGrow: 1, flexBasis: 160 },
 });

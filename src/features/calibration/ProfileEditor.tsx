@@ -62,58 +62,62 @@ export function ProfileEditor({
   }, [isSaved]);
 
   return (
-    <FormLayout
-      actions={[
-        {
-          label: 'Save',
-          isBusy: saveMutation.isPending || isSaved,
-          onPress: () => saveMutation.mutate(),
-        },
-      ]}
-    >
-      <Instructions
-        title={`${routeLabel} timing`}
-        message={
-          isMeasured
-            ? 'Here’s what your taps measured. Save it to use it for new takes.'
-            : 'Hold − or + to move faster. Changes apply to new takes.'
+    <>
+      <FormLayout
+        instructions={
+          <Instructions
+            title={`${routeLabel} timing`}
+            message={
+              isMeasured
+                ? 'Here’s what your taps measured. Save it to use it for new takes.'
+                : 'Hold − or + to move faster. Changes apply to new takes.'
+            }
+          />
         }
-      />
-      <View style={styles.cards}>
-        <LatencyField
-          label="Tap delay"
-          description="Taken off every tap. Raise it if good taps still read late."
-          latencyMs={profile.inputLatencyMs}
-          onChange={(inputLatencyMs) => setProfile({ ...profile, inputLatencyMs })}
-        />
-        <LatencyField
-          label="Sound delay"
-          description="The metronome plays this much earlier. Raise it if the clicks trail the music."
-          latencyMs={profile.outputLatencyMs}
-          onChange={(outputLatencyMs) => setProfile({ ...profile, outputLatencyMs })}
-        />
-        {uncalibratedTakeCount > 0 && (
-          <ToggleCard
-            title={`Correct ${formatCount(uncalibratedTakeCount, 'earlier take')}`}
-            description={`Takes the tap delay off what you recorded on ${routeLabel} before calibrating.`}
-            isOn={shouldCorrectTakes}
-            onChange={setShouldCorrectTakes}
+        actions={[
+          {
+            label: 'Save',
+            isBusy: saveMutation.isPending || isSaved,
+            onPress: () => saveMutation.mutate(),
+          },
+        ]}
+      >
+        <View style={styles.cards}>
+          <LatencyField
+            label="Tap delay"
+            description="Taken off every tap. Raise it if good taps still read late."
+            latencyMs={profile.inputLatencyMs}
+            onChange={(inputLatencyMs) => setProfile({ ...profile, inputLatencyMs })}
           />
-        )}
-        {hasHighOutputLatency(profile) && (
-          <ToggleCard
-            title="Mute live tap sounds"
-            description="They can’t be played early, so with this delay you’d hear them late."
-            isOn={shouldMute}
-            onChange={setShouldMute}
+          <LatencyField
+            label="Sound delay"
+            description="The metronome plays this much earlier. Raise it if the clicks trail the music."
+            latencyMs={profile.outputLatencyMs}
+            onChange={(outputLatencyMs) => setProfile({ ...profile, outputLatencyMs })}
           />
-        )}
-      </View>
+          {uncalibratedTakeCount > 0 && (
+            <ToggleCard
+              title={`Correct ${formatCount(uncalibratedTakeCount, 'earlier take')}`}
+              description={`Takes the tap delay off what you recorded on ${routeLabel} before calibrating.`}
+              isOn={shouldCorrectTakes}
+              onChange={setShouldCorrectTakes}
+            />
+          )}
+          {hasHighOutputLatency(profile) && (
+            <ToggleCard
+              title="Mute live tap sounds"
+              description="They can’t be played early, so with this delay you’d hear them late."
+              isOn={shouldMute}
+              onChange={setShouldMute}
+            />
+          )}
+        </View>
+      </FormLayout>
       <DiscardGuard hasUnsavedValues={(isMeasured || isAdjusted) && !isSaved} />
-    </FormLayout>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  cards: { gap: SPACING.md },
 });

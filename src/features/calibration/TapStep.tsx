@@ -47,50 +47,52 @@ export function TapStep({ route, inputLatencyMs, onComplete }: TapStepProps): Re
   }
 
   return (
-    <TapStepLayout
-      instructions={
-        <>
-          <View style={styles.progressRow}>
-            <Badge
-              icon={AUDIO_ROUTE_ICONS[route]}
-              label={AUDIO_ROUTE_LABELS[route]}
-              variant="raised"
-              size="medium"
-            />
-            <Text variant="label" color={COLORS.textTertiary}>
-              {source === 'video' ? 'Step 1 of 2' : 'Step 2 of 2'}
-            </Text>
-          </View>
-          <Instructions title={title} message={message} />
-          <DiscardGuard hasUnsavedValues={source === 'metronome' || status === 'complete'} />
-        </>
-      }
-      pad={
-        <CalibrationPad
-          tapCount={tapCount}
-          hint={padHint}
-          onTap={(hostTimeMs) => session.addTap(hostTimeMs)}
-        />
-      }
-      statistics={
-        <Card>
-          <StatRow>
-            <Stat
-              label={status === 'complete' ? RESULT_LABELS[source] : 'Delay so far'}
-              value={estimate ? formatMs(latencyMs) : '–'}
-            />
-            <Stat label="Margin" value={estimate ? `±${formatMs(estimate.marginMs)}` : '–'} />
-          </StatRow>
-        </Card>
-      }
-      action={
-        <Button
-          label={actionLabel}
-          variant={isPlaying ? 'secondary' : 'primary'}
-          onPress={runAction}
-        />
-      }
-    />
+    <>
+      <TapStepLayout
+        instructions={
+          <>
+            <View style={styles.progressRow}>
+              <Badge
+                icon={AUDIO_ROUTE_ICONS[route]}
+                label={AUDIO_ROUTE_LABELS[route]}
+                variant="raised"
+                size="medium"
+              />
+              <Text variant="label" color={COLORS.textTertiary}>
+                {source === 'video' ? 'Step 1 of 2' : 'Step 2 of 2'}
+              </Text>
+            </View>
+            <Instructions title={title} message={message} />
+          </>
+        }
+        pad={
+          <CalibrationPad
+            tapCount={tapCount}
+            hint={padHint}
+            onTap={(hostTimeMs) => session.addTap(hostTimeMs)}
+          />
+        }
+        statistics={
+          <Card>
+            <StatRow>
+              <Stat
+                label={status === 'complete' ? RESULT_LABELS[source] : 'Delay so far'}
+                value={estimate ? formatMs(latencyMs) : '–'}
+              />
+              <Stat label="Margin" value={estimate ? `±${formatMs(estimate.marginMs)}` : '–'} />
+            </StatRow>
+          </Card>
+        }
+        action={
+          <Button
+            label={actionLabel}
+            variant={isPlaying ? 'secondary' : 'primary'}
+            onPress={runAction}
+          />
+        }
+      />
+      <DiscardGuard hasUnsavedValues={source === 'metronome' || status === 'complete'} />
+    </>
   );
 }
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
@@ -14,7 +13,7 @@ interface ToggleCardProps {
 
 export function ToggleCard({ title, description, isOn, onChange }: ToggleCardProps): ReactNode {
   return (
-    <Card isList style={styles.card}>
+    <Card isList>
       <ListRow
         title={title}
         subtitle={description}
@@ -23,7 +22,3 @@ export function ToggleCard({ title, description, isOn, onChange }: ToggleCardPro
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { width: '100%' },
-});

@@ -88,6 +88,7 @@ export class CalibrationSession {
 
   private finishMeasurement(outcome: CalibrationOutcome): void {
     this.stopClicks();
-    this.stateStore.setState({ status: outcome });
+    const state = outcome === 'complete' ? this.stateStore.getState() : INITIAL_STATE;
+    this.stateStore.setState({ ...state, status: outcome });
   }
 }
