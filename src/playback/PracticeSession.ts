@@ -48,6 +48,7 @@ export class PracticeSession {
   readonly controller: PlaybackController;
   readonly recording: RecordingController;
   readonly subscribeToLiveOffsets: LiveOffsetMeter['subscribe'];
+  readonly getRecentLiveOffsets: LiveOffsetMeter['getRecentOffsets'];
   readonly subscribeToTrainerResults = this.trainerResultEmitter.subscribe;
 
   constructor(private readonly options: PracticeSessionOptions) {
@@ -62,6 +63,7 @@ export class PracticeSession {
     });
     this.offsetMeter = new LiveOffsetMeter(controller.clock);
     this.subscribeToLiveOffsets = this.offsetMeter.subscribe;
+    this.getRecentLiveOffsets = this.offsetMeter.getRecentOffsets;
     this.recording = new RecordingController({
       services,
       controller,

@@ -32,11 +32,14 @@ export class LiveOffsetMeter {
   private readonly emitter = new Emitter<LiveOffset>();
   private readonly timeline: PassTimeline;
   private readonly matchers = new WeakMap<TimelinePass, LiveNoteMatcher>();
+  private recentOffsets: readonly LiveOffset[] = [];
   private recentTapTimesMs: number[] = [];
   /** The latest subdivision that fitted, which outlasts a run of loose taps. */
   private detectedSubdivision: Subdivision | null = null;
 
   readonly subscribe = this.emitter.subscribe;
+  /** Oldest first. Restores a view that remounts, as the meter does on rotation. */
+  readonly getRecentOffsets = (): readonly LiveOffset[] => this.recentOffsets;
 
   constructor(videoClock: VideoClock) {
     this.timeline = new PassTimeline(videoClock);
@@ -54,7 +57,10 @@ export class LiveOffsetMeter {
     const offsetRealMs =
       this.getMatcher(pass).matchTap(settings.chart, tap) ??
       this.measureGridOffsetRealMs(videoTimeMs, pass.speedPct, settings);
-    if (offsetRealMs !== null) this.emitter.emit({ offsetRealMs, x, y });
+    if (offsetRealMs === null) return;
+    const offset = { offsetRealMs, x, y };
+    this.recentOffsets = [...this.recentOffsets, offset].slice(-RECENT_TAP_COUNT);
+    this.emitter.emit(offset);
   }
 
   dispose(): void {

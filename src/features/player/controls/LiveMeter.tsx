@@ -12,11 +12,12 @@ interface LiveMeterProps {
 
 /** Shows the early/late meter only when it is of use, because over the video it hides notes. */
 export function LiveMeter({ isOverVideo, isCovered = false }: LiveMeterProps): ReactNode {
-  const { subscribeToLiveOffsets } = usePlayer().session;
+  const { getRecentLiveOffsets, subscribeToLiveOffsets } = usePlayer().session;
   const isPlaying = useIsPlaying();
   const isRecording = useRecordingState().status === 'recording';
   const hasBpm = usePractice((data) => selectTempoSettings(data).bpm !== null);
-  const [hasOffset, setHasOffset] = useState(false);
+  const [initialOffsets] = useState(getRecentLiveOffsets);
+  const [hasOffset, setHasOffset] = useState(initialOffsets.length > 0);
 
   useEffect(() => subscribeToLiveOffsets(() => setHasOffset(true)), [subscribeToLiveOffsets]);
 
@@ -28,7 +29,11 @@ export function LiveMeter({ isOverVideo, isCovered = false }: LiveMeterProps): R
   // The meter stays mounted while hidden, so that it receives the first tap.
   return (
     <View aria-hidden={!isVisible} style={[styles.meter, !isVisible && styles.hidden]}>
-      <OffsetMeter subscribeToOffsets={subscribeToLiveOffsets} isOverVideo={isOverVideo} />
+      <OffsetMeter
+        initialOffsets={initialOffsets}
+        subscribeToOffsets={subscribeToLiveOffsets}
+        isOverVideo={isOverVideo}
+      />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { ON_TIME_WINDOW_MS } from '../../../domain/analysis/eventOffset';
 import { clamp } from '../../../domain/clamp';
 import { getMean } from '../../../domain/statistics';
+import type { LiveOffset } from '../../../playback/feedback/LiveOffsetMeter';
 import { getOffsetColor } from '../../../ui/offsetAppearance';
 import { Text } from '../../../ui/Text';
 import { COLORS, MIN_TOUCH_TARGET_PT, OVER_VIDEO_STYLE, RADII, SPACING } from '../../../ui/tokens';
@@ -17,6 +18,7 @@ const MAX_OFFSET_REAL_MS = 60;
 const TRACK_HEIGHT_PT = 4;
 
 interface OffsetMeterProps {
+  initialOffsets: readonly LiveOffset[];
   subscribeToOffsets: SubscribeToOffsets;
   isOverVideo?: boolean;
 }
@@ -49,11 +51,12 @@ const TrackGradient = memo(function TrackGradient(): ReactNode {
 
 /** Marks the latest taps between Early and Late. Touches pass through to the pad. */
 export function OffsetMeter({
+  initialOffsets,
   subscribeToOffsets,
   isOverVideo = false,
 }: OffsetMeterProps): ReactNode {
   const { formatOffset } = useFormatter();
-  const offsets = useRecentOffsets(subscribeToOffsets, TICK_COUNT);
+  const offsets = useRecentOffsets(subscribeToOffsets, TICK_COUNT, initialOffsets);
   const meanRealMs = getMean(offsets.map(({ offsetRealMs }) => offsetRealMs));
 
   return (

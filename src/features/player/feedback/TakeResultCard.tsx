@@ -12,7 +12,7 @@ import { useDismissalAction } from '../../../ui/useDismissalAction';
 import { usePractice } from '../usePlayer';
 import { TakeResultContent, type TakeResultActions } from './TakeResultContent';
 
-const CARD_WIDTH_PT = 480;
+const CARD_WIDTH_PT = 560;
 
 interface TakeResultCardProps {
   /** Null hides the card. */

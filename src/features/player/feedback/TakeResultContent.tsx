@@ -1,3 +1,4 @@
+import Headphones from 'lucide-react-native/icons/headphones';
 import type { ReactNode } from 'react';
 
 import { useTakeAnalysis } from '../../../components/useTakeAnalysis';
@@ -6,12 +7,17 @@ import type { ReferenceChart } from '../../../domain/referenceChart';
 import type { TakeDetail } from '../../../domain/take';
 import { selectTempoSettings } from '../../../state/practiceStore';
 import { useTakeListQuery } from '../../../state/queries';
+import type { ButtonProps } from '../../../ui/Button';
 import { ButtonGroup } from '../../../ui/ButtonGroup';
+import { ListRow } from '../../../ui/ListRow';
 import { useFormatter } from '../../../ui/useFormatter';
+import { useIsLandscape } from '../../../ui/useIsLandscape';
 import { usePractice } from '../usePlayer';
-import { CalibrationOffer } from './CalibrationOffer';
 import { describeTakeResult } from './describeTakeResult';
 import { TakeResultSummary } from './TakeResultSummary';
+import { useCalibrationOffer } from './useCalibrationOffer';
+
+const CALIBRATE_LABEL = 'Calibrate timing';
 
 export interface TakeResultActions {
   onCalibrate: () => void;
@@ -33,6 +39,8 @@ export function TakeResultContent({
 }: TakeResultContentProps): ReactNode {
   const { take } = detail;
   const formatter = useFormatter();
+  const isLandscape = useIsLandscape();
+  const isCalibrationOffered = useCalibrationOffer();
   const isTrainerEnabled = usePractice(({ video }) => video.speedTrainer.isEnabled);
   const { data: videoTakes } = useTakeListQuery(take.videoId);
   const isGridAligned = usePractice((data) => selectTempoSettings(data).isGridAligned);
@@ -46,20 +54,31 @@ export function TakeResultContent({
   const nextSpeedPct = isTrainerEnabled ? null : result.nextSpeedPct;
   const againLabel =
     nextSpeedPct === null ? 'Again' : `Again at ${formatter.formatPercent(nextSpeedPct)}`;
+  const actions: ButtonProps[] = [
+    { label: 'Review', variant: 'secondary', onPress: onReview },
+    { label: againLabel, variant: 'primary', onPress: () => onAgain(nextSpeedPct) },
+  ];
+  // A phone in landscape has no height for another row.
+  if (isCalibrationOffered && isLandscape) {
+    actions.unshift({ label: CALIBRATE_LABEL, variant: 'secondary', onPress: onCalibrate });
+  }
+
   return (
     <>
       <TakeResultSummary
         {...result}
         isPersonalBest={videoTakes !== undefined && isPersonalBest(take, videoTakes)}
       />
-      <CalibrationOffer onPress={onCalibrate} />
-      <ButtonGroup
-        direction="row"
-        actions={[
-          { label: 'Review', variant: 'secondary', onPress: onReview },
-          { label: againLabel, variant: 'primary', onPress: () => onAgain(nextSpeedPct) },
-        ]}
-      />
+      {isCalibrationOffered && !isLandscape && (
+        <ListRow
+          icon={Headphones}
+          title={CALIBRATE_LABEL}
+          subtitle="Take your phone’s delay out of your results"
+          hasChevron
+          onPress={onCalibrate}
+        />
+      )}
+      <ButtonGroup direction="row" actions={actions} />
     </>
   );
 }

@@ -8,7 +8,10 @@ import { Stat } from '../../../ui/Stat';
 import { StatRow } from '../../../ui/StatRow';
 import { Text } from '../../../ui/Text';
 import { COLORS, MAX_COMPACT_FONT_SCALE, SPACING } from '../../../ui/tokens';
+import { useIsLandscape } from '../../../ui/useIsLandscape';
 import type { TakeResultDescription } from './describeTakeResult';
+
+const MAX_PORTRAIT_COLUMN_COUNT = 3;
 
 export function TakeResultSummary({
   title,
@@ -17,7 +20,7 @@ export function TakeResultSummary({
   analysis,
   isPersonalBest,
 }: TakeResultDescription & { isPersonalBest: boolean }): ReactNode {
-  const statViews = stats.map((stat) => <Stat key={stat.label} {...stat} />);
+  const hasTwoColumns = !useIsLandscape() && stats.length > MAX_PORTRAIT_COLUMN_COUNT;
 
   return (
     <View style={styles.summary}>
@@ -28,13 +31,11 @@ export function TakeResultSummary({
         {isPersonalBest && <Badge icon={Star} label="Your best" />}
       </View>
       <StatRow>
-        {statViews.slice(0, 2)}
-        {/* The remaining figures wrap together, so four become two rows of two. */}
-        {stats.length > 2 && (
-          <View style={[styles.statGroup, { flexGrow: stats.length - 2 }]}>
-            <StatRow>{statViews.slice(2)}</StatRow>
+        {stats.map((stat) => (
+          <View key={stat.label} style={[styles.stat, hasTwoColumns && styles.halfWidthStat]}>
+            <Stat {...stat} />
           </View>
-        )}
+        ))}
       </StatRow>
       {analysis.offsets.length > 0 && <OffsetStrip analysis={analysis} />}
       {captions.length > 0 && (
@@ -48,7 +49,8 @@ export function TakeResultSummary({
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.md },
-  statGroup: { maxWidth: '100%' },
+  stat: { flexGrow: 1 },
+  halfWidthStat: { minWidth: '45%' },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -11,8 +11,14 @@ export interface RecentOffset extends LiveOffset {
 }
 
 /** Returns the latest offsets, oldest first. Each tap re-renders the caller, so call it in a leaf. */
-export function useRecentOffsets(subscribe: SubscribeToOffsets, maxCount: number): RecentOffset[] {
-  const [offsets, setOffsets] = useState<RecentOffset[]>([]);
+export function useRecentOffsets(
+  subscribe: SubscribeToOffsets,
+  maxCount: number,
+  initialOffsets: readonly LiveOffset[] = [],
+): RecentOffset[] {
+  const [offsets, setOffsets] = useState(() =>
+    initialOffsets.slice(-maxCount).map((offset, slotIndex) => ({ ...offset, slotIndex })),
+  );
 
   useEffect(
     () =>

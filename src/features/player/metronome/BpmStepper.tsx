@@ -21,12 +21,15 @@ interface BpmStepperProps {
 }
 
 const PENCIL_SIZE_PT = 14;
+/** A longer value pushes the pencil under the plus button on a 320 pt screen. */
+const MAX_HERO_CHARACTER_COUNT = 5;
 
 /** The first step sets the default BPM while `bpm` is null. Pressing the value opens the keypad. */
 export function BpmStepper({ bpm, onChange }: BpmStepperProps): ReactNode {
   const { formatBpm, formatNumber } = useFormatter();
   const defaultBpm = usePreferences(({ settings }) => settings.defaultBpm);
   const [isTyping, setIsTyping] = useState(false);
+  const valueText = bpm === null ? 'BPM' : formatNumber(bpm);
 
   function stepBpm(direction: number): void {
     onChange(bpm === null ? defaultBpm : clamp(roundBpm(bpm + direction), MIN_BPM, MAX_BPM));
@@ -51,8 +54,9 @@ export function BpmStepper({ bpm, onChange }: BpmStepperProps): ReactNode {
           color={bpm === null ? COLORS.textTertiary : COLORS.textPrimary}
           isCompact
           maxFontSizeMultiplier={1}
+          style={valueText.length > MAX_HERO_CHARACTER_COUNT && styles.longValue}
         >
-          {bpm === null ? 'BPM' : formatNumber(bpm)}
+          {valueText}
         </Text>
         <View style={styles.pencil}>
           <Icon icon={Pencil} sizePt={PENCIL_SIZE_PT} />
@@ -79,6 +83,7 @@ export function BpmStepper({ bpm, onChange }: BpmStepperProps): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginTop: SPACING.xs },
   value: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  longValue: { fontSize: 44 },
   // The negative margin keeps the number centered.
   pencil: { marginLeft: SPACING.sm, marginRight: -PENCIL_SIZE_PT - SPACING.sm },
 });

@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { VIDEO_ID } from '../../../support/buildVideo';
 import { tapPad } from '../../../support/padTouches';
 import { pressControl } from '../../../support/pressControl';
 import { advanceTime } from '../../../support/renderApp';
+import { LANDSCAPE_SIZE, setWindowSize } from '../../../support/setWindowSize';
 import { buildReferenceChart } from '../../../support/takeBuilders';
 import { createPlayerFixture, openPlayer, renderPlayer } from '../renderPlayer';
 
@@ -42,6 +43,15 @@ describe('a tap 25 ms before the beat', () => {
     const { services } = await renderPlayer({ bpm: 120, subdivision: 1 });
 
     await recordTapAt(services, 5975);
+
+    expect(screen.getByRole('img', { name: /^Timing meter: 2\d ms early$/ })).toBeOnTheScreen();
+  });
+
+  test('stays on the meter after a rotation', async () => {
+    const { services } = await renderPlayer({ bpm: 120, subdivision: 1 });
+    await recordTapAt(services, 5975);
+
+    await act(() => setWindowSize(LANDSCAPE_SIZE));
 
     expect(screen.getByRole('img', { name: /^Timing meter: 2\d ms early$/ })).toBeOnTheScreen();
   });
