@@ -20,14 +20,18 @@ declare global {
 /** An init script that logs the seeks and positions of video elements. It runs in the page. */
 export function observeVideo(): void {
   const SAMPLE_INTERVAL_MS = 10;
+  const MAX_READ_DURATION_MS = 1;
   const { prototype } = HTMLMediaElement;
   let intervalId: number | undefined;
   window.observedSeeks = [];
   window.videoSamples = [];
 
-  function samplePosition({ paused, seeking, currentTime, playbackRate }: HTMLMediaElement): void {
-    if (paused || seeking) return;
-    const unixTimeMs = performance.timeOrigin + performance.now();
+  function samplePosition(video: HTMLMediaElement): void {
+    const hostTimeMs = performance.now();
+    const { paused, seeking, currentTime, playbackRate } = video;
+    // If the thread was preempted during the read, the position's time is unknown.
+    if (paused || seeking || performance.now() - hostTimeMs > MAX_READ_DURATION_MS) return;
+    const unixTimeMs = performance.timeOrigin + hostTimeMs;
     window.videoSamples.push({ unixTimeMs, videoTimeMs: currentTime * 1000, playbackRate });
   }
 
