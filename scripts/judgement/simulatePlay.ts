@@ -2,6 +2,7 @@ import { getBeatTimeMs, type BeatGrid } from '../../src/domain/beatGrid';
 import type { ReferenceChart, ReferenceNote } from '../../src/domain/referenceChart';
 import { convertToVideoMs } from '../../src/domain/speed';
 import type { TakeDetail, TapEvent } from '../../src/domain/take';
+import { compareByVideoTime } from '../../src/domain/timedItems';
 import type { TimeRange } from '../../src/domain/timeRange';
 import {
   buildReferenceChart,
@@ -67,9 +68,7 @@ export function buildLoopedTake(
     take: { startMs, endMs, speedPct, loopStartS: startMs / 1000, loopEndS: endMs / 1000 },
     passes: passTaps.map((_, passIndex) => buildTakePass({ passIndex, startMs, endMs, speedPct })),
     events: passTaps.flatMap((taps, passIndex) =>
-      taps
-        .map((tap) => ({ ...tap, passIndex }))
-        .sort((left, right) => left.videoTimeMs - right.videoTimeMs),
+      taps.map((tap) => ({ ...tap, passIndex })).sort(compareByVideoTime),
     ),
   });
 }

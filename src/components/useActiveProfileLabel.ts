@@ -1,4 +1,4 @@
-import { selectActiveLatencyProfile } from '../state/preferencesStore';
+import { selectActiveLatencyProfile } from '../domain/settings';
 import { usePreferences } from '../state/usePreferences';
 import { AUDIO_ROUTE_LABELS } from '../ui/audioRouteAppearance';
 import { useFormatter } from '../ui/useFormatter';

@@ -1,4 +1,5 @@
 import { buildPhaseBins, scoreSubdivision } from './subdivisionScore';
+import { MS_PER_MINUTE } from './timeUnits';
 
 export interface BeatGrid {
   bpm: number;
@@ -19,8 +20,6 @@ const MIN_SUBDIVISION_SCORE = 6;
 const MIN_SUBDIVISION_SCORE_PER_TAP = 0.1;
 /** Taps that span more than this hit more distinct notes, whose chance fits cancel. */
 const SHORT_LOOP_DURATION_MS = 10_000;
-export const MS_PER_MINUTE = 60_000;
-
 export function getBeatIntervalMs(bpm: number): number {
   return MS_PER_MINUTE / bpm;
 }

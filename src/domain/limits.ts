@@ -1,4 +1,4 @@
-const MS_PER_MINUTE = 60_000;
+import { MS_PER_MINUTE } from './timeUnits';
 
 export const MIN_VIDEO_DURATION_MS = 1000;
 export const MAX_VIDEO_DURATION_MS = 180 * MS_PER_MINUTE;

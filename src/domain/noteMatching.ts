@@ -1,3 +1,5 @@
+import { compareByVideoTime } from './timedItems';
+
 /** Largest real-time offset at which an event can match a note. */
 export const MATCH_WINDOW_REAL_MS = 120;
 /** Largest horizontal distance at which an event can match a note, as a fraction of the width. */
@@ -98,7 +100,7 @@ export function matchNotes(
 function sortByTime(positions: readonly TimedPosition[]): IndexedPosition[] {
   return positions
     .map(({ videoTimeMs, x }, inputIndex) => ({ videoTimeMs, x, inputIndex }))
-    .sort((left, right) => left.videoTimeMs - right.videoTimeMs);
+    .sort(compareByVideoTime);
 }
 
 function listCandidates(

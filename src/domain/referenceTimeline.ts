@@ -1,5 +1,5 @@
-import { countItemsBefore } from './countItemsBefore';
 import type { ReferenceChart } from './referenceChart';
+import { countItemsBefore } from './timedItems';
 import { containsTime, type TimeRange } from './timeRange';
 
 /** Longest span in which 16th notes stay distinct on a phone's width. */

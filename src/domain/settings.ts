@@ -1,4 +1,4 @@
-import type { AudioRoute, LatencyProfiles } from './latencyProfile';
+import type { AudioRoute, LatencyProfile, LatencyProfiles } from './latencyProfile';
 import { DEFAULT_NOTE_STYLES, type NoteStyles } from './noteStyle';
 
 export const THEME_NAMES = ['orange', 'blue', 'gray', 'green', 'pink'] as const;
@@ -53,3 +53,11 @@ export const DEFAULT_PREFERENCES: Preferences = {
   noteStyles: DEFAULT_NOTE_STYLES,
   latencyProfiles: { speaker: null, wired: null, bluetooth: null },
 };
+
+/** Returns the profile of the route in use, or null when that route is not calibrated. */
+export function selectActiveLatencyProfile({
+  settings,
+  latencyProfiles,
+}: Pick<Preferences, 'settings' | 'latencyProfiles'>): LatencyProfile | null {
+  return latencyProfiles[settings.audioRoute];
+}

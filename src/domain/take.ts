@@ -29,6 +29,13 @@ export interface TakeSummary {
   bestFullComboSpeedPct: number | null;
 }
 
+export const EMPTY_TAKE_SUMMARY: TakeSummary = {
+  meanOffsetVideoMs: null,
+  meanOffsetRealMs: null,
+  meanAbsoluteOffsetRealMs: null,
+  bestFullComboSpeedPct: null,
+};
+
 export interface Take extends TakeConditions, TimeRange {
   id: string;
   name: string;

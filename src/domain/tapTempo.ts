@@ -1,6 +1,7 @@
-import { getBeatIntervalMs, MS_PER_MINUTE } from './beatGrid';
+import { getBeatIntervalMs } from './beatGrid';
 import { isValidBpm, MIN_BPM } from './bpm';
 import { convertToVideoMs } from './speed';
+import { MS_PER_MINUTE } from './timeUnits';
 
 const MIN_TAP_COUNT = 4;
 export const MAX_TAP_INTERVAL_MS = getBeatIntervalMs(MIN_BPM);

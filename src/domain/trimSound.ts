@@ -1,5 +1,5 @@
 import { MAX_CUSTOM_SOUND_DURATION_MS } from './limits';
-import type { PcmAudio } from './pcmAudio';
+import { getAudioDurationMs, getPeakAmplitude, type PcmAudio } from './pcmAudio';
 import type { SlicedTask } from './runInTimeSlices';
 
 /** -40 dBFS: above the pre-echo that a lossy codec puts before an attack. */
@@ -9,8 +9,8 @@ const ATTACK_MARGIN_MS = 1;
 const FADE_OUT_DURATION_MS = 50;
 const MAX_CHANNEL_COUNT = 2;
 /** The peak of the built-in sounds, which the mixer's headroom assumes. */
-const MAX_PEAK = 0.5;
-const STEP_FRAME_COUNT = 8192;
+const MAX_PEAK_AMPLITUDE = 0.5;
+const FRAMES_PER_STEP = 8192;
 
 interface TrimmedSound {
   audio: PcmAudio;
@@ -21,7 +21,7 @@ interface TrimmedSound {
 
 /** Returns Infinity when no sample of the step from `startIndex` is audible. */
 function findAudibleIndexInStep(samples: Float32Array, startIndex: number): number {
-  const endIndex = Math.min(startIndex + STEP_FRAME_COUNT, samples.length);
+  const endIndex = Math.min(startIndex + FRAMES_PER_STEP, samples.length);
   for (let index = startIndex; index < endIndex; index++) {
     const sample = samples[index];
     if (sample >= SILENCE_THRESHOLD || sample <= -SILENCE_THRESHOLD) return index;
@@ -30,7 +30,7 @@ function findAudibleIndexInStep(samples: Float32Array, startIndex: number): numb
 }
 
 function* findFirstAudibleFrameIndex(channels: readonly Float32Array[]): SlicedTask<number | null> {
-  for (let startIndex = 0; startIndex < channels[0].length; startIndex += STEP_FRAME_COUNT) {
+  for (let startIndex = 0; startIndex < channels[0].length; startIndex += FRAMES_PER_STEP) {
     const audibleIndex = Math.min(
       ...channels.map((samples) => findAudibleIndexInStep(samples, startIndex)),
     );
@@ -47,16 +47,13 @@ function applyFadeOut(samples: Float32Array, fadeFrameCount: number): void {
 }
 
 function limitPeak(channels: readonly Float32Array[]): Float32Array[] {
-  const channelPeaks = channels.map((samples) =>
-    samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0),
-  );
-  const gain = Math.min(1, MAX_PEAK / Math.max(...channelPeaks));
+  const gain = Math.min(1, MAX_PEAK_AMPLITUDE / Math.max(...channels.map(getPeakAmplitude)));
   return channels.map((samples) => samples.map((sample) => sample * gain));
 }
 
 /**
  * Removes leading silence and keeps at most MAX_CUSTOM_SOUND_DURATION_MS, fading out a sound that
- * it cuts. A sound above MAX_PEAK is attenuated. Returns null if `source` is silent throughout.
+ * it cuts. A sound above MAX_PEAK_AMPLITUDE is attenuated. Returns null if `source` is silent.
  */
 export function* trimSound(source: PcmAudio): SlicedTask<TrimmedSound | null> {
   const { sampleRateHz } = source;
@@ -75,9 +72,6 @@ export function* trimSound(source: PcmAudio): SlicedTask<TrimmedSound | null> {
   if (isShortened) {
     channels.forEach((samples) => applyFadeOut(samples, convertToFrameCount(FADE_OUT_DURATION_MS)));
   }
-  return {
-    audio: { sampleRateHz, channels },
-    durationMs: (channels[0].length * 1000) / sampleRateHz,
-    isShortened,
-  };
+  const audio = { sampleRateHz, channels };
+  return { audio, durationMs: getAudioDurationMs(audio), isShortened };
 }

@@ -3,7 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { clamp } from '../domain/clamp';
 import { Emitter, type Unsubscribe } from '../domain/Emitter';
-import { clampSpeedPct, NORMAL_SPEED_PCT } from '../domain/speed';
+import { clampSpeedPct, convertToPlaybackRate } from '../domain/speed';
 import type { TimeRange } from '../domain/timeRange';
 import type { Services } from '../services/Services';
 import type { VideoPlayer, VideoPlayerEvent } from '../services/VideoPlayer';
@@ -156,7 +156,7 @@ export class PlaybackController {
   setSpeedPct(requestedSpeedPct: number): void {
     const speedPct = clampSpeedPct(requestedSpeedPct);
     if (this.isDisposed || speedPct === this.store.getState().speedPct) return;
-    this.videoPlayer.setPlaybackRate(speedPct / NORMAL_SPEED_PCT);
+    this.videoPlayer.setPlaybackRate(convertToPlaybackRate(speedPct));
     this.clock.setSpeedPct(speedPct);
     if (this.isPlaying) this.sampler.restart();
     this.stateStore.setState({ speedPct });

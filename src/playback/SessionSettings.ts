@@ -1,7 +1,7 @@
 import type { BeatGrid } from '../domain/beatGrid';
 import { UNCALIBRATED_LATENCY_PROFILE, type LatencyProfile } from '../domain/latencyProfile';
 import type { ReferenceChart } from '../domain/referenceChart';
-import type { Preferences } from '../domain/settings';
+import { selectActiveLatencyProfile, type Preferences } from '../domain/settings';
 import type { TakeConditions } from '../domain/take';
 import type { PracticeSettings } from '../domain/video';
 
@@ -15,9 +15,7 @@ export interface SessionSettings {
 }
 
 export function getLatencyProfile({ preferences }: SessionSettings): LatencyProfile {
-  return (
-    preferences.latencyProfiles[preferences.settings.audioRoute] ?? UNCALIBRATED_LATENCY_PROFILE
-  );
+  return selectActiveLatencyProfile(preferences) ?? UNCALIBRATED_LATENCY_PROFILE;
 }
 
 /** `speedPct` is the controller's, which the speed trainer can change before `video` has it. */
@@ -25,7 +23,6 @@ export function createTakeConditions(
   { video, grid, preferences }: SessionSettings,
   speedPct: number,
 ): TakeConditions {
-  const { audioRoute } = preferences.settings;
   return {
     videoId: video.id,
     speedPct,
@@ -35,7 +32,7 @@ export function createTakeConditions(
     bpm: grid?.bpm ?? null,
     firstBeatMs: grid?.firstBeatMs ?? 0,
     subdivision: video.subdivision,
-    audioRoute,
-    latencyProfile: preferences.latencyProfiles[audioRoute],
+    audioRoute: preferences.settings.audioRoute,
+    latencyProfile: selectActiveLatencyProfile(preferences),
   };
 }

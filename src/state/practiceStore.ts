@@ -1,10 +1,11 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { immer } from 'zustand/middleware/immer';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 
 import { findGridSection, type LoopSection } from '../domain/loopSection';
 import type { TempoSettings } from '../domain/tempoSettings';
 import type { PracticeSettings, Video } from '../domain/video';
+import type { ReadonlyStore } from '../playback/ReadonlyStore';
 import type { Storage } from '../storage/Storage';
 import { PatchWriter } from './PatchWriter';
 
@@ -25,10 +26,7 @@ export interface PracticeState extends PracticeData {
   actions: PracticeActions;
 }
 
-export type PracticeStore = Pick<
-  StoreApi<PracticeState>,
-  'getState' | 'getInitialState' | 'subscribe'
->;
+export type PracticeStore = ReadonlyStore<PracticeState>;
 
 async function loadPracticeData(storage: Storage, videoId: string): Promise<PracticeData | null> {
   const [video, sections] = await Promise.all([

@@ -1,9 +1,10 @@
 import { immer } from 'zustand/middleware/immer';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 
 import type { AudioRoute, LatencyProfile } from '../domain/latencyProfile';
 import type { NoteStyle, NoteType } from '../domain/noteStyle';
 import type { Preferences, Settings } from '../domain/settings';
+import type { ReadonlyStore } from '../playback/ReadonlyStore';
 import type { Storage } from '../storage/Storage';
 import { PatchWriter } from './PatchWriter';
 
@@ -21,10 +22,7 @@ interface PreferencesState extends Preferences {
   actions: PreferenceActions;
 }
 
-export type PreferencesStore = Pick<
-  StoreApi<PreferencesState>,
-  'getState' | 'getInitialState' | 'subscribe'
->;
+export type PreferencesStore = ReadonlyStore<PreferencesState>;
 
 export async function createPreferencesStore(
   repository: Storage['preferences'],
@@ -78,9 +76,4 @@ export async function createPreferencesStore(
       },
     })),
   );
-}
-
-/** Returns the profile of the route in use, or null when that route is not calibrated. */
-export function selectActiveLatencyProfile(preferences: Preferences): LatencyProfile | null {
-  return preferences.latencyProfiles[preferences.settings.audioRoute];
 }

@@ -3,12 +3,12 @@ import { readFileSync } from 'node:fs';
 import { measureLoudnessLufs } from '../../scripts/assets/audio/loudness';
 import {
   createFilter,
-  getPeakAmplitude,
   mixSamples,
   renderSignal,
   sampleSine,
 } from '../../scripts/assets/audio/signal';
 import { BUILT_IN_SOUNDS } from '../../src/domain/builtInSounds';
+import { getPeakAmplitude } from '../../src/domain/pcmAudio';
 
 const WAV_HEADER_BYTES = 44;
 const SAMPLES_PER_MS = 48;

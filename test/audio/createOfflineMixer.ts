@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { AudioMixer } from '../../src/audio/AudioMixer';
+import { getPeakAmplitude } from '../../src/domain/pcmAudio';
 
 const SAMPLE_RATE_HZ = 48_000;
 
@@ -15,9 +16,7 @@ export function createOfflineMixer(durationS: number, files: Record<string, Uint
 }
 
 export function getPeak(samples: Float32Array, startS = 0, endS = Infinity): number {
-  return samples
-    .subarray(startS * SAMPLE_RATE_HZ, endS * SAMPLE_RATE_HZ)
-    .reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
+  return getPeakAmplitude(samples.subarray(startS * SAMPLE_RATE_HZ, endS * SAMPLE_RATE_HZ));
 }
 
 /** A click is a step between adjacent samples that exceeds the signal's own slope. */

@@ -1,12 +1,11 @@
 import { Emitter } from '../../src/domain/Emitter';
 import type { AudioRoute } from '../../src/domain/latencyProfile';
-import type { PcmAudio } from '../../src/domain/pcmAudio';
+import { getAudioDurationMs, type PcmAudio } from '../../src/domain/pcmAudio';
 import type { AudioDevice } from '../../src/services/AudioDevice';
 import type { HostClock } from '../../src/services/HostClock';
 import { FailureInjector } from './FailureInjector';
 import { FakeAudioClock } from './FakeAudioClock';
 import { FakeAudioContext, type FakeAudioBuffer, type FakeSound } from './FakeAudioContext';
-import { getAudioDurationMs } from './FakeFile';
 import type { FakeFileStore } from './FakeFileStore';
 import type { FakePlatform } from './FakePlatform';
 

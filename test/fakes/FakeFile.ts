@@ -41,7 +41,3 @@ export function buildSoundFile(durationMs = 200): FakeFile {
   );
   return { sizeBytes: samples.byteLength, audioTrack: { sampleRateHz, channels: [samples] } };
 }
-
-export function getAudioDurationMs({ channels, sampleRateHz }: PcmAudio): number {
-  return (channels[0].length * 1000) / sampleRateHz;
-}

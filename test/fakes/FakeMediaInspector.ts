@@ -1,5 +1,5 @@
+import { getAudioDurationMs } from '../../src/domain/pcmAudio';
 import type { MediaInspector, Thumbnail } from '../../src/services/MediaInspector';
-import { getAudioDurationMs } from './FakeFile';
 import type { FakeFileStore } from './FakeFileStore';
 
 /** Reads a file from `encodeWav`: the data size is at byte 40, the bytes per second at byte 28. */

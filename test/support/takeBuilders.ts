@@ -3,20 +3,22 @@ import type {
   ReferenceNote,
   ReferenceRange,
 } from '../../src/domain/referenceChart';
-import type {
-  Take,
-  TakeConditions,
-  TakeDetail,
-  TakePass,
-  TakeSummary,
-  TapEvent,
+import {
+  EMPTY_TAKE_SUMMARY,
+  type Take,
+  type TakeConditions,
+  type TakeDetail,
+  type TakePass,
+  type TakeSummary,
+  type TapEvent,
 } from '../../src/domain/take';
+import { VIDEO_ID } from './buildVideo';
 
 /** The defaults describe one uncalibrated pass over 0-10 s at 120 BPM and 100%, without a loop. */
 
 export function buildTakeConditions(overrides: Partial<TakeConditions> = {}): TakeConditions {
   return {
-    videoId: 'video-1',
+    videoId: VIDEO_ID,
     speedPct: 100,
     mirrored: false,
     bpm: 120,
@@ -31,13 +33,7 @@ export function buildTakeConditions(overrides: Partial<TakeConditions> = {}): Ta
 }
 
 export function buildTakeSummary(overrides: Partial<TakeSummary> = {}): TakeSummary {
-  return {
-    meanOffsetVideoMs: null,
-    meanOffsetRealMs: null,
-    meanAbsoluteOffsetRealMs: null,
-    bestFullComboSpeedPct: null,
-    ...overrides,
-  };
+  return { ...EMPTY_TAKE_SUMMARY, ...overrides };
 }
 
 export function buildTake(overrides: Partial<Take> = {}): Take {

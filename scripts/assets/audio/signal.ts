@@ -29,10 +29,6 @@ export function mixSamples(
   for (let index = 0; index < sampleCount; index++) target[index] += source[index] * gain;
 }
 
-export function getPeakAmplitude(samples: Float32Array): number {
-  return samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
-}
-
 /** Fades the last `fadeS` linearly, so that the final sample is 0. */
 export function applyFadeOut(samples: Float32Array, fadeS: number): Float32Array {
   const fadeSampleCount = convertToSampleCount(fadeS);

@@ -1,4 +1,5 @@
-import { applyFadeOut, convertToSampleCount, getPeakAmplitude, mixSamples } from '../audio/signal';
+import { getPeakAmplitude } from '../../../src/domain/pcmAudio';
+import { applyFadeOut, convertToSampleCount, mixSamples } from '../audio/signal';
 import { ACCOMPANIMENTS, CHORD_VOICINGS, SNARE_FILL } from './arrangement';
 import { parsePattern, SAMPLE_SONG_DURATION_MS } from './chart';
 import { CUE_TIMES_MS } from './cues';

@@ -1,13 +1,13 @@
 import { getLoopRange } from '../loop';
 import type { ReferenceChart } from '../referenceChart';
 import type { TakeDetail, TakePass, TapEvent } from '../take';
-import type { TimeRange } from '../timeRange';
+import { getTimeExtent } from '../timedItems';
+import { getEnclosingRange, type TimeRange } from '../timeRange';
 import { coversRange, coversTime, listSourcePassIndexes } from './chartQueries';
 import type { EventOffset } from './eventOffset';
 import { judgePass, type PassJudgement } from './judgePass';
 import { measureGridOffsets, type GridBasis } from './measureGridOffsets';
 import { getOffsetStatistics, type OffsetStatistics } from './offsetStatistics';
-import { getTimeExtent } from './passRanges';
 import {
   compareReplayOrder,
   correctEvents,
@@ -40,12 +40,11 @@ export interface TakeAnalysis {
 
 /** Measures each event from its reference note, or from the grid where no notes are known. */
 export function analyzeTake(
-  detail: TakeDetail,
+  { take, passes, events }: TakeDetail,
   chart: ReferenceChart,
   hitWindowRealMs: number,
 ): TakeAnalysis {
-  const { take, passes, events } = detail;
-  const range = getTakeRange(detail);
+  const range = getLoopRange(take) ?? getEnclosingRange(passes);
   const eventsByPassIndex = groupByPassIndex(events);
   const getPassEvents = (pass: TakePass): TapEvent[] => eventsByPassIndex.get(pass.passIndex) ?? [];
   const correctPassEvents = (pass: TakePass): CorrectedEvent[] =>
@@ -55,7 +54,7 @@ export function analyzeTake(
     judgePass(take, pass, getPassEvents(pass), chart, hitWindowRealMs),
   );
   const attempts = passResults.flatMap((result) => (result?.isAttempted ? result : []));
-  // A pass hits the notes that were made from it by definition, so its judgement says nothing.
+  // A pass always hits the notes that were made from it, so it is not judged against them.
   const sourcePassIndexes = listSourcePassIndexes(chart, take.id);
   const judgements = attempts.filter(({ passIndex }) => !sourcePassIndexes.includes(passIndex));
 
@@ -126,10 +125,4 @@ function compareJudgements(left: PassJudgement, right: PassJudgement): number {
     : right.hitCount - left.hitCount;
   const speedOrder = right.speedPct - left.speedPct;
   return noteOrder || speedOrder || left.extraCount - right.extraCount;
-}
-
-function getTakeRange({ take, passes }: TakeDetail): TimeRange {
-  const endMs = passes.reduce((max, pass) => Math.max(max, pass.endMs), 0);
-  const startMs = passes.reduce((min, pass) => Math.min(min, pass.startMs), endMs);
-  return getLoopRange(take) ?? { startMs, endMs };
 }

@@ -1,4 +1,5 @@
 import type { ReferenceChart } from '../referenceChart';
+import { compareByVideoTime } from '../timedItems';
 import { containsTime, type TimeRange } from '../timeRange';
 import { listNotesInRange } from './chartQueries';
 import type { PassReference } from './createReference';
@@ -8,9 +9,7 @@ export function mergeReference(chart: ReferenceChart, reference: PassReference):
   const { ranges, notes } = removeRange(chart, reference.range);
   return {
     ranges: [...ranges, reference.range].sort((left, right) => left.startMs - right.startMs),
-    notes: [...notes, ...reference.notes].sort(
-      (left, right) => left.videoTimeMs - right.videoTimeMs,
-    ),
+    notes: [...notes, ...reference.notes].sort(compareByVideoTime),
   };
 }
 

@@ -1,5 +1,5 @@
-import { countItemsBefore } from '../countItemsBefore';
 import type { ReferenceChart, ReferenceNote } from '../referenceChart';
+import { countItemsBefore } from '../timedItems';
 import { containsTime, type TimeRange } from '../timeRange';
 
 /** A reference pass that was stopped just before B still describes the whole loop. */

@@ -1,8 +1,9 @@
 import { getLoopRange } from '../loop';
 import type { ReferenceNote, ReferenceRange } from '../referenceChart';
 import type { TakeDetail } from '../take';
-import { containsTime } from '../timeRange';
-import { expandRange, getScoredRange, getTimeExtent } from './passRanges';
+import { compareByVideoTime, getTimeExtent } from '../timedItems';
+import { containsTime, expandRange } from '../timeRange';
+import { getScoredRange } from './passRanges';
 import { correctEvents, groupByPassIndex } from './passTiming';
 import { snapToGrid } from './snapToGrid';
 
@@ -65,6 +66,6 @@ export function createReference(
       ...noteTimes[index],
     }))
     .filter((note) => containsTime(range, note.videoTimeMs))
-    .sort((left, right) => left.videoTimeMs - right.videoTimeMs);
+    .sort(compareByVideoTime);
   return notes.length === 0 ? null : { range, notes };
 }

@@ -2,7 +2,8 @@ import { getLoopRange, type LoopPoints } from '../loop';
 import type { ReferenceChart } from '../referenceChart';
 import { convertToVideoMs } from '../speed';
 import type { TakeConditions, TakePass } from '../take';
-import type { TimeRange } from '../timeRange';
+import { getTimeExtent } from '../timedItems';
+import { expandRange, type TimeRange } from '../timeRange';
 import { getInputLatencyVideoMs, getMatchWindowVideoMs, type CorrectedEvent } from './passTiming';
 
 /** Time allowed for moving a hand between the pad and the Record or Stop button. */
@@ -62,14 +63,6 @@ export function getPlayableRange(
   return { startMs, endMs };
 }
 
-/** Returns the range from the first to the last item. Without items, it contains no time. */
-export function getTimeExtent(items: readonly { videoTimeMs: number }[]): TimeRange {
-  return {
-    startMs: items.reduce((min, { videoTimeMs }) => Math.min(min, videoTimeMs), Infinity),
-    endMs: items.reduce((max, { videoTimeMs }) => Math.max(max, videoTimeMs), -Infinity),
-  };
-}
-
 function getRequiredRange(loop: LoopPoints, { notes }: ReferenceChart): TimeRange {
   return (
     getLoopRange(loop) ?? {
@@ -77,8 +70,4 @@ function getRequiredRange(loop: LoopPoints, { notes }: ReferenceChart): TimeRang
       endMs: notes[notes.length - 1].videoTimeMs,
     }
   );
-}
-
-export function expandRange({ startMs, endMs }: TimeRange, marginMs: number): TimeRange {
-  return { startMs: startMs - marginMs, endMs: endMs + marginMs };
 }

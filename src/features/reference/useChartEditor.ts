@@ -3,9 +3,9 @@ import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
 import { removeReferenceNote } from '../../domain/analysis/chartEdits';
-import { countItemsBefore } from '../../domain/countItemsBefore';
 import { getActiveLoopRange } from '../../domain/loop';
 import { EMPTY_REFERENCE_CHART, type ReferenceChart } from '../../domain/referenceChart';
+import { countItemsBefore } from '../../domain/timedItems';
 import type { Video } from '../../domain/video';
 import { useReferenceChartQuery } from '../../state/queries';
 import { useRuntime } from '../../state/useRuntime';

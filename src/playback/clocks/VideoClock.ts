@@ -1,6 +1,11 @@
 import { clamp } from '../../domain/clamp';
 import { Emitter } from '../../domain/Emitter';
-import { convertToRealMs, MAX_SPEED_PCT, NORMAL_SPEED_PCT } from '../../domain/speed';
+import {
+  convertToPlaybackRate,
+  convertToRealMs,
+  MAX_SPEED_PCT,
+  NORMAL_SPEED_PCT,
+} from '../../domain/speed';
 import type { HostClock } from '../../services/HostClock';
 import type { VideoPlayer } from '../../services/VideoPlayer';
 import { ClockFilter } from './ClockFilter';
@@ -99,8 +104,8 @@ export class VideoClock {
     const hostTimeMs = this.hostClock.getHostTimeMs();
     const maxSpeedPct = this.remainingSettlingMs > 0 ? MAX_SPEED_PCT : this.speedPct;
     const rates = {
-      requested: this.speedPct / NORMAL_SPEED_PCT,
-      max: maxSpeedPct / NORMAL_SPEED_PCT,
+      requested: convertToPlaybackRate(this.speedPct),
+      max: convertToPlaybackRate(maxSpeedPct),
     };
     if (!this.startDetector.detectStart(positionMs, hostTimeMs, rates)) return;
 
@@ -141,7 +146,7 @@ export class VideoClock {
     overrides: Partial<ClockSegment> = {},
   ): void {
     const hostTimeMs = this.hostClock.getHostTimeMs();
-    const playbackRate = state === 'running' ? this.speedPct / NORMAL_SPEED_PCT : 0;
+    const playbackRate = state === 'running' ? convertToPlaybackRate(this.speedPct) : 0;
     this.startDetector.discardReadings();
     this.previousSampleHostTimeMs = hostTimeMs;
     this.currentSegment = {

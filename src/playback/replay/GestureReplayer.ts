@@ -1,7 +1,7 @@
-import { countItemsBefore } from '../../domain/countItemsBefore';
 import type { Unsubscribe } from '../../domain/Emitter';
 import type { GestureEvent, GestureListener } from '../../domain/gestureEvent';
 import type { TapEvent } from '../../domain/take';
+import { countItemsBefore } from '../../domain/timedItems';
 import type { CancelTimer, HostClock } from '../../services/HostClock';
 import type { ReplayStep } from './createReplayScript';
 import type { PlaybackController } from '../PlaybackController';

@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 
 import { clamp } from '../../domain/clamp';
-import { countItemsBefore } from '../../domain/countItemsBefore';
 import { Emitter, type Unsubscribe } from '../../domain/Emitter';
 import type { GestureEvent } from '../../domain/gestureEvent';
 import type { TakeDetail, TapEvent } from '../../domain/take';
+import { countItemsBefore } from '../../domain/timedItems';
 import type { TimeRange } from '../../domain/timeRange';
 import { createReplayScript, type ReplayScript } from './createReplayScript';
 import { GestureReplayer } from './GestureReplayer';

@@ -3,6 +3,7 @@ import type { GestureEvent } from '../../domain/gestureEvent';
 import { HOLD_THRESHOLD_MS } from '../../domain/gestureRules';
 import { convertToVideoMs } from '../../domain/speed';
 import type { TakePass, TapEvent } from '../../domain/take';
+import { compareByVideoTime } from '../../domain/timedItems';
 import type { TimeRange } from '../../domain/timeRange';
 import type { SoundCue } from '../scheduling/LookAheadScheduler';
 
@@ -26,10 +27,6 @@ export interface ReplayScript extends TimeRange {
   steps: ReplayStep[];
   oneShotCues: SoundCue[];
   holdCues: Required<SoundCue>[];
-}
-
-function compareByVideoTime(left: { videoTimeMs: number }, right: { videoTimeMs: number }): number {
-  return left.videoTimeMs - right.videoTimeMs;
 }
 
 /** Expands a pass's `events` as live play did: a tap at touch-down, then the hold or the flick. */

@@ -1,8 +1,14 @@
 import { and, eq, inArray, max } from 'drizzle-orm';
 
 import { summarizeTake } from '../../domain/analysis/summarizeTake';
-import type { Take, TakeConditions, TakePass, TakeSummary, TapEvent } from '../../domain/take';
-import type { TimeRange } from '../../domain/timeRange';
+import {
+  EMPTY_TAKE_SUMMARY,
+  type Take,
+  type TakeConditions,
+  type TakePass,
+  type TapEvent,
+} from '../../domain/take';
+import { getEnclosingRange } from '../../domain/timeRange';
 import type { Session } from '../database/Database';
 import { insertRows } from '../database/insertRows';
 import { takePasses, takes, tapEvents } from '../database/schema';
@@ -15,13 +21,6 @@ export interface TakeBatch {
   passes: readonly TakePass[];
   events: readonly TapEvent[];
 }
-
-const EMPTY_SUMMARY: TakeSummary = {
-  meanOffsetVideoMs: null,
-  meanOffsetRealMs: null,
-  meanAbsoluteOffsetRealMs: null,
-  bestFullComboSpeedPct: null,
-};
 
 export async function insertUnfinishedTake(
   session: Session,
@@ -42,7 +41,7 @@ export async function insertUnfinishedTake(
       startMs: 0,
       endMs: 0,
       eventCount: 0,
-      summary: EMPTY_SUMMARY,
+      summary: EMPTY_TAKE_SUMMARY,
     })
     .onConflictDoNothing();
 }
@@ -58,14 +57,6 @@ export async function insertBatch(
     .where(and(eq(takePasses.takeId, takeId), inArray(takePasses.passIndex, passIndexes)));
   await insertRows(session, takePasses, { takeId }, passes);
   await insertRows(session, tapEvents, { takeId }, events);
-}
-
-function getEnclosingRange(ranges: readonly TimeRange[]): TimeRange {
-  if (ranges.length === 0) return { startMs: 0, endMs: 0 };
-  return {
-    startMs: ranges.reduce((startMs, range) => Math.min(startMs, range.startMs), Infinity),
-    endMs: ranges.reduce((endMs, range) => Math.max(endMs, range.endMs), -Infinity),
-  };
 }
 
 /** Derives the take's range, count and summary from its stored batches, or deletes an empty take. */

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { selectActiveLatencyProfile } from '../../../state/preferencesStore';
+import { selectActiveLatencyProfile } from '../../../domain/settings';
 import { usePreferenceActions, usePreferences } from '../../../state/usePreferences';
 
 /** Returns true once, on the first result of a user who has not calibrated. */

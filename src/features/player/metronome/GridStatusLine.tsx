@@ -2,9 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { MS_PER_MINUTE } from '../../../domain/beatGrid';
 import { MAX_ANALYSIS_DURATION_MS } from '../../../domain/limits';
 import type { TempoSettings } from '../../../domain/tempoSettings';
+import { MS_PER_MINUTE } from '../../../domain/timeUnits';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { COLORS } from '../../../ui/tokens';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { hasHighOutputLatency } from '../../../domain/padSoundMuting';
-import { selectActiveLatencyProfile } from '../../../state/preferencesStore';
+import { selectActiveLatencyProfile } from '../../../domain/settings';
 import { usePreferenceActions, usePreferences } from '../../../state/usePreferences';
 import { Divider } from '../../../ui/Divider';
 import { ListRow } from '../../../ui/ListRow';

@@ -2,10 +2,10 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 
 import { useDisposable } from '../../../components/useDisposable';
+import { selectActiveLatencyProfile } from '../../../domain/settings';
 import type { TakeDetail } from '../../../domain/take';
 import type { PlaybackController } from '../../../playback/PlaybackController';
 import { TakeReplayer } from '../../../playback/replay/TakeReplayer';
-import { selectActiveLatencyProfile } from '../../../state/preferencesStore';
 import { usePreferences } from '../../../state/usePreferences';
 import { useRuntime } from '../../../state/useRuntime';
 import { useServices } from '../../../state/useServices';
