@@ -2,11 +2,7 @@ export type Unsubscribe = () => void;
 
 /** Delivers events synchronously to listeners, in subscription order. */
 export class Emitter<Event = void> {
-  private readonly listeners = new Set<(event: Event) => void>();
-
-  get listenerCount(): number {
-    return this.listeners.size;
-  }
+  protected readonly listeners = new Set<(event: Event) => void>();
 
   readonly subscribe = (listener: (event: Event) => void): Unsubscribe => {
     this.listeners.add(listener);

@@ -18,7 +18,7 @@ export const MIN_SUBDIVISION_TAP_COUNT = 8;
 const MIN_SUBDIVISION_SCORE = 6;
 /** Passes repeat the same notes, so a chance fit to a wrong BPM also grows with the tap count. */
 const MIN_SUBDIVISION_SCORE_PER_TAP = 0.1;
-/** Taps that span more than this hit more distinct notes, whose chance fits cancel. */
+/** Taps over a longer span repeat fewer notes, so the minimum score per tap falls in proportion. */
 const SHORT_LOOP_DURATION_MS = 10_000;
 export function getBeatIntervalMs(bpm: number): number {
   return MS_PER_MINUTE / bpm;

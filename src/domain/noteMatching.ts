@@ -9,7 +9,7 @@ export const MAX_MATCH_DISTANCE_X = 0.15;
 const SAME_LANE_DISTANCE_X = 0.05;
 /** Notes in different lanes form a chord when at most this fraction of the match window apart. */
 const CHORD_WINDOW_FRACTION = 0.5;
-/** One mask bit for each note in an event's window. Thirty are 125 notes per second. */
+/** Each note in an event's window takes one bit of a 32-bit mask. This allows 125 notes a second. */
 const MAX_WINDOW_NOTE_COUNT = 30;
 /** Bounds the work per event. Only chords of five or more notes reach it. */
 const MAX_MATCHING_COUNT = 64;
@@ -73,7 +73,8 @@ export function matchNotes(
   let matchings: MatchingsByMask = new Map([[0, EMPTY_MATCHING]]);
   let windowStartIndex = 0;
   let previousTimeMs = -Infinity;
-  // Their matches close earlier notes only for a later event, not for a simultaneous one.
+  // The candidates of the events at `previousTimeMs`. Simultaneous events match in any order, so
+  // their `closedMask` takes effect only at the next later event.
   let pendingCandidates: Candidate[] = [];
 
   for (const event of sortByTime(events)) {

@@ -18,6 +18,7 @@ export const DEFAULT_SPEED_TRAINER_SETTINGS: SpeedTrainerSettings = {
 
 /** A new playback rate needs this long to settle before A. */
 const MIN_TRAINER_PRE_ROLL_S = 1;
+/** Consecutive failed passes after which the speed steps down. */
 export const FAILURE_COUNT_PER_STEP = 3;
 
 export interface SpeedTrainerState {

@@ -1,4 +1,4 @@
-/** Each function returns null for an empty list. */
+// Each function returns null for an empty list.
 
 export function getMean(values: readonly number[]): number | null {
   if (values.length === 0) return null;

@@ -3,7 +3,7 @@ import type { Video } from './video';
 
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 
-/** Removes the differences that a user does not expect a search to see. */
+/** Normalizes case, character width, accents, quotes and kana, which a search ignores. */
 function foldSearchText(text: string): string {
   return (
     text

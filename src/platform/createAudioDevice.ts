@@ -43,16 +43,20 @@ export function createAudioDevice(
     return currentOutputs.length === 0 ? null : classifyPortType(currentOutputs[0].category);
   }
 
+  async function emitRoute(): Promise<void> {
+    const route = await getRoute();
+    if (route !== null) routeChanges.emit(route);
+  }
+
   AudioManager.addSystemEventListener('interruption', ({ type }) => {
     if (type !== 'began') return;
     hasAudioFocus = false;
     interruptions.emit();
   });
-  AudioManager.addSystemEventListener('routeChange', async ({ reason }) => {
+  AudioManager.addSystemEventListener('routeChange', ({ reason }) => {
     // iOS pauses the video player when headphones disconnect.
     if (reason === 'OldDeviceUnavailable') interruptions.emit();
-    const route = await getRoute();
-    if (route !== null) routeChanges.emit(route);
+    emitRoute().catch(console.warn);
   });
   appState.addEventListener('change', (state) => {
     if (state !== 'background') return;

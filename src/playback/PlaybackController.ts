@@ -15,7 +15,7 @@ import { VideoClock } from './clocks/VideoClock';
 const DEFAULT_FRAME_RATE_HZ = 60;
 /** A player can stop this far short of an end time. */
 const END_TOLERANCE_MS = 50;
-/** Half of the shortest loop. */
+/** Half of the shortest loop. Further from the end than this, `'playedToEnd'` is stale. */
 const END_EVENT_TOLERANCE_MS = 500;
 
 export interface PlaybackControllerOptions {
@@ -45,7 +45,7 @@ export class PlaybackController {
   readonly clock: VideoClock;
   readonly store: ReadonlyStore<PlaybackState> = this.stateStore;
   readonly subscribeToEvent = this.eventEmitter.subscribe;
-  /** Notifies after each clock sample while playback is intended. */
+  /** Notifies after each clock sample while `isPlaying` is true. */
   readonly subscribeToSample = this.sampleEmitter.subscribe;
 
   constructor(private readonly options: PlaybackControllerOptions) {
@@ -137,7 +137,7 @@ export class PlaybackController {
     this.seek(this.getVideoTimeMs() + frameCount * this.frameDurationMs);
   }
 
-  /** Brackets the `seek` calls of a drag. Intended playback continues when it ends. */
+  /** Set it around the `seek` calls of a drag. Playback resumes afterwards if `isPlaying`. */
   setScrubbing(isScrubbing: boolean): void {
     if (!this.isReady || isScrubbing === this.isScrubbing) return;
     this.isScrubbing = isScrubbing;
@@ -146,7 +146,7 @@ export class PlaybackController {
     this.returnToLoop();
   }
 
-  /** Holds the video still between two passes without changing `isPlaying`. */
+  /** Pauses the video player between two passes without changing `isPlaying`. */
   setSuspended(isSuspended: boolean): void {
     if (!this.isReady || isSuspended === this.isSuspended) return;
     this.isSuspended = isSuspended;
@@ -240,7 +240,7 @@ export class PlaybackController {
     const isStale =
       !this.clock.isSettled && this.getVideoTimeMs() < this.durationMs - END_EVENT_TOLERANCE_MS;
     if (!isStale) this.finishRange();
-    // iOS pauses itself at the end.
+    // The player is paused after `'playedToEnd'`, so a loop has to resume it.
     this.applyPlayState();
   }
 }

@@ -15,7 +15,7 @@ import { createTakeConditions, getLatencyProfile, type SessionSettings } from '.
 import { TapEventBuffer } from './recording/TapEventBuffer';
 import { SPEED_SETTLING_MS } from './clocks/VideoClock';
 
-/** At twice the match window, any tap that can match the last note is nearer to its own pass. */
+/** With this gap between passes, a tap that can match the last note is nearer to the ended pass. */
 const JUDGEMENT_DELAY_MS = 2 * MATCH_WINDOW_REAL_MS;
 
 /** One pass that counted toward a step. */
@@ -37,7 +37,7 @@ interface SpeedTrainerOptions {
 
 /**
  * Judges each pass that reaches B and steps the speed, whether or not a take is recording. It
- * holds the next pass until the last taps have arrived, so the speed never changes within a pass.
+ * delays the next pass until the last taps have arrived, so the speed never changes within a pass.
  */
 export class SpeedTrainer {
   private readonly buffer: TapEventBuffer;

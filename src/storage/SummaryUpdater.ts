@@ -1,13 +1,13 @@
 import { Mutex } from 'async-mutex';
 import type { SQL } from 'drizzle-orm';
 
-import type { Database, Session } from './database/Database';
+import type { Database, QuerySession } from './database/Database';
 import { invalidateSummaries, recomputeSummaryBatch } from './queries/summaryQueries';
 import { runBestEffort } from './runBestEffort';
 import type { StorageTopic } from './Storage';
 
-/** Each `'takes'` change makes the open screens load their events again. */
-const BATCH_COUNT_PER_CHANGE = 25;
+/** Emitting `'takes'` makes open screens reload their events, so not every batch emits it. */
+const BATCHES_PER_CHANGE_EVENT = 25;
 
 /**
  * Keeps each stored TakeSummary equal to its inputs. A write recomputes one batch, newest takes
@@ -24,7 +24,7 @@ export class SummaryUpdater {
   /** `runQueries` changes an input, and returns the condition of the takes that it affects. */
   async writeInputs(
     changedTopics: readonly StorageTopic[],
-    runQueries: (session: Session) => Promise<SQL>,
+    runQueries: (session: QuerySession) => Promise<SQL>,
   ): Promise<void> {
     const hasRemainingTakes = await this.database.write(changedTopics, async (session) => {
       const condition = await runQueries(session);
@@ -34,7 +34,7 @@ export class SummaryUpdater {
     if (hasRemainingTakes) void this.updateStaleSummaries();
   }
 
-  /** Resolves when none is left, on suspension, or after a failure. Never rejects. */
+  /** Resolves when no summary is stale, on suspension, or after a failure. Never rejects. */
   updateStaleSummaries(): Promise<void> {
     this.hasStaleSummaries = true;
     return runBestEffort('update take summaries', () =>
@@ -51,7 +51,7 @@ export class SummaryUpdater {
   private async runBatches(): Promise<void> {
     for (let batchCount = 1; this.hasStaleSummaries && !this.isSuspended; batchCount++) {
       this.hasStaleSummaries = await this.database.write([], recomputeSummaryBatch);
-      if (!this.hasStaleSummaries || batchCount % BATCH_COUNT_PER_CHANGE === 0) {
+      if (!this.hasStaleSummaries || batchCount % BATCHES_PER_CHANGE_EVENT === 0) {
         this.database.emitChange('takes');
       }
     }

@@ -1,8 +1,8 @@
-import { Emitter } from '../../src/domain/Emitter';
 import type { AudioRoute } from '../../src/domain/latencyProfile';
 import { getAudioDurationMs, type PcmAudio } from '../../src/domain/pcmAudio';
 import type { AudioDevice } from '../../src/services/AudioDevice';
 import type { HostClock } from '../../src/services/HostClock';
+import { CountingEmitter } from './CountingEmitter';
 import { FailureInjector } from './FailureInjector';
 import { FakeAudioClock } from './FakeAudioClock';
 import { FakeAudioContext, type FakeAudioBuffer, type FakeSound } from './FakeAudioContext';
@@ -34,8 +34,8 @@ export class FakeAudioDevice implements AudioDevice {
   readonly clock: FakeAudioClock;
   readonly context: FakeAudioContext;
   readonly failures = new FailureInjector();
-  private readonly interruptions = new Emitter();
-  private readonly routeChanges = new Emitter<AudioRoute>();
+  private readonly interruptions = new CountingEmitter();
+  private readonly routeChanges = new CountingEmitter<AudioRoute>();
   readonly subscribeToInterruption = this.interruptions.subscribe;
   readonly subscribeToRouteChange = this.routeChanges.subscribe;
   private route: AudioRoute = 'speaker';

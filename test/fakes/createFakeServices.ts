@@ -1,8 +1,8 @@
 import { createElement, type ComponentType } from 'react';
 
-import { Emitter } from '../../src/domain/Emitter';
 import { createTouchHandlers } from '../../src/platform/createTouchHandlers';
 import type { BundledAssetName, HapticType, Services } from '../../src/services/Services';
+import { CountingEmitter } from './CountingEmitter';
 import { createFakeVideoPlayer } from './createFakeVideoPlayer';
 import { FailureInjector } from './FailureInjector';
 import { FakeAdBanner } from './FakeAdBanner';
@@ -20,7 +20,7 @@ import { FakeVideoPicker } from './FakeVideoPicker';
 /** The state behind the single-function services. */
 interface FakeSystem {
   /** Emit false to send the app to the background. */
-  appState: Emitter<boolean>;
+  appState: CountingEmitter<boolean>;
   isOnline: boolean;
   isSplashScreenVisible: boolean;
   keepAwakeCount: number;
@@ -73,7 +73,7 @@ export function createFakeServices({
   const database = new FakeDatabase(failures);
   const nativePlayers: FakeNativeVideoPlayer[] = [];
   const system: FakeSystem = {
-    appState: new Emitter<boolean>(),
+    appState: new CountingEmitter<boolean>(),
     isOnline: true,
     isSplashScreenVisible: true,
     keepAwakeCount: 0,

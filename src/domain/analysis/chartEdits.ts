@@ -4,6 +4,8 @@ import { containsTime, type TimeRange } from '../timeRange';
 import { listNotesInRange } from './chartQueries';
 import type { PassReference } from './createReference';
 
+const SAME_TIME_TOLERANCE_MS = 1;
+
 /** Replaces the notes in the reference's range and keeps all others. */
 export function mergeReference(chart: ReferenceChart, reference: PassReference): ReferenceChart {
   const { ranges, notes } = removeRange(chart, reference.range);
@@ -22,7 +24,10 @@ export function containsReference(chart: ReferenceChart, { range, notes }: PassR
         sourceTakeId === range.sourceTakeId && sourcePassIndex === range.sourcePassIndex,
     ) &&
     chartNotes.length === notes.length &&
-    chartNotes.every((note, index) => Math.abs(note.videoTimeMs - notes[index].videoTimeMs) < 1)
+    chartNotes.every(
+      (note, index) =>
+        Math.abs(note.videoTimeMs - notes[index].videoTimeMs) < SAME_TIME_TOLERANCE_MS,
+    )
   );
 }
 

@@ -7,7 +7,7 @@ import { getScoredRange } from './passRanges';
 import { correctEvents, groupByPassIndex } from './passTiming';
 import { snapToGrid } from './snapToGrid';
 
-/** Without a loop, video time further than this from the taps was watched, not charted. */
+/** Without a loop, the reference range extends this far beyond the first and last tap. */
 const UNLOOPED_MARGIN_MS = 1000;
 
 /** The notes of one pass and the video time that they describe. */

@@ -26,7 +26,7 @@ export interface MissedNoteFinding extends NoteMissCount {
 
 /** Returns the notes most often missed, worst first. Misses that chance explains give none. */
 export function findMissedNotes(judgements: readonly PassJudgement[]): MissedNoteFinding[] {
-  // A pass without any hit does not tell one note from another.
+  // A pass without a hit misses every note equally, so it is excluded.
   const counts = countMisses(judgements.filter((judgement) => judgement.hitCount > 0));
   const totalMissCount = counts.reduce((sum, { missCount }) => sum + missCount, 0);
   const totalVerdictCount = counts.reduce((sum, { passCount }) => sum + passCount, 0);

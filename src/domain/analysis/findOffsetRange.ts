@@ -8,11 +8,12 @@ const MAX_RANGE_DURATION_MS = 8000;
 /** Required both inside and outside a range. */
 const MIN_OFFSET_COUNT = 8;
 const MIN_DIFFERENCE_REAL_MS = 15;
-const MIN_STANDARD_ERROR_COUNT = 3.3;
+const MIN_T_STATISTIC = 3.3;
 /** Added to the largest score that noise is expected to reach among all tested ranges. */
-const NOISE_MARGIN_STANDARD_ERROR_COUNT = 0.4;
+const T_STATISTIC_MARGIN = 0.4;
 /** Keeps the score finite when the offsets have no deviation. */
 const MIN_VARIANCE_MS2 = 1;
+const MIN_AFFECTED_DIFFERENCE_FRACTION = 0.5;
 
 /** A range that is played earlier or later than the rest of the take. */
 export interface OffsetRangeFinding {
@@ -33,7 +34,8 @@ interface OffsetBin extends TimeRange {
 interface RangeScore extends TimeRange {
   meanMs: number;
   differenceMs: number;
-  standardErrorCount: number;
+  /** Absolute value of `differenceMs` in standard errors. */
+  tStatistic: number;
 }
 
 /** Returns the range that differs most significantly from the rest, or null if noise explains it. */
@@ -45,14 +47,13 @@ export function findOffsetRange(
   const maxDurationMs = Math.min(MAX_RANGE_DURATION_MS, (takeRange.endMs - takeRange.startMs) / 2);
   const scores = scoreRanges(offsets, maxDurationMs);
   // The largest of n normal variables is near sqrt(2 ln n), so a long take needs more evidence.
-  const minStandardErrorCount = Math.max(
-    MIN_STANDARD_ERROR_COUNT,
-    Math.sqrt(2 * Math.log(scores.length + 1)) + NOISE_MARGIN_STANDARD_ERROR_COUNT,
+  const minTStatistic = Math.max(
+    MIN_T_STATISTIC,
+    Math.sqrt(2 * Math.log(scores.length + 1)) + T_STATISTIC_MARGIN,
   );
   const significantScores = scores.filter(
-    ({ differenceMs, standardErrorCount }) =>
-      standardErrorCount >= minStandardErrorCount &&
-      Math.abs(differenceMs) >= MIN_DIFFERENCE_REAL_MS,
+    ({ differenceMs, tStatistic }) =>
+      tStatistic >= minTStatistic && Math.abs(differenceMs) >= MIN_DIFFERENCE_REAL_MS,
   );
   if (significantScores.length === 0) return null;
 
@@ -65,7 +66,9 @@ export function findOffsetRange(
     kind: 'offsetRange',
     range,
     differenceRealMs: differenceMs,
-    affectedPassCount: passDifferencesMs.filter((valueMs) => valueMs / differenceMs >= 0.5).length,
+    affectedPassCount: passDifferencesMs.filter(
+      (valueMs) => valueMs / differenceMs >= MIN_AFFECTED_DIFFERENCE_FRACTION,
+    ).length,
     passCount: passDifferencesMs.length,
   };
 }
@@ -96,10 +99,8 @@ function scoreRanges(offsets: readonly EventOffset[], maxDurationMs: number): Ra
       const differenceMs = meanMs - (totalSumMs - sumMs) / otherCount;
       const explainedSumOfSquares = (differenceMs * differenceMs * count * otherCount) / totalCount;
       const variance = (totalSumOfSquares - explainedSumOfSquares) / (totalCount - 2);
-      const standardErrorCount = Math.sqrt(
-        explainedSumOfSquares / Math.max(variance, MIN_VARIANCE_MS2),
-      );
-      scores.push({ startMs, endMs: bin.endMs, meanMs, differenceMs, standardErrorCount });
+      const tStatistic = Math.sqrt(explainedSumOfSquares / Math.max(variance, MIN_VARIANCE_MS2));
+      scores.push({ startMs, endMs: bin.endMs, meanMs, differenceMs, tStatistic });
     }
   });
   return scores;
@@ -125,7 +126,7 @@ function buildBins(offsets: readonly EventOffset[]): OffsetBin[] {
 
 /** A range and its complement score equally. Of those two, the less accurate one is selected. */
 function selectHigherScore(left: RangeScore, right: RangeScore): RangeScore {
-  const scoreDifference = right.standardErrorCount - left.standardErrorCount;
+  const scoreDifference = right.tStatistic - left.tStatistic;
   const isTie = Math.abs(scoreDifference) < 1e-6;
   const isRightHigher = isTie
     ? Math.abs(right.meanMs) > Math.abs(left.meanMs)

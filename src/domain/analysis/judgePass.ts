@@ -4,7 +4,12 @@ import type { TakeConditions, TakePass, TapEvent } from '../take';
 import { containsTime } from '../timeRange';
 import { coversTime, listNotesInRange } from './chartQueries';
 import { createEventOffset, type EventOffset } from './eventOffset';
-import { getMatchableRange, getPlayableRange, getScoredRange, isWholePass } from './passRanges';
+import {
+  getMatchableRange,
+  getPlayableRange,
+  getScoredRange,
+  spansRequiredRange,
+} from './passRanges';
 import { correctEvents, getMatchWindowVideoMs, type CorrectedEvent } from './passTiming';
 
 /** More extra taps than this fraction of the notes forfeit a full combo. */
@@ -47,7 +52,7 @@ export function judgePass(
 ): PassJudgement | null {
   const scoredRange = getScoredRange(conditions, pass);
   const windowMs = getMatchWindowVideoMs(pass);
-  // Notes outside the scored range take part, so that their taps match no scored note instead.
+  // Includes the notes just outside `scoredRange`, whose taps could otherwise match a scored note.
   const notes = listNotesInRange(chart, getMatchableRange(pass));
   const isScored = (note: ReferenceNote): boolean => containsTime(scoredRange, note.videoTimeMs);
   if (!notes.some(isScored)) return null;
@@ -81,7 +86,7 @@ export function judgePass(
   const noteCount = verdicts.length;
   const hitCount = verdicts.filter(({ isHit }) => isHit).length;
   const isComplete =
-    noteCount > 0 && untimedNotes.size === 0 && isWholePass(conditions, pass, chart);
+    noteCount > 0 && untimedNotes.size === 0 && spansRequiredRange(conditions, pass, chart);
   return {
     passIndex: pass.passIndex,
     speedPct: pass.speedPct,

@@ -5,7 +5,7 @@ import { getBeatGrid } from '../tempoSettings';
 import { createEventOffset, type EventOffset } from './eventOffset';
 import { getMatchWindowVideoMs, type CorrectedEvent } from './passTiming';
 
-/** With fewer taps, the lack of a fit is no evidence against the BPM. */
+/** Fewer taps than this can fit no subdivision even when the BPM is correct. */
 const MIN_MISMATCH_TAP_COUNT = 16;
 /** Stored times are whole milliseconds, so a grid line this close to A is at A. */
 const LOOP_START_TOLERANCE_MS = 1;

@@ -27,7 +27,11 @@ export function getScoredRange(loop: LoopPoints, pass: TakePass): TimeRange {
 }
 
 /** Returns true when `pass` spans the loop, or without a loop every note of a non-empty `chart`. */
-export function isWholePass(loop: LoopPoints, pass: TakePass, chart: ReferenceChart): boolean {
+export function spansRequiredRange(
+  loop: LoopPoints,
+  pass: TakePass,
+  chart: ReferenceChart,
+): boolean {
   const requiredRange = getRequiredRange(loop, chart);
   const { startMs, endMs } = getMatchableRange(pass);
   return startMs <= requiredRange.startMs && endMs >= requiredRange.endMs;

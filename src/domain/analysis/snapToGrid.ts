@@ -15,7 +15,7 @@ import type { TakeConditions } from '../take';
 import { getBeatGrid } from '../tempoSettings';
 
 const MAX_SNAP_DISTANCE_REAL_MS = 60;
-/** Of the line interval. A triplet lies a third of an interval from a 16th-note line. */
+/** Fraction of the line interval. Below 1/3, so that a triplet does not snap to a 16th-note line. */
 const MAX_SNAP_DISTANCE_FRACTION = 0.3;
 /** Shifts tried within one line interval. */
 const SHIFT_COUNT = 16;

@@ -8,9 +8,9 @@ export function summarizeTake(
   hitWindowRealMs: number,
 ): TakeSummary {
   const { basis, statistics, bestJudgement } = analyzeTake(detail, chart, hitWindowRealMs);
-  // A full combo on notes that describe only part of the take is no record.
+  // A full combo counts only when the reference notes cover the whole take.
   const isFullyJudged = basis.kind === 'reference' && !basis.isPartial;
-  // Offsets from a wrong BPM say nothing about accuracy, so they stay out of the trend.
+  // Offsets from a wrong BPM do not measure accuracy, so the trend across takes excludes them.
   const isComparable = statistics !== null && !(basis.kind === 'grid' && basis.isBpmMismatch);
   return {
     meanOffsetVideoMs: statistics?.video.meanMs ?? null,

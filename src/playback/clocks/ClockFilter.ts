@@ -1,6 +1,8 @@
+/** Span of the samples from which one mapping is chosen. */
 const WINDOW_MS = 2000;
 /** The shortest window that holds enough samples to include a fresh one. */
 const MIN_WINDOW_MS = 1000;
+/** How far back `getPastClockTimeMs` can convert. */
 const HISTORY_MS = 30_000;
 /** Two windows that differ by more than this show a step of the clock, and not stale readings. */
 const MIN_STEP_REAL_MS = 15;

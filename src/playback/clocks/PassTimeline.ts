@@ -5,7 +5,7 @@ import { SPEED_SETTLING_MS, type VideoClock } from './VideoClock';
 
 /** How long a finished pass is kept. It exceeds the recorder's batch interval. */
 const HISTORY_MS = 30_000;
-/** A touch further than this from any moving video was not aimed at a note. */
+/** A touch further than this from every running segment has no valid timing. */
 const MAX_DISTANCE_REAL_MS = 500;
 
 /** A pass that has no index yet. `endMs` is final once `hasEnded` is true. */

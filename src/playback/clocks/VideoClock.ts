@@ -17,7 +17,7 @@ export const SPEED_SETTLING_MS = 600;
 /** A player's position is uneven while its audio output starts. */
 const START_SETTLING_MS = 250;
 /** While the rate is uncertain, only the latest samples describe the position. */
-const SETTLING_WINDOW_MS = 100;
+const SETTLING_HISTORY_MS = 100;
 /** A reading further behind than this shows that the player has not reached its rate yet. */
 const MAX_SETTLING_LAG_REAL_MS = 20;
 /** A reading further behind than this, in real time, is a stall and not a stale value. */
@@ -128,8 +128,8 @@ export class VideoClock {
     if (this.remainingSettlingMs > 0) {
       this.remainingSettlingMs -= hostTimeMs - this.previousSampleHostTimeMs;
       this.previousSampleHostTimeMs = hostTimeMs;
-      const windowMs = lagRealMs > MAX_SETTLING_LAG_REAL_MS ? 0 : SETTLING_WINDOW_MS;
-      mapping.addSample(hostTimeMs, positionMs, windowMs);
+      const historyMs = lagRealMs > MAX_SETTLING_LAG_REAL_MS ? 0 : SETTLING_HISTORY_MS;
+      mapping.addSample(hostTimeMs, positionMs, historyMs);
     } else if (lagRealMs > MAX_LAG_REAL_MS) {
       this.beginSegment('waiting', 'state', positionMs, {
         startHostTimeMs: Math.max(expectedHostTimeMs, startHostTimeMs),

@@ -76,7 +76,7 @@ export class RecordingController {
     if (state.status === 'saveFailed') this.saveTake(state.stopReason);
   }
 
-  /** After a failed save, this gives up the unsaved events. Start-up recovers the stored ones. */
+  /** After a failed save, this discards the unsaved events. Start-up recovers the stored ones. */
   dismissResult(): void {
     if (!('stopReason' in this.store.getState())) return;
     this.recorder = null;

@@ -17,7 +17,7 @@ export class GestureReplayer {
   private nextStepIndex = 0;
   private cancelTimer: CancelTimer | null = null;
 
-  /** `getSteps` may return another list only from a seek on. */
+  /** The list that `getSteps` returns may change only together with a seek. */
   constructor(
     private readonly hostClock: HostClock,
     private readonly controller: PlaybackController,

@@ -31,8 +31,8 @@ function mirrorGesture(gesture: GestureEvent): GestureEvent {
 }
 
 /**
- * Replays a take pass by pass, at its stored times. The controller's video must have loaded;
- * pause and speed remain the controller's. It does not dispose the controller.
+ * Replays a take pass by pass, at its stored times. The controller's video must have loaded. The
+ * caller owns the controller, and uses it to pause and to set the speed.
  */
 export class TakeReplayer {
   private readonly stateStore = createStore<ReplayState>(() => ({ passIndex: 0 }));

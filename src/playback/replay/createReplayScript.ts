@@ -9,7 +9,7 @@ import type { SoundCue } from '../scheduling/LookAheadScheduler';
 
 /** The moment of recognition is not stored; this is a typical one. */
 const FLICK_RECOGNITION_REAL_MS = 50;
-/** Video kept around the first and last touch, so that a seek does not swallow their sounds. */
+/** Video played around the first and last touch, so that a seek does not cancel their sounds. */
 const START_MARGIN_MS = 300;
 const END_MARGIN_MS = 150;
 /** A late touch at a loop wrap can lie past the end of the video, where no step would run. */

@@ -17,7 +17,7 @@ const CANCEL_MARGIN_MS = 25;
 export interface SoundCue {
   channel: AudioChannel;
   videoTimeMs: number;
-  /** Set for a sound that loops until this time. It can be joined midway. */
+  /** Set for a sound that loops until this time. It also starts after a seek into its range. */
   endVideoTimeMs?: number;
 }
 
@@ -36,7 +36,7 @@ type ListCues = (window: TimeRange) => SoundCue[];
 interface ScheduledSound {
   cue: SoundCue;
   voice: Voice;
-  /** Audio time after which the sound is left to finish. */
+  /** Audio time after which the sound can no longer be canceled. */
   expiryAudioTimeS: number;
 }
 

@@ -7,7 +7,7 @@ import type { SqlConnection } from '../../services/SqlConnection';
 import type { StorageTopic } from '../Storage';
 
 /** Drizzle's query interface. Valid only inside the `read` or `write` callback that receives it. */
-export type Session = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
+export type QuerySession = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
 
 /**
  * Runs reads and writes on one connection, one at a time and in call order. Without that, a second
@@ -16,7 +16,7 @@ export type Session = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
 export class Database {
   private readonly mutex = new Mutex();
   private readonly changes = new Emitter<StorageTopic>();
-  private readonly session: Session;
+  private readonly session: QuerySession;
 
   readonly subscribeToChanges = this.changes.subscribe;
 
@@ -32,14 +32,14 @@ export class Database {
     );
   }
 
-  read<Result>(runQueries: (session: Session) => Promise<Result>): Promise<Result> {
+  read<Result>(runQueries: (session: QuerySession) => Promise<Result>): Promise<Result> {
     return this.mutex.runExclusive(() => runQueries(this.session));
   }
 
   /** Runs `runQueries` in one transaction, and emits `changedTopics` after it commits. */
   async write<Result>(
     changedTopics: readonly StorageTopic[],
-    runQueries: (session: Session) => Promise<Result>,
+    runQueries: (session: QuerySession) => Promise<Result>,
   ): Promise<Result> {
     const result = await this.mutex.runExclusive(() => this.session.transaction(runQueries));
     changedTopics.forEach((topic) => this.emitChange(topic));

@@ -1,7 +1,7 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import type { Session } from './Database';
+import type { QuerySession } from './Database';
 
 /**
  * Inserts any number of `rows`, each extended by `parentKey`, into a table of text, number and
@@ -14,7 +14,7 @@ export async function insertRows<
   Table extends SQLiteTable,
   Key extends keyof Table['$inferInsert'],
 >(
-  session: Session,
+  session: QuerySession,
   table: Table,
   parentKey: Record<Key, string>,
   rows: readonly Omit<Table['$inferInsert'], NoInfer<Key>>[],

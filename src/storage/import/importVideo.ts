@@ -55,9 +55,10 @@ export async function importVideo(
     const sizeBytes = await fileStore.getFileSizeBytes(source.uri);
 
     onProgress?.({ step: 'checking', title, sizeBytes });
-    const check = await checkVideoSource(services, source, sizeBytes);
+    const sourceCheck = await checkVideoSource(services, source, sizeBytes);
     if (signal?.aborted) return { status: 'canceled' };
-    if (check.status !== 'accepted') return check;
+    if (sourceCheck.status !== 'accepted') return sourceCheck;
+    const { durationMs } = sourceCheck;
 
     onProgress?.({ step: 'saving', title, sizeBytes });
     if (source.isTemporary) await fileStore.moveFile(source.uri, stagingPath);
@@ -65,7 +66,7 @@ export async function importVideo(
     if (signal?.aborted) return { status: 'canceled' };
 
     onProgress?.({ step: 'creatingThumbnail', title, sizeBytes });
-    const thumbnail = await createVideoThumbnail(mediaInspector, stagingUri, check.durationMs);
+    const thumbnail = await createVideoThumbnail(mediaInspector, stagingUri, durationMs);
     const moves: FileMove[] = [{ sourceUri: stagingUri, destinationPath: getVideoPath(id) }];
     if (thumbnail !== null) {
       temporaryUris.push(thumbnail.uri);
@@ -83,7 +84,7 @@ export async function importVideo(
       title,
       fileUri: getVideoPath(id),
       thumbUri: thumbnail === null ? null : getThumbnailPath(id),
-      durationMs: check.durationMs,
+      durationMs,
       widthPx: frameSize.widthPx,
       heightPx: frameSize.heightPx,
       importedAt,

@@ -1,14 +1,14 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { ReferenceChart } from '../../domain/referenceChart';
-import type { Session } from '../database/Database';
+import type { QuerySession } from '../database/Database';
 import { insertRows } from '../database/insertRows';
 import { referenceNotes, referenceRanges, takes } from '../database/schema';
 
 const { id: rangeId, videoId: rangeVideoId, ...rangeColumns } = getTableColumns(referenceRanges);
 const { id: noteId, videoId: noteVideoId, ...noteColumns } = getTableColumns(referenceNotes);
 
-export async function selectChart(session: Session, videoId: string): Promise<ReferenceChart> {
+export async function selectChart(session: QuerySession, videoId: string): Promise<ReferenceChart> {
   const ranges = await session
     .select(rangeColumns)
     .from(referenceRanges)
@@ -23,7 +23,7 @@ export async function selectChart(session: Session, videoId: string): Promise<Re
 }
 
 export async function replaceChart(
-  session: Session,
+  session: QuerySession,
   videoId: string,
   { ranges, notes }: ReferenceChart,
 ): Promise<void> {

@@ -9,7 +9,7 @@ import {
   type TapEvent,
 } from '../../domain/take';
 import { getEnclosingRange } from '../../domain/timeRange';
-import type { Session } from '../database/Database';
+import type { QuerySession } from '../database/Database';
 import { insertRows } from '../database/insertRows';
 import { takePasses, takes, tapEvents } from '../database/schema';
 import { selectChart } from './chartQueries';
@@ -22,8 +22,8 @@ export interface TakeBatch {
   events: readonly TapEvent[];
 }
 
-export async function insertUnfinishedTake(
-  session: Session,
+export async function insertUnfinalizedTake(
+  session: QuerySession,
   take: TakeConditions & Pick<Take, 'id' | 'createdAt'>,
 ): Promise<void> {
   const [{ lastTakeNumber }] = await session
@@ -47,7 +47,7 @@ export async function insertUnfinishedTake(
 }
 
 export async function insertBatch(
-  session: Session,
+  session: QuerySession,
   takeId: string,
   { passes, events }: TakeBatch,
 ): Promise<void> {
@@ -60,7 +60,10 @@ export async function insertBatch(
 }
 
 /** Derives the take's range, count and summary from its stored batches, or deletes an empty take. */
-export async function finalizeStoredTake(session: Session, takeId: string): Promise<Take | null> {
+export async function finalizeStoredTake(
+  session: QuerySession,
+  takeId: string,
+): Promise<Take | null> {
   const take = await selectTake(session, takeId);
   if (take === null) return null;
   const detail = await selectTakeDetail(session, take);

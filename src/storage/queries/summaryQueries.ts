@@ -2,7 +2,7 @@ import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
 
 import { summarizeTake } from '../../domain/analysis/summarizeTake';
 import type { ReferenceChart } from '../../domain/referenceChart';
-import type { Session } from '../database/Database';
+import type { QuerySession } from '../database/Database';
 import { takes } from '../database/schema';
 import { selectChart } from './chartQueries';
 import { selectSettings } from './preferenceQueries';
@@ -12,7 +12,7 @@ import { selectTakeDetail, selectTakes } from './takeQueries';
 const BATCH_TAKE_COUNT = 10;
 const BATCH_EVENT_COUNT = 2000;
 
-export async function invalidateSummaries(session: Session, condition: SQL): Promise<void> {
+export async function invalidateSummaries(session: QuerySession, condition: SQL): Promise<void> {
   await session
     .update(takes)
     .set({ hasStaleSummary: true })
@@ -20,7 +20,7 @@ export async function invalidateSummaries(session: Session, condition: SQL): Pro
 }
 
 async function selectStaleBatch(
-  session: Session,
+  session: QuerySession,
   condition: SQL | undefined,
 ): Promise<{ takeIds: string[]; hasRemainingTakes: boolean }> {
   const staleRows = await session
@@ -44,7 +44,10 @@ async function selectStaleBatch(
  * Rewrites the newest stale summaries among the takes that satisfy `condition`. Returns true when
  * stale ones remain.
  */
-export async function recomputeSummaryBatch(session: Session, condition?: SQL): Promise<boolean> {
+export async function recomputeSummaryBatch(
+  session: QuerySession,
+  condition?: SQL,
+): Promise<boolean> {
   const { takeIds, hasRemainingTakes } = await selectStaleBatch(session, condition);
   const { hitWindowRealMs } = await selectSettings(session);
   const chartsByVideoId = new Map<string, ReferenceChart>();

@@ -1,7 +1,7 @@
 import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
 
 import type { Take, TakeDetail, TakePass, TapEvent } from '../../domain/take';
-import type { Session } from '../database/Database';
+import type { QuerySession } from '../database/Database';
 import { takePasses, takes, tapEvents } from '../database/schema';
 
 const { takeNumber, isFinalized, hasStaleSummary, ...takeColumns } = getTableColumns(takes);
@@ -9,7 +9,7 @@ const { takeId: passTakeId, ...passColumns } = getTableColumns(takePasses);
 const { id: eventId, takeId: eventTakeId, ...eventColumns } = getTableColumns(tapEvents);
 
 /** Returns the finalized takes that satisfy `condition`, newest first. */
-export function selectTakes(session: Session, condition: SQL | undefined): Promise<Take[]> {
+export function selectTakes(session: QuerySession, condition: SQL | undefined): Promise<Take[]> {
   return session
     .select(takeColumns)
     .from(takes)
@@ -18,11 +18,11 @@ export function selectTakes(session: Session, condition: SQL | undefined): Promi
 }
 
 /** Returns the take whether or not it is finalized. */
-export async function selectTake(session: Session, takeId: string): Promise<Take | null> {
+export async function selectTake(session: QuerySession, takeId: string): Promise<Take | null> {
   return (await session.select(takeColumns).from(takes).where(eq(takes.id, takeId)).get()) ?? null;
 }
 
-function selectPasses(session: Session, takeId: string): Promise<TakePass[]> {
+function selectPasses(session: QuerySession, takeId: string): Promise<TakePass[]> {
   return session
     .select(passColumns)
     .from(takePasses)
@@ -30,7 +30,7 @@ function selectPasses(session: Session, takeId: string): Promise<TakePass[]> {
     .orderBy(takePasses.passIndex);
 }
 
-function selectEvents(session: Session, takeId: string): Promise<TapEvent[]> {
+function selectEvents(session: QuerySession, takeId: string): Promise<TapEvent[]> {
   return session
     .select(eventColumns)
     .from(tapEvents)
@@ -38,7 +38,7 @@ function selectEvents(session: Session, takeId: string): Promise<TapEvent[]> {
     .orderBy(tapEvents.passIndex, tapEvents.videoTimeMs, eventId);
 }
 
-export async function selectTakeDetail(session: Session, take: Take): Promise<TakeDetail> {
+export async function selectTakeDetail(session: QuerySession, take: Take): Promise<TakeDetail> {
   return {
     take,
     passes: await selectPasses(session, take.id),

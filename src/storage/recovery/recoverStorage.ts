@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import type { FileStore } from '../../services/FileStore';
-import type { Database, Session } from '../database/Database';
+import type { Database, QuerySession } from '../database/Database';
 import { customSounds, pendingDeletions, takes, videos } from '../database/schema';
 import { completePendingDeletions } from '../files/completePendingDeletions';
 import { SOUND_DIRECTORY, STAGING_DIRECTORY, VIDEO_DIRECTORY } from '../files/mediaPaths';
@@ -11,14 +11,14 @@ import { restoreSound } from './restoreSound';
 import { restoreVideo } from './restoreVideo';
 
 interface RecoveryState {
-  unfinishedTakeIds: string[];
+  unfinalizedTakeIds: string[];
   hasStaleSummaries: boolean;
   pendingDeletionPaths: string[];
   /** Files of the stored videos and sounds. */
   mediaPaths: string[];
 }
 
-async function selectRecoveryState(session: Session): Promise<RecoveryState> {
+async function selectRecoveryState(session: QuerySession): Promise<RecoveryState> {
   const takeRows = await session
     .select({ id: takes.id })
     .from(takes)
@@ -34,7 +34,7 @@ async function selectRecoveryState(session: Session): Promise<RecoveryState> {
     .from(videos)
     .unionAll(session.select({ path: customSounds.fileUri }).from(customSounds));
   return {
-    unfinishedTakeIds: takeRows.map((row) => row.id),
+    unfinalizedTakeIds: takeRows.map((row) => row.id),
     hasStaleSummaries: staleRows.length > 0,
     pendingDeletionPaths: deletionRows.map((row) => row.path),
     mediaPaths: mediaRows.map((row) => row.path),
@@ -65,7 +65,7 @@ export async function recoverStorage(
   storage: Storage,
 ): Promise<void> {
   const { fileStore } = services;
-  const { unfinishedTakeIds, hasStaleSummaries, pendingDeletionPaths, mediaPaths } =
+  const { unfinalizedTakeIds, hasStaleSummaries, pendingDeletionPaths, mediaPaths } =
     await database.read(selectRecoveryState);
   const knownPaths = new Set([...mediaPaths, ...pendingDeletionPaths]);
 
@@ -74,7 +74,7 @@ export async function recoverStorage(
   await recoverUnknownFiles(fileStore, STAGING_DIRECTORY, knownPaths, (path) =>
     fileStore.deleteFile(fileStore.getUri(path)),
   );
-  for (const takeId of unfinishedTakeIds) {
+  for (const takeId of unfinalizedTakeIds) {
     await runBestEffort(`finalize take ${takeId}`, () => storage.takes.finalizeTake(takeId));
   }
   // An emptied database file looks like a new one, so media without a row is never deleted.

@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import type { CustomSound } from '../../domain/customSound';
 import { DEFAULT_NOTE_STYLES, NOTE_TYPES } from '../../domain/noteStyle';
 import type { FileStore } from '../../services/FileStore';
-import type { Database, Session } from '../database/Database';
+import type { Database, QuerySession } from '../database/Database';
 import { customSounds, noteStyles, pendingDeletions } from '../database/schema';
 import { completePendingDeletions } from '../files/completePendingDeletions';
 
@@ -16,7 +16,7 @@ export interface CustomSoundRepository {
   deleteSound(soundId: string): Promise<void>;
 }
 
-async function restoreDefaultSounds(session: Session, deletedSoundId: string): Promise<void> {
+async function restoreDefaultSounds(session: QuerySession, deletedSoundId: string): Promise<void> {
   for (const type of NOTE_TYPES) {
     await session
       .update(noteStyles)

@@ -8,7 +8,7 @@ import { takes } from '../database/schema';
 import {
   finalizeStoredTake,
   insertBatch,
-  insertUnfinishedTake,
+  insertUnfinalizedTake,
   type TakeBatch,
 } from '../queries/recordingQueries';
 import { selectTake, selectTakeDetail, selectTakes } from '../queries/takeQueries';
@@ -50,7 +50,7 @@ export function createTakeRepository(
   return {
     beginTake: (id, conditions) =>
       database.write([], (session) =>
-        insertUnfinishedTake(session, { ...conditions, id, createdAt: hostClock.getUnixTimeMs() }),
+        insertUnfinalizedTake(session, { ...conditions, id, createdAt: hostClock.getUnixTimeMs() }),
       ),
 
     appendToTake: (takeId, batch) =>

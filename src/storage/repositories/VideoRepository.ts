@@ -23,8 +23,8 @@ export interface VideoRepository {
   getVideo(videoId: string): Promise<Video | null>;
   insertVideo(video: Video): Promise<void>;
   updateVideo(videoId: string, patch: VideoPatch): Promise<void>;
-  /** Stores `grid` only while `gridSource` is `'default'`. Returns whether it was stored. */
-  applyDetectedGrid(videoId: string, grid: BeatGrid): Promise<boolean>;
+  /** Stores `grid` only while `gridSource` is `'default'`. */
+  applyDetectedGrid(videoId: string, grid: BeatGrid): Promise<void>;
   /** Deletes the video with its files, takes, sections, reference notes and analysis. */
   deleteVideo(videoId: string): Promise<void>;
 }
@@ -73,12 +73,10 @@ export function createVideoRepository(database: Database, fileStore: FileStore):
 
     applyDetectedGrid: (videoId, { bpm, firstBeatMs }) =>
       database.write(['videos'], async (session) => {
-        const updatedRows = await session
+        await session
           .update(videos)
           .set({ bpm, firstBeatMs, gridSource: 'detected', isGridAligned: true })
-          .where(and(eq(videos.id, videoId), eq(videos.gridSource, 'default')))
-          .returning({ id: videos.id });
-        return updatedRows.length > 0;
+          .where(and(eq(videos.id, videoId), eq(videos.gridSource, 'default')));
       }),
 
     async deleteVideo(videoId) {
