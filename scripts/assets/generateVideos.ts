@@ -28,7 +28,4 @@ async function generateVideos(): Promise<void> {
   });
 }
 
-generateVideos().catch((error: unknown) => {
-  console.error(error);
-  process.exitCode = 1;
-});
+void generateVideos();

@@ -1,20 +1,21 @@
-/** Measures offsets, judgement and findings on real note times with seeded simulated play. */
+// Measures offsets, judgement and findings on real note times with seeded simulated play.
 import { analyzeTake } from '../../src/domain/analysis/analyzeTake';
 import { detectSubdivision, type BeatGrid, type Subdivision } from '../../src/domain/beatGrid';
 import { matchNotes } from '../../src/domain/noteMatching';
 import { EMPTY_REFERENCE_CHART, type ReferenceChart } from '../../src/domain/referenceChart';
 import { getMean, getMeanAbsolute } from '../../src/domain/statistics';
 import { buildTakeDetail, buildTakePass, buildTapEvents } from '../../test/support/takeBuilders';
+import { formatShare } from '../figures';
 import { SeededRandom } from '../SeededRandom';
 import { listSections, readManifest, type ChartSection } from './chartCorpus';
 import {
   isAccuratePlayFullCombo,
   isAllLaneTappingFullCombo,
   isFullComboOnSlowReference,
-  isPlantedRushFound,
+  isInjectedEarlyRangeFound,
   isRandomTappingFullCombo,
   judgeDroppedNotes,
-  listLoosePlayFindings,
+  listNoisyPlayFindings,
   measureLateStreamMs,
 } from './judgementTrials';
 import { matchNearestFirst, type NoteMatcher } from './matchingBaselines';
@@ -39,26 +40,21 @@ const clips = readManifest(manifestPath);
 const random = new SeededRandom(Number(seed));
 
 /** Repeats every section equally often, for at least MIN_RUN_COUNT runs. */
-function listRuns(durationS: number): ChartSection[] {
+function listRepeatedSections(durationS: number): ChartSection[] {
   const sections = listSections(clips, durationS);
   return Array.from({ length: Math.ceil(MIN_RUN_COUNT / sections.length) }, () => sections).flat();
 }
 
-function listConstantTempoRuns(durationS: number): (ChartSection & { grid: BeatGrid })[] {
-  return listRuns(durationS).flatMap(({ grid, ...section }) =>
+function listConstantTempoSections(durationS: number): (ChartSection & { grid: BeatGrid })[] {
+  return listRepeatedSections(durationS).flatMap(({ grid, ...section }) =>
     grid === null ? [] : { ...section, grid },
   );
 }
 
 function listCharts(durationS: number): ReferenceChart[] {
-  return listRuns(durationS).map(({ noteTimesMs, range }) =>
+  return listRepeatedSections(durationS).map(({ noteTimesMs, range }) =>
     buildLaneChart(noteTimesMs, range, random),
   );
-}
-
-function formatShare(outcomes: readonly boolean[]): string {
-  const sharePct = (100 * outcomes.filter(Boolean).length) / outcomes.length;
-  return `${sharePct.toFixed(2)}% of ${outcomes.length}`;
 }
 
 function formatMean(valuesMs: readonly number[]): string {
@@ -83,16 +79,16 @@ function measureGridErrorMs(
 }
 
 function evaluateSubdivision(): Row[] {
-  const windows = listConstantTempoRuns(10);
-  const errorsMs = windows.map((window) => measureGridErrorMs(window, null));
-  const beatErrorsMs = windows.map((window) => measureGridErrorMs(window, 1));
-  const rejections = windows.map(({ grid, range, noteTimesMs }) => {
+  const sections = listConstantTempoSections(10);
+  const errorsMs = sections.map((section) => measureGridErrorMs(section, null));
+  const beatErrorsMs = sections.map((section) => measureGridErrorMs(section, 1));
+  const rejections = sections.map(({ grid, range, noteTimesMs }) => {
     const timesMs = noteTimesMs.map(() => random.sampleUniform(range.startMs, range.endMs));
     return detectSubdivision(grid, timesMs) === null;
   });
   const formatMismatchShare = (getBpmRatio: () => number, deviationMs: number): string =>
     formatShare(
-      windows.map(({ grid, noteTimesMs }) => {
+      sections.map(({ grid, noteTimesMs }) => {
         const timesMs = noteTimesMs.flatMap((timeMs) =>
           Array.from({ length: 6 }, () => random.sampleNormal(timeMs, deviationMs)),
         );
@@ -117,7 +113,7 @@ function evaluateSubdivision(): Row[] {
       result: formatMismatchShare(() => random.sampleUniform(1.03, 1.3), 12),
     },
     ...[12, 20, 28].map((deviationMs) => ({
-      figure: `Right BPM rejected, 6 passes, ${deviationMs} ms deviation`,
+      figure: `Correct BPM rejected, 6 passes, ${deviationMs} ms deviation`,
       result: formatMismatchShare(() => 1, deviationMs),
     })),
   ];
@@ -125,7 +121,7 @@ function evaluateSubdivision(): Row[] {
 
 function evaluateFullCombo(durationS: number): Row[] {
   const charts = listCharts(durationS);
-  const formatCheatShare = (runTrial: typeof isRandomTappingFullCombo): string =>
+  const formatFalsePositiveShare = (runTrial: typeof isRandomTappingFullCombo): string =>
     formatShare(
       charts.map((chart) =>
         runTrial(chart, SPEEDS_PCT[random.sampleIndex(SPEEDS_PCT.length)], random),
@@ -139,12 +135,12 @@ function evaluateFullCombo(durationS: number): Row[] {
     })),
     {
       figure: `Full combo by random tapping, ${durationS} s`,
-      result: formatCheatShare(isRandomTappingFullCombo),
+      result: formatFalsePositiveShare(isRandomTappingFullCombo),
       target: '0%',
     },
     {
       figure: `Full combo by all lanes at 8 Hz, ${durationS} s`,
-      result: formatCheatShare(isAllLaneTappingFullCombo),
+      result: formatFalsePositiveShare(isAllLaneTappingFullCombo),
       target: '0%',
     },
   ];
@@ -154,7 +150,7 @@ function evaluateSlowReference(durationS: number): Row[] {
   return [0, 40, 80].map((biasMs) => ({
     figure: `Full combo on a 50% reference ${biasMs} ms late, ${durationS} s`,
     result: formatShare(
-      listConstantTempoRuns(durationS).map(({ noteTimesMs, range, grid }) =>
+      listConstantTempoSections(durationS).map(({ noteTimesMs, range, grid }) =>
         isFullComboOnSlowReference(
           buildLaneChart(noteTimesMs, range, random),
           grid,
@@ -169,7 +165,7 @@ function evaluateSlowReference(durationS: number): Row[] {
 function evaluateDroppedNotes(): Row[] {
   const verdicts = listCharts(60).flatMap((chart) => judgeDroppedNotes(chart, random));
   return [false, true].map((isPlayed) => ({
-    figure: `Right verdict for ${isPlayed ? 'played' : 'dropped'} notes`,
+    figure: `Correct verdict for ${isPlayed ? 'played' : 'dropped'} notes`,
     result: formatShare(
       verdicts
         .filter((verdict) => verdict.isPlayed === isPlayed)
@@ -186,7 +182,7 @@ function evaluateLateStream(): Row[] {
     'random lanes': () => sampleLaneX(random),
   };
   return Object.entries(lanePatterns).map(([name, getLaneX]) => {
-    const formatReading = (matchEvents: NoteMatcher): string =>
+    const formatMeasuredOffset = (matchEvents: NoteMatcher): string =>
       formatMean(
         Array.from({ length: MIN_RUN_COUNT }, () =>
           measureLateStreamMs(matchEvents, getLaneX, random),
@@ -194,9 +190,9 @@ function evaluateLateStream(): Row[] {
       );
     return {
       figure: `Stream played 50 ms late, ${name}`,
-      result: formatReading(matchNotes),
+      result: formatMeasuredOffset(matchNotes),
       target: '47-53 ms',
-      baseline: `nearest first: ${formatReading(matchNearestFirst)}`,
+      baseline: `nearest first: ${formatMeasuredOffset(matchNearestFirst)}`,
     };
   });
 }
@@ -205,14 +201,16 @@ function evaluateFindings(durationS: number): Row[] {
   const charts = listCharts(durationS);
   return [
     {
-      figure: `Planted rush found, ${durationS} s`,
-      result: formatShare(charts.flatMap((chart) => isPlantedRushFound(chart, random) ?? [])),
+      figure: `Injected early range found, ${durationS} s`,
+      result: formatShare(
+        charts.flatMap((chart) => isInjectedEarlyRangeFound(chart, random) ?? []),
+      ),
       target: '>= 95%',
     },
     ...[0, 15].map((biasMs) => ({
       figure: `Any finding in noise, ${biasMs} ms bias, ${durationS} s`,
       result: formatShare(
-        charts.map((chart) => listLoosePlayFindings(chart, () => biasMs, random).length > 0),
+        charts.map((chart) => listNoisyPlayFindings(chart, () => biasMs, random).length > 0),
       ),
       target: '<= 5%',
     })),

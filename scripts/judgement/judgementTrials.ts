@@ -1,4 +1,4 @@
-/** Each function simulates one run on a chart of one range and returns what the app reports. */
+// Each function simulates one run on a chart of one range and returns what the app reports.
 import { analyzeTake, type TakeAnalysis } from '../../src/domain/analysis/analyzeTake';
 import { listNotesInRange } from '../../src/domain/analysis/chartQueries';
 import { createReference } from '../../src/domain/analysis/createReference';
@@ -24,9 +24,9 @@ import {
 } from './simulatePlay';
 
 const ACCURATE_DEVIATION_MS = 12;
-const LOOSE_DEVIATION_MS = 20;
-const RUSH_DURATION_MS = 2000;
-const MIN_RUSH_NOTE_COUNT = 8;
+const NOISY_DEVIATION_MS = 20;
+const EARLY_RANGE_DURATION_MS = 2000;
+const MIN_EARLY_RANGE_NOTE_COUNT = 8;
 
 function analyzePasses(
   chart: ReferenceChart,
@@ -97,7 +97,7 @@ export function isFullComboOnSlowReference(
 ): boolean {
   const speedPct = 50;
   const slowStyle = {
-    deviationRealMs: LOOSE_DEVIATION_MS,
+    deviationRealMs: NOISY_DEVIATION_MS,
     speedPct,
     getBiasRealMs: (): number => biasRealMs,
   };
@@ -115,7 +115,7 @@ export function isFullComboOnSlowReference(
   return isFullCombo({ ranges: [reference.range], notes: reference.notes }, taps, 100);
 }
 
-/** Drops 5% of the notes and returns each note's verdict beside the truth. */
+/** Drops 5% of the notes and returns each note's verdict with whether it was played. */
 export function judgeDroppedNotes(
   chart: ReferenceChart,
   random: SeededRandom,
@@ -144,34 +144,37 @@ export function measureLateStreamMs(
 }
 
 /** Returns the findings of six passes with 20 ms deviation. */
-export function listLoosePlayFindings(
+export function listNoisyPlayFindings(
   chart: ReferenceChart,
   getBiasRealMs: PlayStyle['getBiasRealMs'],
   random: SeededRandom,
 ): Finding[] {
-  const style = { deviationRealMs: LOOSE_DEVIATION_MS, getBiasRealMs };
+  const style = { deviationRealMs: NOISY_DEVIATION_MS, getBiasRealMs };
   const passTaps = Array.from({ length: 6 }, () => simulateTaps(chart.notes, style, random));
   return listFindings(analyzePasses(chart, passTaps));
 }
 
 /**
- * Plants a 25 ms rush in a random 2 s range. It is found when an early range is reported whose
- * midpoint lies in the planted one. Returns null when the range has too few notes.
+ * Plays a random 2 s range 25 ms early. It is found when an early range is reported whose midpoint
+ * lies in it. Returns null when the range has too few notes.
  */
-export function isPlantedRushFound(chart: ReferenceChart, random: SeededRandom): boolean | null {
+export function isInjectedEarlyRangeFound(
+  chart: ReferenceChart,
+  random: SeededRandom,
+): boolean | null {
   const [section] = chart.ranges;
-  const startMs = random.sampleUniform(section.startMs, section.endMs - RUSH_DURATION_MS);
-  const rushRange: TimeRange = { startMs, endMs: startMs + RUSH_DURATION_MS };
-  if (listNotesInRange(chart, rushRange).length < MIN_RUSH_NOTE_COUNT) return null;
+  const startMs = random.sampleUniform(section.startMs, section.endMs - EARLY_RANGE_DURATION_MS);
+  const earlyRange: TimeRange = { startMs, endMs: startMs + EARLY_RANGE_DURATION_MS };
+  if (listNotesInRange(chart, earlyRange).length < MIN_EARLY_RANGE_NOTE_COUNT) return null;
 
-  return listLoosePlayFindings(
+  return listNoisyPlayFindings(
     chart,
-    (note) => (containsTime(rushRange, note.videoTimeMs) ? -25 : 0),
+    (note) => (containsTime(earlyRange, note.videoTimeMs) ? -25 : 0),
     random,
   ).some(
     (finding) =>
       finding.kind === 'offsetRange' &&
       finding.differenceRealMs < 0 &&
-      containsTime(rushRange, (finding.range.startMs + finding.range.endMs) / 2),
+      containsTime(earlyRange, (finding.range.startMs + finding.range.endMs) / 2),
   );
 }

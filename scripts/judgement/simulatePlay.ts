@@ -14,7 +14,7 @@ import type { SeededRandom } from '../SeededRandom';
 
 export const STREAM_GRID: BeatGrid = { bpm: 195, firstBeatMs: 1000 };
 export const LANE_XS = [0.125, 0.375, 0.625, 0.875];
-/** Two taps on one note then differ by less than MAX_MATCH_DISTANCE_X. */
+/** Under half of MAX_MATCH_DISTANCE_X, so that a tap matches a note made from another tap. */
 const MAX_ERROR_X = 0.07;
 
 export interface PlayStyle {

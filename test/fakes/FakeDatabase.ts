@@ -64,6 +64,11 @@ export class FakeDatabase {
     this.initialFileBytes = fileBytes;
   }
 
+  /** Frees the WebAssembly memory, which sql.js never reclaims by itself. The data is lost. */
+  dispose(): void {
+    this.replaceFile(new Uint8Array());
+  }
+
   /** Resets the state that belongs to a connection. The sql.js handle keeps the data. */
   private closeConnection(): void {
     // SAVEPOINT opens a transaction if there is none, so ROLLBACK cannot fail.

@@ -5,6 +5,11 @@ import { SeededRandom } from '../../scripts/SeededRandom';
 import { FAKE_PLATFORMS } from '../fakes/FakePlatform';
 import { VIDEO_ID } from '../support/buildVideo';
 import { createPracticeFixture } from '../support/createPracticeFixture';
+import {
+  sampleAudioBurstDurationMs,
+  sampleSeekDurationMs,
+  sampleTimerLatenessMs,
+} from '../support/deviceDelays';
 import { buildTakeDetail, buildTakePass, buildTapEvent } from '../support/takeBuilders';
 
 const PARAMETERS = { seed: 20_270_108, numRuns: 25 };
@@ -79,12 +84,12 @@ async function createRun(platform, seed) {
   const { hostClock, nativePlayer, audioDevice } = fixture;
   const random = new SeededRandom(seed);
   const seekHostTimesMs = [];
-  hostClock.getTimerLatenessMs = () => random.sampleUniform(0, 30);
-  audioDevice.clock.getBurstDurationMs = () => random.sampleUniform(5, 23);
+  hostClock.getTimerLatenessMs = () => sampleTimerLatenessMs(random);
+  audioDevice.clock.getBurstDurationMs = () => sampleAudioBurstDurationMs(random);
   nativePlayer.timing.getReadCostMs = () => random.sampleUniform(0, 4);
   nativePlayer.timing.getSeekDurationMs = () => {
     seekHostTimesMs.push(hostClock.getHostTimeMs());
-    return random.sampleUniform(30, 300);
+    return sampleSeekDurationMs(random);
   };
   return {
     ...fixture,
@@ -163,8 +168,7 @@ describe.each(FAKE_PLATFORMS)('random practice on %s', (platform) => {
       const run = await createRun(platform, seed);
       await runSteps(run, steps);
       await assertRun(run);
-      // sql.js limits the number of open databases.
-      run.services.database.replaceFile(new Uint8Array());
+      run.services.database.dispose();
     });
     return fc.assert(property, PARAMETERS);
   }

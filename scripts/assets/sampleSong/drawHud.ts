@@ -11,7 +11,7 @@ import { WIDTH_PX } from './highway';
 const MAX_SCORE = 1_000_000;
 const SCORE_X_PX = 76;
 const COMBO_X_PX = WIDTH_PX - 150;
-const GOLD = '#FFE27A';
+const HIGHLIGHT_COLOR = '#FFE27A';
 
 function drawCounters(context: SKRSContext2D, videoTimeMs: number): void {
   const hitNotes = SAMPLE_SONG_NOTES.filter((note) => note.videoTimeMs <= videoTimeMs);
@@ -29,7 +29,7 @@ function drawCounters(context: SKRSContext2D, videoTimeMs: number): void {
   drawText(context, String(hitNotes.length), [COMBO_X_PX, 238 - Math.round(6 * emphasis)], {
     sizePx: 84,
   });
-  drawText(context, 'PERFECT', [COMBO_X_PX, 270], { ...CAPTION_STYLE, color: GOLD });
+  drawText(context, 'PERFECT', [COMBO_X_PX, 270], { ...CAPTION_STYLE, color: HIGHLIGHT_COLOR });
 }
 
 function drawResult(context: SKRSContext2D, elapsedMs: number): void {
@@ -39,11 +39,15 @@ function drawResult(context: SKRSContext2D, elapsedMs: number): void {
   context.translate(WIDTH_PX / 2, 310);
   context.scale(0.7 + 0.3 * progress, 0.7 + 0.3 * progress);
   fillGlow(context, [0, -10], 260, '#7A2BFF', 0.6);
-  drawText(context, 'FULL COMBO', [0, 14], { sizePx: 80, color: GOLD, letterSpacingPx: 3 });
+  drawText(context, 'FULL COMBO', [0, 14], {
+    sizePx: 80,
+    color: HIGHLIGHT_COLOR,
+    letterSpacingPx: 3,
+  });
   drawText(context, 'NOW IT’S YOUR TURN', [0, 62], { ...CAPTION_STYLE, sizePx: 24 });
-  drawSpark(context, [0, -104], 32, GOLD);
-  drawSpark(context, [-58, -92], 18, GOLD);
-  drawSpark(context, [58, -92], 18, GOLD);
+  drawSpark(context, [0, -104], 32, HIGHLIGHT_COLOR);
+  drawSpark(context, [-58, -92], 18, HIGHLIGHT_COLOR);
+  drawSpark(context, [58, -92], 18, HIGHLIGHT_COLOR);
   context.restore();
 }
 

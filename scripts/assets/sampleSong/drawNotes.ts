@@ -11,7 +11,7 @@ import {
 } from './chart';
 import {
   BOTTOM_LEAD_MS,
-  getScale,
+  getPerspectiveScale,
   NOTE_COLORS,
   projectPoint,
   projectRectangle,
@@ -53,7 +53,12 @@ function drawNoteHead(
   );
   fillPolygon(context, corners, NOTE_COLORS[type]);
   fillPolygon(context, corners, '#FFFFFFB8');
-  strokePolyline(context, [...corners, corners[0]], NOTE_COLORS[type], 8 * getScale(leadMs));
+  strokePolyline(
+    context,
+    [...corners, corners[0]],
+    NOTE_COLORS[type],
+    8 * getPerspectiveScale(leadMs),
+  );
 }
 
 function drawFlickArrow(context: SKRSContext2D, { laneIndex }: ChartNote, leadMs: number): void {
@@ -64,7 +69,7 @@ function drawFlickArrow(context: SKRSContext2D, { laneIndex }: ChartNote, leadMs
   ] as const;
   context.save();
   context.translate(...projectPoint(laneIndex + 0.5, leadMs));
-  context.scale(getScale(leadMs), getScale(leadMs));
+  context.scale(getPerspectiveScale(leadMs), getPerspectiveScale(leadMs));
   strokePolyline(context, arrow, NOTE_COLORS.flick, 18);
   strokePolyline(context, arrow, '#FFE3EC', 7);
   context.restore();

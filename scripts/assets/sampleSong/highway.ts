@@ -20,13 +20,13 @@ const VANISHING_POINT_Y = -0.1;
 const TOP_SCALE = -VANISHING_POINT_Y / (JUDGEMENT_LINE_Y - VANISHING_POINT_Y);
 
 /** Returns the size of an object `leadMs` before the judgement line, where it is 1. */
-export function getScale(leadMs: number): number {
+export function getPerspectiveScale(leadMs: number): number {
   return TOP_SCALE ** (leadMs / TOP_LEAD_MS);
 }
 
 /** `lanePosition` runs from 0 at the highway's left edge to LANE_COUNT at its right edge. */
 export function projectPoint(lanePosition: number, leadMs: number): Point {
-  const scale = getScale(leadMs);
+  const scale = getPerspectiveScale(leadMs);
   return [
     WIDTH_PX * (0.5 + (lanePosition - LANE_COUNT / 2) * LANE_WIDTH * scale),
     HEIGHT_PX * (VANISHING_POINT_Y + (JUDGEMENT_LINE_Y - VANISHING_POINT_Y) * scale),

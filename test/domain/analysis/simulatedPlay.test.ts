@@ -1,10 +1,10 @@
 import {
   isAccuratePlayFullCombo,
   isAllLaneTappingFullCombo,
-  isPlantedRushFound,
+  isInjectedEarlyRangeFound,
   isRandomTappingFullCombo,
   judgeDroppedNotes,
-  listLoosePlayFindings,
+  listNoisyPlayFindings,
   measureLateStreamMs,
 } from '../../../scripts/judgement/judgementTrials';
 import {
@@ -66,12 +66,12 @@ describe.each([
   });
 
   test('a planted rush is found', () => {
-    expect(measureRate(isPlantedRushFound)).toBeGreaterThanOrEqual(0.95);
+    expect(measureRate(isInjectedEarlyRangeFound)).toBeGreaterThanOrEqual(0.95);
   });
 
   test.each([0, 15])('noise with a %i ms bias rarely gives a finding', (biasMs) => {
     expect(
-      measureRate((chart, random) => listLoosePlayFindings(chart, () => biasMs, random).length > 0),
+      measureRate((chart, random) => listNoisyPlayFindings(chart, () => biasMs, random).length > 0),
     ).toBeLessThanOrEqual(0.05);
   });
 });
