@@ -79,7 +79,7 @@ describe.each(SOUND_IDS)('%s', (id) => {
 });
 
 describe.each(ONE_SHOT_IDS)('%s at 13 notes a second', (id) => {
-  test('has spent 98% of its energy before the next note', () => {
+  test('has under 2% of its energy after the next note starts', () => {
     const samples = readSamples(id);
 
     const tail = samples.subarray(Math.round((SAMPLES_PER_MS * 1000) / NOTES_PER_SECOND));

@@ -10,7 +10,6 @@ import {
 } from './createOfflineMixer';
 
 const CHANNELS = ['tap', 'hold', 'flick', 'metronome'];
-const FINGER_INDEXES = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9];
 
 /** Returns 0.2 s of a cosine, which starts at its peak of 0.5. */
 function buildToneFile(frequencyHz, sampleRateHz = 48_000) {
@@ -24,6 +23,11 @@ async function createToneMixer(durationS) {
   const fixture = createOfflineMixer(durationS, { tone: buildToneFile(100) });
   await Promise.all(CHANNELS.map((channel) => fixture.mixer.loadSound(channel, 'tone')));
   return fixture;
+}
+
+/** Starts ten sounds 5 ms apart. */
+function playTenFingers(mixer, channel) {
+  for (let index = 0; index < 10; index++) mixer.playSound(channel, index * 0.005);
 }
 
 test.each([
@@ -137,7 +141,7 @@ test.each(BUILT_IN_SOUNDS)(
     await mixer.loadSound(type, `assets/sounds/${id}.wav`);
     await mixer.loadSound('metronome', 'assets/sounds/metronome-click.wav');
 
-    FINGER_INDEXES.forEach((fingerIndex) => mixer.playSound(type, fingerIndex * 0.005));
+    playTenFingers(mixer, type);
     mixer.playSound('metronome', 0.04);
 
     expect(getPeak(await renderSamples())).toBeLessThan(1);

@@ -72,7 +72,7 @@ describe('detectSubdivision', () => {
     expect(detectSubdivision(GRID, timesMs)).toBe(1);
   });
 
-  test('finds loosely played 16th notes in a long take', () => {
+  test('detects 16th notes with a deviation of 34 ms in a long take', () => {
     const timesMs = simulateTimesMs({ intervalMs: 125, deviationMs: 34, count: 480 });
 
     expect(detectSubdivision(GRID, timesMs)).toBe(4);

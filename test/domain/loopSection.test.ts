@@ -18,7 +18,7 @@ describe('containsLoop', () => {
     [9, 18, false],
     [12, 31, false],
     [null, null, false],
-  ])('tests %p to %p against 10 to 30 as %p', (loopStartS, loopEndS, expected) => {
+  ])('for a loop of %p to %p s inside 10 to 30 s returns %p', (loopStartS, loopEndS, expected) => {
     expect(containsLoop(SECTIONS[1], { loopStartS, loopEndS })).toBe(expected);
   });
 });

@@ -70,11 +70,18 @@ describe.each(FAKE_PLATFORMS)('on %s', (platform) => {
   });
 
   test('releases its temporary player', async () => {
-    const { inspector, nativePlayer, hostClock, uri } = createInspectorFixture();
+    const { inspector, nativePlayer, uri } = createInspectorFixture();
 
     await inspector.readVideoDurationMs(uri);
 
     expect(nativePlayer.isReleased).toBe(true);
+  });
+
+  test('cancels its timeout once the video has loaded', async () => {
+    const { inspector, hostClock, uri } = createInspectorFixture();
+
+    await inspector.readVideoDurationMs(uri);
+
     expect(hostClock.pendingTimerCount).toBe(0);
   });
 });

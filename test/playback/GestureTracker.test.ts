@@ -142,6 +142,21 @@ test('ignores a repeated position', () => {
   expect(listSteps()).toEqual(['start tap']);
 });
 
+/** Returns the phases that `touches` produce, grouped by gesture, each followed by a space. */
+function trackPhases(touches) {
+  const { hostClock, tracker, events, sendTouch } = createTrackerFixture();
+  for (const { phase, delayMs, ...touch } of touches) {
+    hostClock.advanceTime(delayMs);
+    sendTouch(phase, hostClock.getHostTimeMs(), touch);
+  }
+  tracker.endAllGestures();
+  hostClock.advanceTime(1000);
+  return events
+    .toSorted((left, right) => left.gestureId - right.gestureId)
+    .map(({ phase }) => `${phase} `)
+    .join('');
+}
+
 test('emits a complete sequence for every gesture of ten fingers in any order', () => {
   const touchArbitrary = fc.record({
     touchId: fc.nat(9),
@@ -151,18 +166,7 @@ test('emits a complete sequence for every gesture of ten fingers in any order', 
   });
 
   const property = fc.property(fc.array(touchArbitrary, { minLength: 60 }), (touches) => {
-    const { hostClock, tracker, events, sendTouch } = createTrackerFixture();
-    touches.forEach(({ phase, delayMs, ...touch }) => {
-      hostClock.advanceTime(delayMs);
-      sendTouch(phase, hostClock.getHostTimeMs(), touch);
-    });
-    tracker.endAllGestures();
-    hostClock.advanceTime(1000);
-
-    const phases = events
-      .toSorted((left, right) => left.gestureId - right.gestureId)
-      .map(({ phase }) => `${phase} `);
-    expect(phases.join('')).toMatch(/^(start (move )*(recognize (move )*)?end )*$/);
+    expect(trackPhases(touches)).toMatch(/^(start (move )*(recognize (move )*)?end )*$/);
   });
 
   fc.assert(property, { seed: 1, numRuns: 100 });

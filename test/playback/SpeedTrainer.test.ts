@@ -61,7 +61,7 @@ describe.each(FAKE_PLATFORMS)('on %s', (platform) => {
     expect([failPass(fixture), failPass(fixture), failPass(fixture)]).toEqual([90, 90, 85]);
   });
 
-  test('reports a played pass but not a watched one', async () => {
+  test('reports a result only for a pass that has taps', async () => {
     const fixture = await startTrainer({ chart: CHART });
     const results = [];
     fixture.session.subscribeToTrainerResults((result) => results.push(result));

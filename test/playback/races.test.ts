@@ -173,12 +173,12 @@ describe.each(FAKE_PLATFORMS)('random practice on %s', (platform) => {
     return fc.assert(property, PARAMETERS);
   }
 
-  test('never plays unasked', () =>
+  test('never plays without a play request', () =>
     assertAfterPractice((run) => {
       expect(run).toMatchObject({ unrequestedPlaybackCount: 0, playStateMismatchCount: 0 });
     }));
 
-  test('doubles no click', () =>
+  test('plays no click twice', () =>
     assertAfterPractice((run) => {
       expect(listDoubledClicks(run)).toEqual([]);
     }));
@@ -191,7 +191,7 @@ describe.each(FAKE_PLATFORMS)('random practice on %s', (platform) => {
       expect(takes.reduce((sum, take) => sum + take.eventCount, 0)).toBe(run.recordedTouchCount);
     }));
 
-  test('leaves a clock that agrees with the player', () =>
+  test('keeps the video clock within 5 ms of the player', () =>
     assertAfterPractice(({ controller, hostClock, nativePlayer, updateVideo }) => {
       updateVideo({ loopEnabled: false, speedPct: 50 });
       controller.play();
@@ -202,7 +202,7 @@ describe.each(FAKE_PLATFORMS)('random practice on %s', (platform) => {
       );
     }));
 
-  test('leaves nothing behind after dispose', () =>
+  test('releases every resource on dispose', () =>
     assertAfterPractice((run) => {
       run.session.dispose();
 
@@ -223,7 +223,7 @@ describe.each(FAKE_PLATFORMS)('random replay on %s', (platform) => {
     ],
   });
 
-  test('leaves no stuck hold', () =>
+  test('ends every hold by dispose', () =>
     fc.assert(
       fc.asyncProperty(createScenarioArbitrary(COMMANDS), async ({ seed, steps }) => {
         const run = await createRun(platform, seed);

@@ -1,4 +1,4 @@
-import { setImmediate as flushPromises } from 'node:timers/promises';
+import { setImmediate as flushMicrotasks } from 'node:timers/promises';
 
 import { PatchWriter } from '../../src/state/PatchWriter';
 
@@ -14,7 +14,7 @@ test('merges the patches that arrive during a write into one write', async () =>
   writer.enqueuePatch({ volume: 1 });
   writer.enqueuePatch({ volume: 2 });
   writer.enqueuePatch({ volume: 3, theme: 'pink' });
-  await flushPromises();
+  await flushMicrotasks();
 
   expect(writePatch.mock.calls).toEqual([[{ volume: 1 }], [{ volume: 3, theme: 'pink' }]]);
 });
@@ -31,7 +31,7 @@ test('reports nothing as unsaved after the write', async () => {
   const { writer } = createWriterFixture();
 
   writer.enqueuePatch({ volume: 1 });
-  await flushPromises();
+  await flushMicrotasks();
 
   expect(writer.getUnsavedPatch()).toEqual({});
 });
@@ -41,7 +41,7 @@ test('passes the error of a failed write to onError', async () => {
   writePatch.mockRejectedValueOnce(new Error('disk full'));
 
   writer.enqueuePatch({ volume: 1 });
-  await flushPromises();
+  await flushMicrotasks();
 
   expect(onError.mock.calls).toEqual([[new Error('disk full')]]);
 });
@@ -50,7 +50,7 @@ test('includes the patch of a failed write in the next write', async () => {
   const { writer, writePatch } = createWriterFixture();
   writePatch.mockRejectedValueOnce(new Error('disk full'));
   writer.enqueuePatch({ volume: 1 });
-  await flushPromises();
+  await flushMicrotasks();
 
   writer.enqueuePatch({ theme: 'pink' });
 

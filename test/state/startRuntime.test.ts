@@ -1,4 +1,4 @@
-import { setImmediate as flushPromises } from 'node:timers/promises';
+import { setImmediate as flushMicrotasks } from 'node:timers/promises';
 
 import { startRuntime } from '../../src/state/startRuntime';
 import { createFakeServices } from '../fakes/createFakeServices';
@@ -8,14 +8,14 @@ async function createRuntimeFixture(services = createFakeServices()) {
   const showNotice = jest.fn();
   const { runtime } = await startRuntime(services, showNotice);
   await runtime.audioMixer.activate();
-  await flushPromises();
+  await flushMicrotasks();
   return { ...runtime, services, showNotice, actions: runtime.preferencesStore.getState().actions };
 }
 
 async function assignCustomFlickSound(fixture) {
   const sound = await insertCustomSound(fixture, { id: 'cowbell' });
   fixture.actions.updateNoteStyle('flick', { soundRef: sound.id });
-  await flushPromises();
+  await flushMicrotasks();
 }
 
 function playFlick({ audioMixer, services }) {
@@ -36,7 +36,7 @@ test('plays the default sound after the assigned sound is deleted', async () => 
   await assignCustomFlickSound(fixture);
 
   await fixture.storage.customSounds.deleteSound('cowbell');
-  await flushPromises();
+  await flushMicrotasks();
 
   expect(playFlick(fixture).uri).toMatch(/flick-whoosh\.wav$/);
 });
@@ -44,7 +44,7 @@ test('plays the default sound after the assigned sound is deleted', async () => 
 test('restores a changed setting after a restart', async () => {
   const { services, actions } = await createRuntimeFixture();
   actions.updateSettings({ theme: 'pink' });
-  await flushPromises();
+  await flushMicrotasks();
 
   const { preferencesStore } = await createRuntimeFixture(services);
 
@@ -57,7 +57,7 @@ test('shows a notice when a setting fails to save', async () => {
   services.failures.failAlways(/settings/);
 
   actions.updateSettings({ theme: 'pink' });
-  await flushPromises();
+  await flushMicrotasks();
 
   expect(showNotice).toHaveBeenCalledWith({
     type: 'error',

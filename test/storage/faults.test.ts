@@ -87,13 +87,13 @@ beforeEach(() => {
 });
 
 describe.each(SCENARIOS)('$name', (scenario) => {
-  test('is all or nothing, as reported, when any one step fails', async () => {
+  test('is complete if it resolves, or unchanged if it rejects, when any step fails', async () => {
     const outcomes = await listFaultOutcomes(scenario, 'failAtStep');
 
     expect(outcomes).toEqual(['rejected: unchanged', 'resolved: complete']);
   });
 
-  test('is all or nothing when the process is killed at any step', async () => {
+  test('is atomic when the process is killed at any step', async () => {
     const outcomes = await listFaultOutcomes(scenario, 'failFromStep');
 
     expect(outcomes).toEqual(['killed: complete', 'killed: unchanged']);

@@ -171,7 +171,6 @@ describe('with a database that cannot be used', () => {
 });
 
 test('repeats a failed migration at the next start', async () => {
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   const services = createFakeServices();
   services.failures.failOnce(/PRAGMA user_version = 1/);
 

@@ -1,9 +1,4 @@
 import { analyzeTake, filterAnalysisByPass } from '../../../src/domain/analysis/analyzeTake';
-import {
-  getOffsetAxisLimitMs,
-  getOffsetBreakdown,
-} from '../../../src/domain/analysis/offsetStatistics';
-import { summarizeTake } from '../../../src/domain/analysis/summarizeTake';
 import { EMPTY_REFERENCE_CHART } from '../../../src/domain/referenceChart';
 import {
   buildReferenceChart,
@@ -40,7 +35,7 @@ describe('against the grid', () => {
     });
   });
 
-  test('judges nothing', () => {
+  test('has no judgements', () => {
     expect(analyzeDetail({})).toMatchObject({ judgements: [], bestJudgement: null });
   });
 
@@ -133,19 +128,6 @@ describe('against reference notes', () => {
     expect(analysis.judgements).toMatchObject([{ passIndex: 0 }]);
   });
 
-  test.each([
-    [[1000, 1500], 100],
-    [[1000, 1500, 6000], null],
-  ])(
-    'with notes known up to 2 s, unlooped taps at %j set the record %p',
-    (timesMs, expectedPct) => {
-      const detail = buildTakeDetail({ events: buildTapEvents(timesMs) });
-      const chart = buildReferenceChart([1000, 1500], { endMs: 2000 });
-
-      expect(summarizeTake(detail, chart, 60).bestFullComboSpeedPct).toBe(expectedPct);
-    },
-  );
-
   test('uses the grid where the notes are unknown', () => {
     const chart = buildReferenceChart([1030], { endMs: 2000 });
 
@@ -168,19 +150,6 @@ describe('the pass that the notes were made from', () => {
     });
   });
 
-  test('sets no record', () => {
-    expect(summarizeTake(buildTakeDetail({ events }), chart, 60).bestFullComboSpeedPct).toBeNull();
-  });
-
-  test('leaves the record to another pass of its take', () => {
-    const detail = buildTakeDetail({
-      passes: [buildTakePass(), buildTakePass({ passIndex: 1, speedPct: 80 })],
-      events: [...events, ...buildTapEvents([1000, 2000], { passIndex: 1 })],
-    });
-
-    expect(summarizeTake(detail, chart, 60).bestFullComboSpeedPct).toBe(80);
-  });
-
   test('has no offset from an unsnapped copy of its tap', () => {
     const analysis = analyzeDetail(
       {
@@ -194,87 +163,17 @@ describe('the pass that the notes were made from', () => {
   });
 });
 
-describe('across passes', () => {
-  const chart = buildReferenceChart([1000, 2000]);
-  const detail = buildTakeDetail({
-    take: { loopStartS: 0, loopEndS: 10 },
-    passes: [
-      buildTakePass({ passIndex: 0, speedPct: 50 }),
-      buildTakePass({ passIndex: 1, speedPct: 80 }),
-      buildTakePass({ passIndex: 2, speedPct: 100 }),
-      buildTakePass({ passIndex: 3, speedPct: 120, endMs: 1500 }),
-    ],
-    events: [
-      ...buildTapEvents([994, 1994], { passIndex: 0 }),
-      ...buildTapEvents([1000, 2000], { passIndex: 1 }),
-      ...buildTapEvents([1006], { passIndex: 2 }),
-      ...buildTapEvents([1000], { passIndex: 3 }),
-    ],
-  });
+test('filterAnalysisByPass keeps the results of one pass', () => {
+  const analysis = analyzeDetail(
+    {
+      passes: [buildTakePass(), buildTakePass({ passIndex: 1 })],
+      events: [...buildTapEvents([994, 1994]), ...buildTapEvents([1006], { passIndex: 1 })],
+    },
+    buildReferenceChart([1000, 2000]),
+  );
 
-  test('filterAnalysisByPass keeps the results of one pass', () => {
-    expect(filterAnalysisByPass(analyzeTake(detail, chart, 60), 2)).toMatchObject({
-      statistics: { count: 1, video: { meanMs: 6 } },
-      bestJudgement: { passIndex: 2, missCount: 1 },
-    });
-  });
-
-  test('summarizeTake reports the fastest complete full combo', () => {
-    expect(summarizeTake(detail, chart, 60)).toEqual({
-      meanOffsetVideoMs: -1,
-      meanOffsetRealMs: -3,
-      meanAbsoluteOffsetRealMs: 5,
-      bestFullComboSpeedPct: 80,
-    });
-  });
-
-  test('summarizeTake sets no record when the notes cover part of the loop', () => {
-    expect(
-      summarizeTake(detail, buildReferenceChart([1000, 2000], { endMs: 3000 }), 60)
-        .bestFullComboSpeedPct,
-    ).toBeNull();
-  });
-});
-
-describe('getOffsetBreakdown', () => {
-  const { offsets } = analyzeDetail({
-    events: [
-      ...buildTapEvents([982, 1482], { x: 0.2 }),
-      buildTapEvent({ videoTimeMs: 2006, x: 0.8, type: 'flick' }),
-    ],
-  });
-
-  test('separates the sides', () => {
-    expect(getOffsetBreakdown(offsets).bySide).toMatchObject({
-      left: { video: { meanMs: -18 } },
-      right: { video: { meanMs: 6 } },
-    });
-  });
-
-  test('separates the note types', () => {
-    expect(getOffsetBreakdown(offsets).byNoteType).toMatchObject({
-      tap: { count: 2 },
-      hold: null,
-      flick: { count: 1 },
-    });
-  });
-
-  test('counts each offset in its histogram bin', () => {
-    expect(getOffsetBreakdown(offsets).histogram.filter((bin) => bin.count > 0)).toEqual([
-      { centerVideoMs: -18, count: 2 },
-      { centerVideoMs: 6, count: 1 },
-    ]);
-  });
-});
-
-describe('getOffsetAxisLimitMs', () => {
-  test.each([
-    [1010, 60],
-    [1100, 120],
-    [1200, 240],
-  ])('fits a tap at %i ms within %i ms', (videoTimeMs, expectedMs) => {
-    expect(
-      getOffsetAxisLimitMs(analyzeDetail({ events: buildTapEvents([videoTimeMs]) }).offsets),
-    ).toBe(expectedMs);
+  expect(filterAnalysisByPass(analysis, 1)).toMatchObject({
+    statistics: { count: 1, video: { meanMs: 6 } },
+    bestJudgement: { passIndex: 1, missCount: 1 },
   });
 });

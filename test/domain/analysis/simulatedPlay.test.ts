@@ -55,7 +55,7 @@ describe.each([
     expect(measureRate((chart, random) => runTrial(chart, 100, random))).toBe(0);
   });
 
-  test.each([true, false])('notes with isPlayed %p get the right verdict', (isPlayed) => {
+  test.each([true, false])('notes with isPlayed %p get the correct verdict', (isPlayed) => {
     const rate = measureRate((chart, random) =>
       judgeDroppedNotes(chart, random)
         .filter((verdict) => verdict.isPlayed === isPlayed)
@@ -65,7 +65,7 @@ describe.each([
     expect(rate).toBeGreaterThanOrEqual(0.99);
   });
 
-  test('a planted rush is found', () => {
+  test('an injected early range is found', () => {
     expect(measureRate(isInjectedEarlyRangeFound)).toBeGreaterThanOrEqual(0.95);
   });
 

@@ -15,7 +15,7 @@ function createSampledClock(readingsS) {
 }
 
 test.each([
-  ['follows the freshest burst', [0, 0.08, 0.2, 0.285], 1],
+  ['follows the reading that is furthest ahead', [0, 0.08, 0.2, 0.285], 1],
   ['has no mapping while the context is frozen', [5, 5, 5], null],
   ['ignores the readings from before the context resumed', [0, 0, 0.05, 0.15], 0.85],
   ['discards its mapping when the context is suspended', [0, 0.1, 0.1, 0.1], null],

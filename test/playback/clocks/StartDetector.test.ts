@@ -15,6 +15,6 @@ test.each([
   ['an old position that still advances', [15_000, 15_050, 10_000, 10_040], 10_040],
   ['the jump from an earlier position', [5000, 10_000, 10_040], 10_040],
   ['the advance by one audio buffer', [10_000, 10_019, 10_019, 10_045], 10_045],
-])('does not take %s for the end of a seek', (_, positionsMs, expectedMs) => {
+])('does not detect %s as the end of a seek', (_, positionsMs, expectedMs) => {
   expect(findStartPositionMs(positionsMs)).toBe(expectedMs);
 });

@@ -11,6 +11,10 @@ async function recordOneTap(options = {}) {
   return fixture;
 }
 
+function repeatCall(callback, callCount) {
+  for (let index = 0; index < callCount; index++) callback();
+}
+
 test('counts down while paused', async () => {
   const { recording, hostClock } = await createPracticeFixture({ video: LOOP });
 
@@ -122,17 +126,29 @@ test('discards a take that has no events', async () => {
   expect(recording.store.getState().status).toBe('discarded');
 });
 
-test.each([/insert into "takes"/, /insert into "tap_events"/, /update "takes"/])(
-  'saves on retry after %s fails',
-  async (statementPattern) => {
-    const { services, recording, saveTake } = await recordOneTap();
-    services.failures.failOnce(statementPattern);
-    await saveTake();
-    expect(recording.store.getState().status).toBe('saveFailed');
+describe.each([/insert into "takes"/, /insert into "tap_events"/, /update "takes"/])(
+  'when %s fails',
+  (statementPattern) => {
+    async function failFirstSave() {
+      const fixture = await recordOneTap();
+      fixture.services.failures.failOnce(statementPattern);
+      await fixture.saveTake();
+      return fixture;
+    }
 
-    recording.retrySave();
+    test('has the status saveFailed', async () => {
+      const { recording } = await failFirstSave();
 
-    expect((await saveTake()).events).toMatchObject([{ videoTimeMs: 1000 }]);
+      expect(recording.store.getState().status).toBe('saveFailed');
+    });
+
+    test('saves the take on retry', async () => {
+      const { recording, saveTake } = await failFirstSave();
+
+      recording.retrySave();
+
+      expect((await saveTake()).events).toMatchObject([{ videoTimeMs: 1000 }]);
+    });
   },
 );
 
@@ -149,7 +165,7 @@ test('stops at 100,000 events', async () => {
   // Writing the events would take seconds and is not the subject.
   services.failures.failAlways(/insert into "takes"/);
 
-  Array.from({ length: 100_010 }, () => tapPad());
+  repeatCall(tapPad, 100_010);
   await hostClock.advanceTimeAsync(0);
 
   expect(recording.store.getState().stopReason).toBe('eventLimit');

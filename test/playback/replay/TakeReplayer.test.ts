@@ -121,12 +121,22 @@ describe.each(FAKE_PLATFORMS)('on %s', (platform) => {
     expect(audioDevice.listActiveLoops()).toHaveLength(expectedCount);
   });
 
-  test('resumes the sound of a hold after a pause', async () => {
-    const { controller, hostClock, playUntil, audioDevice } = await startReplay(HOLD);
-    playUntil(2000);
-    controller.pause();
-    hostClock.advanceTime(100);
+  async function pauseDuringHold() {
+    const fixture = await startReplay(HOLD);
+    fixture.playUntil(2000);
+    fixture.controller.pause();
+    fixture.hostClock.advanceTime(100);
+    return fixture;
+  }
+
+  test('stops the sound of a hold on a pause', async () => {
+    const { audioDevice } = await pauseDuringHold();
+
     expect(audioDevice.listActiveLoops()).toHaveLength(0);
+  });
+
+  test('resumes the sound of a hold after a pause', async () => {
+    const { controller, playUntil, audioDevice } = await pauseDuringHold();
 
     controller.play();
     playUntil(2200);
@@ -137,11 +147,11 @@ describe.each(FAKE_PLATFORMS)('on %s', (platform) => {
   test.each([
     ['a seek', ({ controller }) => controller.seek(5000)],
     ['dispose', ({ replayer }) => replayer.dispose()],
-  ])('ends a hold on %s', async (_, leaveHold) => {
+  ])('ends a hold on %s', async (_, interruptReplay) => {
     const fixture = await startReplay(HOLD);
     fixture.playUntil(2000);
 
-    leaveHold(fixture);
+    interruptReplay(fixture);
 
     expect(fixture.gestures.at(-1).phase).toBe('end');
   });

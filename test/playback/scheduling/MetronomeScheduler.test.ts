@@ -34,16 +34,19 @@ describe.each(FAKE_PLATFORMS)('on %s', (platform) => {
     [150, [250, 750, 1250, 1750]],
     [600, [300, 800, 1300, 1800]],
     [-50, [450, 950, 1450, 1950]],
-  ])('starts clicks an outputLatencyMs of %i early', async (outputLatencyMs, expectedTimesMs) => {
-    const { playUntil, listSoundTimesMs } = await startMetronome(
-      {},
-      { inputLatencyMs: 0, outputLatencyMs },
-    );
+  ])(
+    'advances the clicks by an outputLatencyMs of %i',
+    async (outputLatencyMs, expectedTimesMs) => {
+      const { playUntil, listSoundTimesMs } = await startMetronome(
+        {},
+        { inputLatencyMs: 0, outputLatencyMs },
+      );
 
-    playUntil(2000);
+      playUntil(2000);
 
-    expect(listSoundTimesMs('metronome')).toEqual(expectedTimesMs);
-  });
+      expect(listSoundTimesMs('metronome')).toEqual(expectedTimesMs);
+    },
+  );
 
   test.each([
     ['falls', 'speaker', 'wired', [150, 650, 1400, 1900]],

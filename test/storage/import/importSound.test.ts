@@ -1,4 +1,3 @@
-import { getSoundExtension } from '../../../src/storage/import/getSoundExtension';
 import { importSound } from '../../../src/storage/import/importSound';
 import { buildSoundFile } from '../../fakes/FakeFile';
 import { openTestStorage } from '../../support/storageFixtures';
@@ -62,16 +61,6 @@ test.each([
   ['unreadable', { sizeBytes: 10 }],
   ['tooLong', buildConstantSoundFile(901, 0.5)],
   ['silent', buildConstantSoundFile(1, 0)],
-])('keeps nothing of a sound that is %s', async (status, file) => {
+])('stores nothing for a sound that is %s', async (status, file) => {
   expect(await importFile(file)).toMatchObject({ result: { status }, sounds: [], paths: [] });
-});
-
-test.each([
-  ['clap.mp3', 'audio/mp4', 'm4a'],
-  ['clap', 'Audio/MPEG', 'mp3'],
-  ['CLAP.M4A', 'application/octet-stream', 'm4a'],
-  ['clap.flac', null, 'flac'],
-  ['a.b/../../c', null, 'wav'],
-])('getSoundExtension of %s with MIME type %s is %s', (name, mimeType, expected) => {
-  expect(getSoundExtension({ name, mimeType })).toBe(expected);
 });

@@ -1,5 +1,5 @@
 import { DEFAULT_PREFERENCES } from '../../../src/domain/settings';
-import { openTestStorage } from '../../support/storageFixtures';
+import { openTestStorage, readStoredPreferences } from '../../support/storageFixtures';
 
 const LATENCY_PROFILE = { inputLatencyMs: -12, outputLatencyMs: 180 };
 
@@ -9,21 +9,35 @@ test('starts with the defaults', async () => {
   expect(await storage.preferences.getPreferences()).toEqual(DEFAULT_PREFERENCES);
 });
 
-test('merges successive patches across a restart', async () => {
+test('merges successive settings patches', async () => {
   const { services, storage } = await openTestStorage();
+
   await storage.preferences.updateSettings({ theme: 'pink' });
   await storage.preferences.updateSettings({ videoVolume: 0 });
+
+  const { settings } = await readStoredPreferences(services);
+  expect(settings).toMatchObject({ theme: 'pink', videoVolume: 0, defaultBpm: 120 });
+});
+
+test('merges successive patches of one note style', async () => {
+  const { services, storage } = await openTestStorage();
+
   await storage.preferences.updateNoteStyle('hold', { sizePt: 100 });
   await storage.preferences.updateNoteStyle('hold', { shape: 'square' });
+
+  expect((await readStoredPreferences(services)).noteStyles).toMatchObject({
+    tap: { sizePt: 64 },
+    hold: { sizePt: 100, shape: 'square', animMs: 250 },
+  });
+});
+
+test('stores the latency profile of one route', async () => {
+  const { services, storage } = await openTestStorage();
+
   await storage.preferences.setLatencyProfile('bluetooth', LATENCY_PROFILE);
 
-  const restarted = await openTestStorage(services);
-
-  expect(await restarted.storage.preferences.getPreferences()).toMatchObject({
-    settings: { theme: 'pink', videoVolume: 0, defaultBpm: 120 },
-    noteStyles: { tap: { sizePt: 64 }, hold: { sizePt: 100, shape: 'square', animMs: 250 } },
-    latencyProfiles: { speaker: null, bluetooth: LATENCY_PROFILE },
-  });
+  const { latencyProfiles } = await readStoredPreferences(services);
+  expect(latencyProfiles).toEqual({ speaker: null, wired: null, bluetooth: LATENCY_PROFILE });
 });
 
 test('clears a latency profile', async () => {

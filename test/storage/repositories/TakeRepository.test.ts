@@ -80,7 +80,7 @@ describe('recording', () => {
   });
 });
 
-test('returns every field of the events, in playback order', async () => {
+test('returns every field of the events, in replay order', async () => {
   const fixture = await openStorageWithVideo();
   const hold = buildTapEvent({ type: 'hold', videoTimeMs: 900.25, durationMs: 640, x: 0.125 });
   const flick = buildTapEvent({ type: 'flick', videoTimeMs: 1200, flickAngleDeg: 87.5 });
