@@ -1,3 +1,4 @@
+import { setImmediate as flushMicrotasks } from 'node:timers/promises';
 import { createAudioDevice } from '../../src/platform/createAudioDevice';
 import { FAKE_PLATFORMS } from '../fakes/FakePlatform';
 
@@ -44,9 +45,10 @@ function createAudioFixture(platform) {
     listeners.interruption({ type: 'ended' });
   }
 
-  function simulateRouteChange(portType, reason) {
+  async function simulateRouteChange(portType, reason) {
     system.portType = portType;
-    return listeners.routeChange({ reason });
+    listeners.routeChange({ reason });
+    await flushMicrotasks();
   }
 
   return {
