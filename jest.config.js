@@ -12,15 +12,31 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'immer',
 ];
 
+/** These match a prefix above but ship CommonJS, so Babel can skip them. */
+const PREBUILT_DIRECTORIES = ['expo-router/build', 'react-native-svg/lib/commonjs'];
+
+/** Passed to each module as arguments, because reading a global in Jest's sandbox is slow. */
+const sandboxInjectedGlobals = ['Array', 'Error', 'Map', 'Math', 'Number', 'Object', 'Set'];
+
 /** Returns the project that renders the `.test.tsx` files as `platform`. */
 function createPlatformProject(platform) {
+  // With the preset's caller, which names no engine, Babel would compile to slower legacy syntax.
+  const caller = { name: 'metro', bundler: 'jest', platform, engine: 'hermes' };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.tsx'],
     resolver: 'react-native-reanimated/jest/resolver',
-    transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller }], '\\.mjs$': ['babel-jest', { caller }] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
+      `/node_modules/(${PREBUILT_DIRECTORIES.join('|')})/`,
+    ],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/screens/setUpLibraries.ts',
+      '<rootDir>/test/support/screens/consoleGuard.ts',
+    ],
+    sandboxInjectedGlobals,
   };
 }
 
@@ -28,7 +44,7 @@ module.exports = {
   // With a cold cache, the first screen test transforms every route.
   testTimeout: 180_000,
   projects: [
-    { displayName: 'node', testMatch: ['<rootDir>/test/**/*.test.ts'] },
+    { displayName: 'node', testMatch: ['<rootDir>/test/**/*.test.ts'], sandboxInjectedGlobals },
     createPlatformProject('ios'),
     createPlatformProject('android'),
   ],

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { StatusView } from '../ui/StatusView';
+import { StatusView } from '../ui/display/StatusView';
 
 interface QueryStatusViewProps {
   queries: readonly UseQueryResult[];

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 
+import { AUDIO_ROUTE_ICONS, AUDIO_ROUTE_LABELS } from '../../components/audio/audioRouteAppearance';
 import {
   AUDIO_ROUTES,
   UNCALIBRATED_LATENCY_PROFILE,
   type LatencyProfile,
 } from '../../domain/latencyProfile';
 import { usePreferenceActions, usePreferences } from '../../state/usePreferences';
-import { AUDIO_ROUTE_ICONS, AUDIO_ROUTE_LABELS } from '../../ui/audioRouteAppearance';
-import { Card } from '../../ui/Card';
-import { ListRow } from '../../ui/ListRow';
+import { useFormatter } from '../../ui/formatting/useFormatter';
+import { Card } from '../../ui/layout/Card';
+import { ListRow } from '../../ui/lists/ListRow';
 import { Text } from '../../ui/Text';
 import { COLORS } from '../../ui/tokens';
-import { useFormatter } from '../../ui/useFormatter';
 import { FormLayout } from './FormLayout';
 import { Instructions } from './Instructions';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePadGestures } from '../../components/usePadGestures';
+import { usePadGestures } from '../../components/pad/usePadGestures';
 import { CALIBRATION_TAP_COUNT } from '../../domain/calibration';
 import { Text } from '../../ui/Text';
 import { COLORS, RADII, SPACING } from '../../ui/tokens';

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 
 import type { AudioRoute, LatencyProfile } from '../../domain/latencyProfile';
 import { usePreferences } from '../../state/usePreferences';
-import { Screen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
-import { useIsLandscape } from '../../ui/useIsLandscape';
+import { Screen } from '../../ui/layout/Screen';
+import { ScreenHeader } from '../../ui/layout/ScreenHeader';
+import { useIsLandscape } from '../../ui/layout/useIsLandscape';
 import { CalibrationIntro } from './CalibrationIntro';
 import { CalibrationSteps } from './CalibrationSteps';
 import { ProfileEditor } from './ProfileEditor';

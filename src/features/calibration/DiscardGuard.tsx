@@ -1,8 +1,8 @@
 import { usePreventRemove } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { ConfirmDialog } from '../../ui/ConfirmDialog';
-import { useDismissalAction } from '../../ui/useDismissalAction';
+import { ConfirmDialog } from '../../ui/modals/ConfirmDialog';
+import { useDismissalAction } from '../../ui/modals/useDismissalAction';
 
 /** Asks for confirmation before any navigation removes the screen while `hasUnsavedValues`. */
 export function DiscardGuard({ hasUnsavedValues }: { hasUnsavedValues: boolean }): ReactNode {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { ButtonProps } from '../../ui/Button';
-import { ButtonGroup } from '../../ui/ButtonGroup';
+import type { ButtonProps } from '../../ui/buttons/Button';
+import { ButtonGroup } from '../../ui/buttons/ButtonGroup';
+import { useHasLargeText } from '../../ui/layout/useHasLargeText';
+import { useIsLandscape } from '../../ui/layout/useIsLandscape';
 import { GUTTER_PT, SPACING } from '../../ui/tokens';
-import { useHasLargeText } from '../../ui/useHasLargeText';
-import { useIsLandscape } from '../../ui/useIsLandscape';
 
 interface FormLayoutProps {
   instructions: ReactNode;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLiveRegion } from '../../ui/accessibility/useLiveRegion';
 import { Text } from '../../ui/Text';
 import { COLORS, SPACING } from '../../ui/tokens';
-import { useLiveRegion } from '../../ui/useLiveRegion';
 
 export function Instructions({ title, message }: { title: string; message: string }): ReactNode {
   const liveRegionProps = useLiveRegion(title);

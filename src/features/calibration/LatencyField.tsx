@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_LATENCY_MS, MIN_LATENCY_MS } from '../../domain/calibration';
-import { Card } from '../../ui/Card';
-import { Stepper } from '../../ui/Stepper';
+import { useFormatter } from '../../ui/formatting/useFormatter';
+import { Stepper } from '../../ui/inputs/Stepper';
+import { Card } from '../../ui/layout/Card';
 import { Text } from '../../ui/Text';
 import { COLORS, SPACING } from '../../ui/tokens';
-import { useFormatter } from '../../ui/useFormatter';
 
 interface LatencyFieldProps {
   label: string;

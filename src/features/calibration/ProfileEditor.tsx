@@ -2,15 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AUDIO_ROUTE_LABELS } from '../../components/audio/audioRouteAppearance';
 import type { AudioRoute, LatencyProfile } from '../../domain/latencyProfile';
 import { hasHighOutputLatency } from '../../domain/padSoundMuting';
 import { useUncalibratedTakeCountQuery } from '../../state/queries';
 import { useShowNotice } from '../../state/useNotice';
 import { usePreferenceActions, usePreferences } from '../../state/usePreferences';
 import { useRuntime } from '../../state/useRuntime';
-import { AUDIO_ROUTE_LABELS } from '../../ui/audioRouteAppearance';
+import { useFormatter } from '../../ui/formatting/useFormatter';
 import { SPACING } from '../../ui/tokens';
-import { useFormatter } from '../../ui/useFormatter';
 import { useGoBack } from '../../ui/useGoBack';
 import { DiscardGuard } from './DiscardGuard';
 import { FormLayout } from './FormLayout';

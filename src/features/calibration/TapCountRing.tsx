@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { CALIBRATION_TAP_COUNT } from '../../domain/calibration';
+import { useFormatter } from '../../ui/formatting/useFormatter';
 import { Text } from '../../ui/Text';
 import { COLORS } from '../../ui/tokens';
-import { useFormatter } from '../../ui/useFormatter';
 import { useTheme } from '../../ui/useTheme';
 
 const STROKE_WIDTH_PT = 10;

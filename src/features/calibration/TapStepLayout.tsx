@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../../ui/layout/useHasLargeText';
+import { useIsLandscape } from '../../ui/layout/useIsLandscape';
 import { GUTTER_PT, SPACING } from '../../ui/tokens';
-import { useHasLargeText } from '../../ui/useHasLargeText';
-import { useIsLandscape } from '../../ui/useIsLandscape';
 
 type TapStepLayoutProps = Record<'instructions' | 'pad' | 'statistics' | 'action', ReactNode>;
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Card } from '../../ui/Card';
-import { ListRow } from '../../ui/ListRow';
-import { Toggle } from '../../ui/Toggle';
+import { Toggle } from '../../ui/inputs/Toggle';
+import { Card } from '../../ui/layout/Card';
+import { ListRow } from '../../ui/lists/ListRow';
 
 interface ToggleCardProps {
   title: string;

@@ -4,11 +4,11 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../ui/IconButton';
-import { SearchField } from '../../ui/SearchField';
+import { IconButton } from '../../ui/buttons/IconButton';
+import { SearchField } from '../../ui/inputs/SearchField';
+import { useIsLandscape } from '../../ui/layout/useIsLandscape';
 import { Text } from '../../ui/Text';
 import { GUTTER_PT, SPACING } from '../../ui/tokens';
-import { useIsLandscape } from '../../ui/useIsLandscape';
 import { SortButton } from './list/SortButton';
 
 interface LibraryHeaderProps {

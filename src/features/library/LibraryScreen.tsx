@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { QueryStatusView } from '../../components/QueryStatusView';
 import { useVideoListQuery } from '../../state/queries';
-import { ButtonGroup } from '../../ui/ButtonGroup';
-import { Screen } from '../../ui/Screen';
-import { useHasLargeText } from '../../ui/useHasLargeText';
-import { useIsLandscape } from '../../ui/useIsLandscape';
+import { ButtonGroup } from '../../ui/buttons/ButtonGroup';
+import { Screen } from '../../ui/layout/Screen';
+import { useHasLargeText } from '../../ui/layout/useHasLargeText';
+import { useIsLandscape } from '../../ui/layout/useIsLandscape';
 import { LibraryAds } from './ads/LibraryAds';
 import { LibraryGuide } from './guide/LibraryGuide';
 import { useGuideActions } from './guide/useGuideActions';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { useServices } from '../../state/useServices';
-import { Screen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
+import { Screen } from '../../ui/layout/Screen';
+import { ScreenHeader } from '../../ui/layout/ScreenHeader';
 import { EmptyAppList } from './EmptyAppList';
 import { PromotedAppList } from './PromotedAppList';
 

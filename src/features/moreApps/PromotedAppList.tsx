@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { useOpenLink } from '../../state/useOpenLink';
 import { useServices } from '../../state/useServices';
-import { Card } from '../../ui/Card';
-import { ListRow } from '../../ui/ListRow';
+import { Card } from '../../ui/layout/Card';
+import { ListRow } from '../../ui/lists/ListRow';
 import { GUTTER_PT } from '../../ui/tokens';
 
 /** The list is bundled, so only opening an entry needs a connection. */

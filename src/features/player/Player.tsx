@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { usePlayhead } from '../../components/usePlayhead';
+import { usePlayhead } from '../../components/video/usePlayhead';
 import type { PracticeStore } from '../../state/practiceStore';
 import { MetronomeSheet } from './metronome/MetronomeSheet';
 import type { PlayerSession } from './openPlayerSession';

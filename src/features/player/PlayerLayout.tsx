@@ -3,12 +3,12 @@ import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native';
 
 import type { GestureEvent } from '../../domain/gestureEvent';
-import { ControlRegistry, ControlRegistryContext } from '../../ui/ControlRegistry';
-import { MultiTouchContext } from '../../ui/MultiTouchPressable';
+import { useIsLandscape } from '../../ui/layout/useIsLandscape';
 import { COLORS } from '../../ui/tokens';
-import { useIsLandscape } from '../../ui/useIsLandscape';
+import { ControlRegistry, ControlRegistryContext } from '../../ui/touch/ControlRegistry';
+import { MultiTouchContext } from '../../ui/touch/MultiTouchPressable';
 import { OverlayControls } from './overlay/OverlayControls';
-import { PausedControlQueries } from './overlay/PausedControlQueries';
+import { QueryRetainer } from './overlay/QueryRetainer';
 import { ControlPanel } from './panel/ControlPanel';
 import { PlayerHeader } from './panel/PlayerHeader';
 import { usePlayer, usePractice } from './usePlayer';
@@ -49,7 +49,7 @@ export function PlayerLayout(): ReactNode {
           {!isFullScreen && <PlayerHeader />}
           <VideoArea isFullScreen={isFullScreen} onGesture={trackGesture} />
           {isFullScreen ? <OverlayControls /> : <ControlPanel />}
-          <PausedControlQueries />
+          <QueryRetainer />
         </View>
       </ControlRegistryContext>
     </MultiTouchContext>

@@ -3,9 +3,9 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
 
 import { useServices } from '../../state/useServices';
-import { Screen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
-import { StatusView } from '../../ui/StatusView';
+import { StatusView } from '../../ui/display/StatusView';
+import { Screen } from '../../ui/layout/Screen';
+import { ScreenHeader } from '../../ui/layout/ScreenHeader';
 import { useGoBack } from '../../ui/useGoBack';
 import { usePractice } from './usePlayer';
 import { useTakesLink } from './useTakesLink';

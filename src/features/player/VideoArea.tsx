@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { TapPad } from '../../components/TapPad';
-import { VideoViewport } from '../../components/VideoViewport';
+import { TapPad } from '../../components/pad/TapPad';
+import { VideoViewport } from '../../components/video/VideoViewport';
 import type { GestureListener } from '../../domain/gestureEvent';
-import { StatusView } from '../../ui/StatusView';
+import { StatusView } from '../../ui/display/StatusView';
 import { COLORS } from '../../ui/tokens';
 import { OffsetLabels } from './feedback/OffsetLabels';
 import { FeedbackRow } from './panel/FeedbackRow';

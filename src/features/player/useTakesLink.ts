@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 
 import { useTakeListQuery } from '../../state/queries';
-import { useFormatter } from '../../ui/useFormatter';
+import { useFormatter } from '../../ui/formatting/useFormatter';
 import { usePractice } from './usePlayer';
 
 interface TakesLink {

@@ -3,10 +3,10 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 
-import { Card } from '../../ui/Card';
-import { ConfirmDialog } from '../../ui/ConfirmDialog';
-import { ListRow } from '../../ui/ListRow';
-import { useFormatter } from '../../ui/useFormatter';
+import { useFormatter } from '../../ui/formatting/useFormatter';
+import { Card } from '../../ui/layout/Card';
+import { ListRow } from '../../ui/lists/ListRow';
+import { ConfirmDialog } from '../../ui/modals/ConfirmDialog';
 import type { ChartEditor } from './useChartEditor';
 
 interface ChartActionsProps {

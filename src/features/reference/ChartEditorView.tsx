@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Video } from '../../domain/video';
-import { Card } from '../../ui/Card';
+import { Card } from '../../ui/layout/Card';
+import { useIsLandscape } from '../../ui/layout/useIsLandscape';
 import { GUTTER_PT, RADII, READABLE_WIDTH_STYLE, SPACING } from '../../ui/tokens';
-import { useIsLandscape } from '../../ui/useIsLandscape';
 import { ChartActions } from './ChartActions';
 import { NoteFrame } from './NoteFrame';
 import { NoteStepper } from './NoteStepper';

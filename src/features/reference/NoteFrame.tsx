@@ -1,12 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
 
-import { ReferenceNoteMarker } from '../../components/ReferenceNoteMarker';
-import { useVideoPlayback } from '../../components/useVideoPlayback';
-import { VideoFailure } from '../../components/VideoFailure';
-import { VideoViewport } from '../../components/VideoViewport';
+import { ReferenceNoteMarker } from '../../components/video/ReferenceNoteMarker';
+import { useVideoPlayback } from '../../components/video/useVideoPlayback';
+import { VideoFailure } from '../../components/video/VideoFailure';
+import { VideoViewport } from '../../components/video/VideoViewport';
 import { listNotesInRange } from '../../domain/analysis/chartQueries';
 import type { Video } from '../../domain/video';
-import { StatusView } from '../../ui/StatusView';
+import { StatusView } from '../../ui/display/StatusView';
 import type { ChartEditor } from './useChartEditor';
 
 /** A seek shows the frame at or before its target. Half a 60 fps frame makes that the nearest. */

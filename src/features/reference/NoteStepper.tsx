@@ -3,16 +3,16 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NOTE_TYPE_LABELS } from '../../components/noteTypeLabels';
 import { getSide } from '../../domain/analysis/offsetStatistics';
-import { Card } from '../../ui/Card';
-import { NOTE_TYPE_LABELS } from '../../ui/noteTypeLabels';
-import { Slider } from '../../ui/Slider';
-import { StepButton } from '../../ui/StepButton';
+import { useLiveRegion } from '../../ui/accessibility/useLiveRegion';
+import { StepButton } from '../../ui/buttons/StepButton';
+import { useFormatter } from '../../ui/formatting/useFormatter';
+import { Slider } from '../../ui/inputs/Slider';
+import { Card } from '../../ui/layout/Card';
+import { useHasLargeText } from '../../ui/layout/useHasLargeText';
 import { Text } from '../../ui/Text';
 import { COLORS, SPACING } from '../../ui/tokens';
-import { useFormatter } from '../../ui/useFormatter';
-import { useHasLargeText } from '../../ui/useHasLargeText';
-import { useLiveRegion } from '../../ui/useLiveRegion';
 import type { ChartEditor } from './useChartEditor';
 
 interface NoteStepperProps {

@@ -7,12 +7,12 @@ import { NOTE_TYPES } from '../../domain/noteStyle';
 import type { ReferenceNote } from '../../domain/referenceChart';
 import { findNearestNoteIndex, getTimelinePage } from '../../domain/referenceTimeline';
 import { usePreferences } from '../../state/usePreferences';
-import { formatDuration, formatTimeRange } from '../../ui/formatTime';
-import { HorizontalDragDetector } from '../../ui/HorizontalDragDetector';
+import { formatDuration, formatTimeRange } from '../../ui/formatting/formatTime';
+import { useFormatter } from '../../ui/formatting/useFormatter';
+import { useLayoutWidth } from '../../ui/layout/useLayoutWidth';
 import { Text } from '../../ui/Text';
 import { COLORS, SPACING } from '../../ui/tokens';
-import { useFormatter } from '../../ui/useFormatter';
-import { useLayoutWidth } from '../../ui/useLayoutWidth';
+import { HorizontalDragDetector } from '../../ui/touch/HorizontalDragDetector';
 import { useTheme } from '../../ui/useTheme';
 import type { ChartEditor } from './useChartEditor';
 

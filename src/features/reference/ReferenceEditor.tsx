@@ -4,12 +4,12 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { MirrorButton } from '../../components/MirrorButton';
+import { MirrorButton } from '../../components/video/MirrorButton';
 import type { PracticeStore } from '../../state/practiceStore';
-import { IconButton } from '../../ui/IconButton';
-import { Screen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
-import { StatusView } from '../../ui/StatusView';
+import { IconButton } from '../../ui/buttons/IconButton';
+import { StatusView } from '../../ui/display/StatusView';
+import { Screen } from '../../ui/layout/Screen';
+import { ScreenHeader } from '../../ui/layout/ScreenHeader';
 import { ChartEditorView } from './ChartEditorView';
 import { useChartEditor } from './useChartEditor';
 

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { QueryStatusView } from '../../components/QueryStatusView';
 import { useReferenceChartQuery } from '../../state/queries';
 import { usePracticeStoreQuery } from '../../state/usePracticeStoreQuery';
-import { Screen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
-import { StatusView } from '../../ui/StatusView';
+import { StatusView } from '../../ui/display/StatusView';
+import { Screen } from '../../ui/layout/Screen';
+import { ScreenHeader } from '../../ui/layout/ScreenHeader';
 import { ReferenceEditor } from './ReferenceEditor';
 
 export function ReferenceScreen(): ReactNode {

@@ -5,11 +5,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TakeDialogs, type TakeAction } from '../../components/TakeDialogs';
-import { Button } from '../../ui/Button';
-import { IconButton } from '../../ui/IconButton';
-import { MenuSheet } from '../../ui/MenuSheet';
-import { ScreenHeader } from '../../ui/ScreenHeader';
+import { TakeDialogs, type TakeAction } from '../../components/dialogs/TakeDialogs';
+import { Button } from '../../ui/buttons/Button';
+import { IconButton } from '../../ui/buttons/IconButton';
+import { ScreenHeader } from '../../ui/layout/ScreenHeader';
+import { MenuSheet } from '../../ui/modals/MenuSheet';
 import { SPACING } from '../../ui/tokens';
 import { useGoBack } from '../../ui/useGoBack';
 import { useReview } from './useReview';

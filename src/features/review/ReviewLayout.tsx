@@ -1,26 +1,26 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Card } from '../../ui/Card';
-import { Screen } from '../../ui/Screen';
+import { Card } from '../../ui/layout/Card';
+import { Screen } from '../../ui/layout/Screen';
+import { useHasLargeText } from '../../ui/layout/useHasLargeText';
+import { useIsLandscape } from '../../ui/layout/useIsLandscape';
+import { useScrollEndStyle } from '../../ui/layout/useScrollEndStyle';
 import { GUTTER_PT, RADII, READABLE_WIDTH_STYLE, SPACING } from '../../ui/tokens';
-import { useHasLargeText } from '../../ui/useHasLargeText';
-import { useIsLandscape } from '../../ui/useIsLandscape';
-import { useScrollEndStyle } from '../../ui/useScrollEndStyle';
-import { BasisChip } from './BasisChip';
+import { BasisChip } from './basis/BasisChip';
+import { GridCallout } from './basis/GridCallout';
+import { SubdivisionMenu } from './basis/SubdivisionMenu';
+import { ReferenceAction } from './reference/ReferenceAction';
+import { ReferenceSettings } from './reference/ReferenceSettings';
+import { ReferenceSourceCallout } from './reference/ReferenceSourceCallout';
 import { ReplayControls } from './replay/ReplayControls';
 import { ReplayVideo } from './replay/ReplayVideo';
 import { BreakdownCards } from './results/BreakdownCards';
 import { FindingCard } from './results/FindingCard';
-import { GridNoticeCard } from './results/GridNoticeCard';
-import { LatencyNoticeCard } from './results/LatencyNoticeCard';
-import { ReferenceAction } from './results/ReferenceAction';
-import { ReferenceSettings } from './results/ReferenceSettings';
-import { ReferenceSourceCard } from './results/ReferenceSourceCard';
+import { LatencyCallout } from './results/LatencyCallout';
 import { SummaryCard } from './results/SummaryCard';
 import { ReviewHeader } from './ReviewHeader';
 import { ReviewStrip } from './strip/ReviewStrip';
-import { SubdivisionMenu } from './SubdivisionMenu';
 import { useReview } from './useReview';
 
 /** Of the window's height, in portrait. */
@@ -80,15 +80,15 @@ export function ReviewLayout(): ReactNode {
             ]}
           >
             {!isBasisInHeader && basisChip}
-            <GridNoticeCard />
+            <GridCallout />
             <SummaryCard>
               {!isLandscape && hasStrip && <ReviewStrip heightPt={PORTRAIT_STRIP_HEIGHT_PT} />}
             </SummaryCard>
-            <LatencyNoticeCard />
+            <LatencyCallout />
             {findings.map((finding) => (
               <FindingCard key={`${finding.kind}-${finding.range.startMs}`} finding={finding} />
             ))}
-            <ReferenceSourceCard />
+            <ReferenceSourceCallout />
             {!isJudged && <ReferenceAction />}
             <BreakdownCards />
             {isJudged && <ReferenceSettings />}

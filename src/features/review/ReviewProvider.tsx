@@ -2,7 +2,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { createStore } from 'zustand';
 
-import { useTakeAnalysis } from '../../components/useTakeAnalysis';
+import { useTakeAnalysis } from '../../components/results/useTakeAnalysis';
 import { filterAnalysisByPass } from '../../domain/analysis/analyzeTake';
 import { listFindings } from '../../domain/analysis/findings';
 import { useTakeReplayer } from './replay/useTakeReplayer';

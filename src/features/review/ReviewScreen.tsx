@@ -4,15 +4,15 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { QueryStatusView } from '../../components/QueryStatusView';
-import { useVideoPlayback } from '../../components/useVideoPlayback';
+import { useVideoPlayback } from '../../components/video/useVideoPlayback';
 import type { ReferenceChart } from '../../domain/referenceChart';
 import type { TakeDetail } from '../../domain/take';
 import type { PracticeStore } from '../../state/practiceStore';
 import { useReferenceChartQuery, useTakeDetailQuery } from '../../state/queries';
 import { usePracticeStoreQuery } from '../../state/usePracticeStoreQuery';
-import { Screen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
-import { StatusView } from '../../ui/StatusView';
+import { StatusView } from '../../ui/display/StatusView';
+import { Screen } from '../../ui/layout/Screen';
+import { ScreenHeader } from '../../ui/layout/ScreenHeader';
 import { ReviewLayout } from './ReviewLayout';
 import { ReviewProvider } from './ReviewProvider';
 

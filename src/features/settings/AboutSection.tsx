@@ -7,8 +7,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../state/useServices';
-import { Card } from '../../ui/Card';
-import { ListRow } from '../../ui/ListRow';
+import { Card } from '../../ui/layout/Card';
+import { ListRow } from '../../ui/lists/ListRow';
 import { Text } from '../../ui/Text';
 import { COLORS, SPACING } from '../../ui/tokens';
 import { CreditsSheet } from './CreditsSheet';

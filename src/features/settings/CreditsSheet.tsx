@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { DividedList } from '../../ui/DividedList';
-import { ListRow } from '../../ui/ListRow';
-import { Sheet } from '../../ui/Sheet';
-import { useDismissalAction } from '../../ui/useDismissalAction';
+import { DividedList } from '../../ui/lists/DividedList';
+import { ListRow } from '../../ui/lists/ListRow';
+import { Sheet } from '../../ui/modals/Sheet';
+import { useDismissalAction } from '../../ui/modals/useDismissalAction';
 import { LicenseSheet } from './licenses/LicenseSheet';
 
 const THIRD_PARTY_CREDITS = [

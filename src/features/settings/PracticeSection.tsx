@@ -4,12 +4,12 @@ import Metronome from 'lucide-react-native/icons/metronome';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactNode } from 'react';
 
-import { BpmDialog } from '../../components/BpmDialog';
-import { useActiveProfileLabel } from '../../components/useActiveProfileLabel';
+import { useActiveProfileLabel } from '../../components/audio/useActiveProfileLabel';
+import { BpmDialog } from '../../components/dialogs/BpmDialog';
 import { usePreferenceActions, usePreferences } from '../../state/usePreferences';
-import { Card } from '../../ui/Card';
-import { ListRow } from '../../ui/ListRow';
-import { useFormatter } from '../../ui/useFormatter';
+import { useFormatter } from '../../ui/formatting/useFormatter';
+import { Card } from '../../ui/layout/Card';
+import { ListRow } from '../../ui/lists/ListRow';
 
 export function PracticeSection(): ReactNode {
   const router = useRouter();

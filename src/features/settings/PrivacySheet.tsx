@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { useAdConsent } from '../../state/useAdConsent';
 import { usePreferenceActions } from '../../state/usePreferences';
-import { Divider } from '../../ui/Divider';
-import { ListRow } from '../../ui/ListRow';
-import type { ModalProps } from '../../ui/ModalLayer';
-import { SectionLabel } from '../../ui/SectionLabel';
-import { Sheet } from '../../ui/Sheet';
+import { Divider } from '../../ui/lists/Divider';
+import { ListRow } from '../../ui/lists/ListRow';
+import { SectionLabel } from '../../ui/lists/SectionLabel';
+import type { ModalProps } from '../../ui/modals/ModalLayer';
+import { Sheet } from '../../ui/modals/Sheet';
 import { Text } from '../../ui/Text';
 import { COLORS } from '../../ui/tokens';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { VolumeRow } from '../../components/VolumeRow';
-import { Card } from '../../ui/Card';
-import { Screen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
-import { SectionLabel } from '../../ui/SectionLabel';
+import { VolumeRow } from '../../components/audio/VolumeRow';
+import { Card } from '../../ui/layout/Card';
+import { Screen } from '../../ui/layout/Screen';
+import { ScreenHeader } from '../../ui/layout/ScreenHeader';
+import { SectionLabel } from '../../ui/lists/SectionLabel';
 import { AboutSection } from './AboutSection';
 import { PracticeSection } from './PracticeSection';
 import { ThemePicker } from './ThemePicker';

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { THEME_NAMES, type ThemeName } from '../../domain/settings';
 import { usePreferenceActions, usePreferences } from '../../state/usePreferences';
-import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
-import { Pressable } from '../../ui/Pressable';
+import { Card } from '../../ui/layout/Card';
 import { ACCENT_COLORS, COLORS, RADII, SPACING } from '../../ui/tokens';
+import { Pressable } from '../../ui/touch/Pressable';
 
 const THEME_LABELS: Record<ThemeName, string> = {
   orange: 'Orange',

@@ -8,7 +8,7 @@ import { createNoticeStore } from '../../state/noticeStore';
 import { NoticeContext } from '../../state/useNotice';
 import { useServices } from '../../state/useServices';
 import { FONT_SOURCES } from '../../ui/fonts';
-import { NoticeHost } from '../../ui/NoticeHost';
+import { NoticeHost } from '../../ui/modals/NoticeHost';
 import { COLORS } from '../../ui/tokens';
 import { RootStack } from './RootStack';
 import { RuntimeProvider } from './RuntimeProvider';

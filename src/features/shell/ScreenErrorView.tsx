@@ -1,9 +1,9 @@
 import { useCanGoBack, useRouter, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import type { ButtonProps } from '../../ui/Button';
-import { Screen } from '../../ui/Screen';
-import { StatusView } from '../../ui/StatusView';
+import type { ButtonProps } from '../../ui/buttons/Button';
+import { StatusView } from '../../ui/display/StatusView';
+import { Screen } from '../../ui/layout/Screen';
 
 /** Replaces a screen that threw while rendering. The rest of the stack stays mounted. */
 export function ScreenErrorView({ retry }: ErrorBoundaryProps): ReactNode {

@@ -3,8 +3,8 @@ import Database from 'lucide-react-native/icons/database';
 import type { ReactNode } from 'react';
 
 import type { StartupFailure } from '../../state/startRuntime';
-import { Screen } from '../../ui/Screen';
-import { StatusView } from '../../ui/StatusView';
+import { StatusView } from '../../ui/display/StatusView';
+import { Screen } from '../../ui/layout/Screen';
 
 interface StartupScreenProps {
   status: StartupFailure | 'loading';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Pressable } from '../../ui/Pressable';
+import { useLayoutWidth } from '../../ui/layout/useLayoutWidth';
 import { COLORS, MIN_TOUCH_TARGET_PT, RADII, SPACING } from '../../ui/tokens';
-import { useLayoutWidth } from '../../ui/useLayoutWidth';
+import { Pressable } from '../../ui/touch/Pressable';
 
 const NOTE_COLORS = {
   Cyan: '#5CE1FF',

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getShapeStyle } from '../../components/noteShapeStyles';
+import { getShapeStyle } from '../../components/pad/noteShapeStyles';
 import { NOTE_SHAPES, type NoteShape } from '../../domain/noteStyle';
-import { Pressable } from '../../ui/Pressable';
+import { useHasLargeText } from '../../ui/layout/useHasLargeText';
 import { Text } from '../../ui/Text';
 import { COLORS, RADII, SPACING } from '../../ui/tokens';
-import { useHasLargeText } from '../../ui/useHasLargeText';
+import { Pressable } from '../../ui/touch/Pressable';
 import { useTheme } from '../../ui/useTheme';
 
 const SHAPE_LABELS: Record<NoteShape, string> = {

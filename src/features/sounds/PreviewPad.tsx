@@ -10,8 +10,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle, Defs, Pattern, Rect } from 'react-native-svg';
 
-import { getGlowingShapeStyle, getOutlineStyle } from '../../components/noteShapeStyles';
-import { TapPad } from '../../components/TapPad';
+import { getGlowingShapeStyle, getOutlineStyle } from '../../components/pad/noteShapeStyles';
+import { TapPad } from '../../components/pad/TapPad';
 import type { GestureEvent } from '../../domain/gestureEvent';
 import { MAX_NOTE_ANIM_MS, type NoteStyle } from '../../domain/noteStyle';
 import { shouldMutePadSounds } from '../../domain/padSoundMuting';

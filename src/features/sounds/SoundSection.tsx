@@ -1,14 +1,14 @@
 import Music from 'lucide-react-native/icons/music';
 import { useState, type ReactNode } from 'react';
 
-import { VolumeRow } from '../../components/VolumeRow';
+import { VolumeRow } from '../../components/audio/VolumeRow';
 import { BUILT_IN_SOUNDS } from '../../domain/builtInSounds';
 import type { NoteStyle } from '../../domain/noteStyle';
 import { useCustomSoundListQuery } from '../../state/queries';
 import { usePreferenceActions } from '../../state/usePreferences';
-import { Card } from '../../ui/Card';
-import { ListRow } from '../../ui/ListRow';
-import { SectionLabel } from '../../ui/SectionLabel';
+import { Card } from '../../ui/layout/Card';
+import { ListRow } from '../../ui/lists/ListRow';
+import { SectionLabel } from '../../ui/lists/SectionLabel';
 import { SoundPickerSheet } from './picker/SoundPickerSheet';
 import { useSoundAudition } from './useSoundAudition';
 

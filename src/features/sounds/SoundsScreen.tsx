@@ -1,17 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { NOTE_TYPE_LABELS } from '../../components/noteTypeLabels';
 import { DEFAULT_NOTE_STYLES, NOTE_TYPES, type NoteType } from '../../domain/noteStyle';
 import { usePreferenceActions, usePreferences } from '../../state/usePreferences';
-import { Chip } from '../../ui/Chip';
-import { ConfirmDialog } from '../../ui/ConfirmDialog';
-import { NOTE_TYPE_LABELS } from '../../ui/noteTypeLabels';
-import { Screen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
-import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Chip } from '../../ui/buttons/Chip';
+import { SegmentedControl } from '../../ui/inputs/SegmentedControl';
+import { Screen } from '../../ui/layout/Screen';
+import { ScreenHeader } from '../../ui/layout/ScreenHeader';
+import { useIsLandscape } from '../../ui/layout/useIsLandscape';
+import { useScrollEndStyle } from '../../ui/layout/useScrollEndStyle';
+import { ConfirmDialog } from '../../ui/modals/ConfirmDialog';
 import { GUTTER_PT, SPACING } from '../../ui/tokens';
-import { useIsLandscape } from '../../ui/useIsLandscape';
-import { useScrollEndStyle } from '../../ui/useScrollEndStyle';
 import { PreviewPad } from './PreviewPad';
 import { SoundSection } from './SoundSection';
 import { VisualSection } from './VisualSection';

@@ -8,10 +8,10 @@ import {
   type NoteStyle,
 } from '../../domain/noteStyle';
 import { usePreferenceActions } from '../../state/usePreferences';
-import { Card } from '../../ui/Card';
-import { SectionLabel } from '../../ui/SectionLabel';
-import { SliderRow } from '../../ui/SliderRow';
-import { useFormatter } from '../../ui/useFormatter';
+import { useFormatter } from '../../ui/formatting/useFormatter';
+import { SliderRow } from '../../ui/inputs/SliderRow';
+import { Card } from '../../ui/layout/Card';
+import { SectionLabel } from '../../ui/lists/SectionLabel';
 import { NoteColorPicker } from './NoteColorPicker';
 import { NoteShapePicker } from './NoteShapePicker';
 

@@ -2,13 +2,13 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '../../ui/Badge';
-import { Card } from '../../ui/Card';
+import { Badge } from '../../ui/display/Badge';
+import { useFormatter } from '../../ui/formatting/useFormatter';
+import { Card } from '../../ui/layout/Card';
+import { useHasLargeText } from '../../ui/layout/useHasLargeText';
+import { useIsLandscape } from '../../ui/layout/useIsLandscape';
 import { Text } from '../../ui/Text';
 import { COLORS, SPACING } from '../../ui/tokens';
-import { useFormatter } from '../../ui/useFormatter';
-import { useHasLargeText } from '../../ui/useHasLargeText';
-import { useIsLandscape } from '../../ui/useIsLandscape';
 import { TrendChart } from './TrendChart';
 
 interface ProgressCardProps {

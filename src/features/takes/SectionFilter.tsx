@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { LoopSection } from '../../domain/loopSection';
-import { Chip } from '../../ui/Chip';
+import { Chip } from '../../ui/buttons/Chip';
 import { GUTTER_PT, SPACING } from '../../ui/tokens';
 
 interface SectionFilterProps {

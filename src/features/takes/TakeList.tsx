@@ -3,7 +3,7 @@ import ChartScatter from 'lucide-react-native/icons/chart-scatter';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { TakeDialogs, type TakeAction } from '../../components/TakeDialogs';
+import { TakeDialogs, type TakeAction } from '../../components/dialogs/TakeDialogs';
 import {
   getBestFullComboSpeedPct,
   getOffsetTrendRealMs,
@@ -12,9 +12,9 @@ import {
 import type { LoopSection } from '../../domain/loopSection';
 import type { ReferenceChart } from '../../domain/referenceChart';
 import type { Take } from '../../domain/take';
-import { StatusView } from '../../ui/StatusView';
+import { StatusView } from '../../ui/display/StatusView';
+import { useScrollEndStyle } from '../../ui/layout/useScrollEndStyle';
 import { GUTTER_PT, SPACING } from '../../ui/tokens';
-import { useScrollEndStyle } from '../../ui/useScrollEndStyle';
 import { ProgressCard } from './ProgressCard';
 import { SectionFilter } from './SectionFilter';
 import { TakeRow } from './TakeRow';

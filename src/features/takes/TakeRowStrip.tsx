@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OffsetStrip } from '../../components/OffsetStrip';
-import { useTakeAnalysis } from '../../components/useTakeAnalysis';
+import { OffsetStrip } from '../../components/results/OffsetStrip';
+import { useTakeAnalysis } from '../../components/results/useTakeAnalysis';
 import type { ReferenceChart } from '../../domain/referenceChart';
 import type { TakeDetail } from '../../domain/take';
 import { useTakeDetailQuery } from '../../state/queries';

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 
 import { QueryStatusView } from '../../components/QueryStatusView';
 import { useReferenceChartQuery, useSectionListQuery, useTakeListQuery } from '../../state/queries';
-import { Chip } from '../../ui/Chip';
-import { Screen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
+import { Chip } from '../../ui/buttons/Chip';
+import { Screen } from '../../ui/layout/Screen';
+import { ScreenHeader } from '../../ui/layout/ScreenHeader';
 import { TakeList } from './TakeList';
 
 export function TakesScreen(): ReactNode {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { useLayoutWidth } from '../../ui/useLayoutWidth';
+import { useLayoutWidth } from '../../ui/layout/useLayoutWidth';
 import { useTheme } from '../../ui/useTheme';
 
 const END_DOT_RADIUS_PT = 5;

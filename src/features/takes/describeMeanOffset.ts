@@ -1,6 +1,6 @@
+import { getOffsetColor } from '../../components/results/getOffsetColor';
 import type { Take } from '../../domain/take';
-import type { Formatter } from '../../ui/createFormatter';
-import { getOffsetColor } from '../../ui/offsetAppearance';
+import type { Formatter } from '../../ui/formatting/createFormatter';
 import { COLORS } from '../../ui/tokens';
 
 /** Describes a take's stored mean offset. The caption qualifies it or gives it in real time. */

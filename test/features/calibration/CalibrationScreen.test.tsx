@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { finishModalDismissal } from '../../support/finishModalDismissal';
-import { tapPad } from '../../support/padTouches';
-import { pressControl } from '../../support/pressControl';
-import { createPlatformServices, renderApp } from '../../support/renderApp';
+import { finishModalDismissal } from '../../support/screens/finishModalDismissal';
+import { tapPad } from '../../support/screens/padTouches';
+import { pressControl } from '../../support/screens/pressControl';
+import { createPlatformServices, renderApp } from '../../support/screens/renderApp';
 import { insertTake, insertVideo, openTestStorage } from '../../support/storageFixtures';
 
 const THIRD_CLICK_MS = 2400;

@@ -2,14 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ANIMATION_DURATION_MS } from '../../../src/ui/tokens';
 import { buildVideoFile } from '../../fakes/FakeFile';
-import { pressControl } from '../../support/pressControl';
+import { pressControl } from '../../support/screens/pressControl';
 import {
   advanceTime,
   createPlatformServices,
   flushUpdates,
   renderApp,
-} from '../../support/renderApp';
-import { LANDSCAPE_SIZE, PORTRAIT_SIZE, setWindowSize } from '../../support/setWindowSize';
+} from '../../support/screens/renderApp';
+import { LANDSCAPE_SIZE, PORTRAIT_SIZE, setWindowSize } from '../../support/screens/setWindowSize';
 import { insertTake, insertVideo, openTestStorage } from '../../support/storageFixtures';
 
 const MS_PER_DAY = 86_400_000;

@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
 import { VIDEO_ID } from '../../support/buildVideo';
-import { sendPadTouch } from '../../support/padTouches';
-import { flushUpdates, renderApp } from '../../support/renderApp';
-import { LANDSCAPE_SIZE, setWindowSize } from '../../support/setWindowSize';
-import { createPlayerFixture } from './renderPlayer';
+import { sendPadTouch } from '../../support/screens/padTouches';
+import { flushUpdates, renderApp } from '../../support/screens/renderApp';
+import { createPlayerFixture } from '../../support/screens/renderPlayer';
+import { LANDSCAPE_SIZE, setWindowSize } from '../../support/screens/setWindowSize';
 
 /** Each visit renders the whole screen, and the clean-up code is the same on both platforms. */
 const VISIT_COUNT = Platform.OS === 'android' ? 100 : 3;

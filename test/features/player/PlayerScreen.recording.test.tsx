@@ -1,14 +1,11 @@
-// Installs the native stand-ins of gesture-handler and Reanimated before either is imported.
-import 'expo-router/testing-library';
-
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { sendPadTouch, tapPad } from '../../support/padTouches';
-import { advanceTime, flushUpdates } from '../../support/renderApp';
-import { LANDSCAPE_SIZE } from '../../support/setWindowSize';
-import { pressControl } from '../../support/pressControl';
-import { renderPlayer } from './renderPlayer';
+import { sendPadTouch, tapPad } from '../../support/screens/padTouches';
+import { pressControl } from '../../support/screens/pressControl';
+import { advanceTime, flushUpdates } from '../../support/screens/renderApp';
+import { renderPlayer } from '../../support/screens/renderPlayer';
+import { LANDSCAPE_SIZE } from '../../support/screens/setWindowSize';
 
 const EVENT_INSERT_PATTERN = /insert into "tap_events"/;
 

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { incrementSlider } from '../../support/incrementSlider';
-import { advanceTime } from '../../support/renderApp';
-import { LANDSCAPE_SIZE, PORTRAIT_SIZE, setWindowSize } from '../../support/setWindowSize';
+import { incrementSlider } from '../../support/screens/incrementSlider';
+import { pressControl } from '../../support/screens/pressControl';
+import { advanceTime } from '../../support/screens/renderApp';
+import { createPlayerFixture, openPlayer, renderPlayer } from '../../support/screens/renderPlayer';
+import { LANDSCAPE_SIZE, PORTRAIT_SIZE, setWindowSize } from '../../support/screens/setWindowSize';
 import { insertTake, readStoredVideo } from '../../support/storageFixtures';
-import { pressControl } from '../../support/pressControl';
-import { createPlayerFixture, openPlayer, renderPlayer } from './renderPlayer';
 
 const LOOP = { loopStartS: 10, loopEndS: 15, loopEnabled: true };
 const TABLET_SIZE = { width: 1180, height: 820 };

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { VIDEO_ID } from '../../support/buildVideo';
-import { finishModalDismissal } from '../../support/finishModalDismissal';
-import { incrementSlider } from '../../support/incrementSlider';
-import { pressControl } from '../../support/pressControl';
-import { createPlatformServices, renderApp } from '../../support/renderApp';
-import { LANDSCAPE_SIZE, PORTRAIT_SIZE, setWindowSize } from '../../support/setWindowSize';
+import { finishModalDismissal } from '../../support/screens/finishModalDismissal';
+import { incrementSlider } from '../../support/screens/incrementSlider';
+import { pressControl } from '../../support/screens/pressControl';
+import { createPlatformServices, renderApp } from '../../support/screens/renderApp';
+import { LANDSCAPE_SIZE, PORTRAIT_SIZE, setWindowSize } from '../../support/screens/setWindowSize';
 import { insertTake, insertVideo, openTestStorage } from '../../support/storageFixtures';
 import { buildReferenceChart, buildTakePass, buildTapEvents } from '../../support/takeBuilders';
 

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ANIMATION_DURATION_MS } from '../../../src/ui/tokens';
-import { incrementSlider } from '../../support/incrementSlider';
-import { pressControl } from '../../support/pressControl';
-import { advanceTime, createPlatformServices, renderApp } from '../../support/renderApp';
+import { incrementSlider } from '../../support/screens/incrementSlider';
+import { pressControl } from '../../support/screens/pressControl';
+import { advanceTime, createPlatformServices, renderApp } from '../../support/screens/renderApp';
 import { openTestStorage, readStoredPreferences } from '../../support/storageFixtures';
 
 async function renderSettings() {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { VIDEO_ID } from '../../support/buildVideo';
-import { pressControl } from '../../support/pressControl';
-import { createPlatformServices, renderApp } from '../../support/renderApp';
+import { pressControl } from '../../support/screens/pressControl';
+import { createPlatformServices, renderApp } from '../../support/screens/renderApp';
 import { insertVideo, openTestStorage } from '../../support/storageFixtures';
 
 afterEach(() => jest.restoreAllMocks());

@@ -2,10 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DEFAULT_NOTE_STYLES } from '../../../src/domain/noteStyle';
 import { buildSoundFile } from '../../fakes/FakeFile';
-import { incrementSlider } from '../../support/incrementSlider';
-import { tapPad } from '../../support/padTouches';
-import { pressControl } from '../../support/pressControl';
-import { advanceTime, createPlatformServices, renderApp } from '../../support/renderApp';
+import { incrementSlider } from '../../support/screens/incrementSlider';
+import { tapPad } from '../../support/screens/padTouches';
+import { pressControl } from '../../support/screens/pressControl';
+import { advanceTime, createPlatformServices, renderApp } from '../../support/screens/renderApp';
 import {
   insertCustomSound,
   openTestStorage,

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { VIDEO_ID } from '../../support/buildVideo';
-import { finishModalDismissal } from '../../support/finishModalDismissal';
-import { pressControl } from '../../support/pressControl';
-import { createPlatformServices, flushUpdates, renderApp } from '../../support/renderApp';
+import { finishModalDismissal } from '../../support/screens/finishModalDismissal';
+import { pressControl } from '../../support/screens/pressControl';
+import { createPlatformServices, flushUpdates, renderApp } from '../../support/screens/renderApp';
 import {
   insertSection,
   insertTake,

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { SPEED_STEP_PCT } from '../../../src/domain/speed';
-import { formatDuration } from '../../../src/ui/formatTime';
+import { formatDuration } from '../../../src/ui/formatting/formatTime';
 import type { AppDriver } from './AppDriver';
 import type { MediaObserver } from './MediaObserver';
 import type { PadDriver, TimedTap } from './PadDriver';

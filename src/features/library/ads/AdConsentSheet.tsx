@@ -4,13 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { usePreferenceActions } from '../../../state/usePreferences';
-import type { ButtonProps } from '../../../ui/Button';
-import { ButtonGroup } from '../../../ui/ButtonGroup';
-import { Message } from '../../../ui/Message';
-import { Sheet } from '../../../ui/Sheet';
+import type { ButtonProps } from '../../../ui/buttons/Button';
+import { ButtonGroup } from '../../../ui/buttons/ButtonGroup';
+import { Message } from '../../../ui/display/Message';
+import { useIsLandscape } from '../../../ui/layout/useIsLandscape';
+import { Sheet } from '../../../ui/modals/Sheet';
 import { Text } from '../../../ui/Text';
 import { COLORS, SPACING } from '../../../ui/tokens';
-import { useIsLandscape } from '../../../ui/useIsLandscape';
 
 const TITLE = 'Your choice about ads';
 const EXPLANATION =

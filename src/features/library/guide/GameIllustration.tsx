@@ -12,7 +12,7 @@ import {
   LANE_COUNT,
   SCREEN_HEIGHT,
   SCREEN_WIDTH,
-} from './highwayGeometry';
+} from './laneGeometry';
 
 /** Leaves room around the screen for the bezel and the tilt. */
 const VIEW_BOX = '-9 -13 318 170';

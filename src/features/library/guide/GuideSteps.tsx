@@ -4,8 +4,8 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../../ui/Card';
-import { IconBadge } from '../../../ui/IconBadge';
+import { IconBadge } from '../../../ui/display/IconBadge';
+import { Card } from '../../../ui/layout/Card';
 import { Text } from '../../../ui/Text';
 import { COLORS, SPACING } from '../../../ui/tokens';
 

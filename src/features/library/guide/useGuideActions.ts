@@ -1,7 +1,7 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import type { ButtonProps } from '../../../ui/Button';
+import type { ButtonProps } from '../../../ui/buttons/Button';
 import { getGuideLayout } from './getGuideLayout';
 
 /** Returns the buttons that follow Import while the Library is empty. */

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { useOpenSystemSettings } from '../../../state/useOpenSystemSettings';
-import { Message } from '../../../ui/Message';
-import { Sheet } from '../../../ui/Sheet';
-import { useDismissalAction } from '../../../ui/useDismissalAction';
-import { useFormatter } from '../../../ui/useFormatter';
+import { Message } from '../../../ui/display/Message';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
+import { Sheet } from '../../../ui/modals/Sheet';
+import { useDismissalAction } from '../../../ui/modals/useDismissalAction';
 import { describeImportFailure } from './describeImportFailure';
 import type { ImportFailure } from './VideoImportFlow';
 

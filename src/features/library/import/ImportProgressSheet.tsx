@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { VIDEO_IMPORT_STEPS, type VideoImportProgress } from '../../../storage/import/importVideo';
-import { Button } from '../../../ui/Button';
-import { IconBadge } from '../../../ui/IconBadge';
-import { ProgressBar } from '../../../ui/ProgressBar';
-import { Sheet } from '../../../ui/Sheet';
+import { useLiveRegion } from '../../../ui/accessibility/useLiveRegion';
+import { Button } from '../../../ui/buttons/Button';
+import { IconBadge } from '../../../ui/display/IconBadge';
+import { ProgressBar } from '../../../ui/display/ProgressBar';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
+import { Sheet } from '../../../ui/modals/Sheet';
 import { Text } from '../../../ui/Text';
 import { COLORS, SPACING } from '../../../ui/tokens';
-import { useFormatter } from '../../../ui/useFormatter';
-import { useLiveRegion } from '../../../ui/useLiveRegion';
 
 interface ImportProgressSheetProps {
   /** Null hides the sheet. */

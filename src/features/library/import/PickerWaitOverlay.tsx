@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Button } from '../../../ui/Button';
-import { Card } from '../../../ui/Card';
-import { StatusView } from '../../../ui/StatusView';
+import { Button } from '../../../ui/buttons/Button';
+import { StatusView } from '../../../ui/display/StatusView';
+import { Card } from '../../../ui/layout/Card';
 import { Text } from '../../../ui/Text';
 import { COLORS, GUTTER_PT, RADII, SPACING } from '../../../ui/tokens';
 

@@ -6,8 +6,8 @@ import Timer from 'lucide-react-native/icons/timer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { MAX_VIDEO_DURATION_MS, MIN_VIDEO_DURATION_MS } from '../../../domain/limits';
-import type { Formatter } from '../../../ui/createFormatter';
-import type { MessageProps } from '../../../ui/Message';
+import type { MessageProps } from '../../../ui/display/Message';
+import type { Formatter } from '../../../ui/formatting/createFormatter';
 import type { ImportFailure } from './VideoImportFlow';
 
 const MS_PER_HOUR = 3_600_000;

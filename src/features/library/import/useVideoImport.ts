@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react
 
 import { useRuntime } from '../../../state/useRuntime';
 import { useServices } from '../../../state/useServices';
-import { useModalPresenter } from '../../../ui/useModalPresenter';
+import { useModalPresenter } from '../../../ui/modals/useModalPresenter';
 import { VideoImportFlow, type ImportState } from './VideoImportFlow';
 
 /** Calls `onImported` once the progress sheet is gone, so that it cannot cover the next screen. */

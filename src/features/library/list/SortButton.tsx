@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { usePreferenceActions, usePreferences } from '../../../state/usePreferences';
 import { Icon } from '../../../ui/Icon';
-import { Pressable } from '../../../ui/Pressable';
 import { Text } from '../../../ui/Text';
 import { COLORS, RADII, SPACING } from '../../../ui/tokens';
+import { Pressable } from '../../../ui/touch/Pressable';
 
 const SORT_LABELS = { lastOpened: 'Last opened', title: 'Title' };
 

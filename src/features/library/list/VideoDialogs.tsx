@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { RenameDialog } from '../../../components/dialogs/RenameDialog';
 import { useRuntime } from '../../../state/useRuntime';
 import type { VideoListItem } from '../../../storage/repositories/VideoRepository';
-import { ConfirmDialog } from '../../../ui/ConfirmDialog';
-import { RenameDialog } from '../../../ui/RenameDialog';
-import { useFormatter } from '../../../ui/useFormatter';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
+import { ConfirmDialog } from '../../../ui/modals/ConfirmDialog';
 
 export interface VideoDialogState {
   video: VideoListItem;

@@ -4,13 +4,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useServices } from '../../../state/useServices';
 import type { VideoListItem } from '../../../storage/repositories/VideoRepository';
-import { formatDuration } from '../../../ui/formatTime';
-import { IconButton } from '../../../ui/IconButton';
-import { Pressable } from '../../../ui/Pressable';
-import { SwipeableRow } from '../../../ui/SwipeableRow';
+import { IconButton } from '../../../ui/buttons/IconButton';
+import { formatDuration } from '../../../ui/formatting/formatTime';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
+import { SwipeableRow } from '../../../ui/lists/SwipeableRow';
 import { Text } from '../../../ui/Text';
 import { COLORS, GUTTER_PT } from '../../../ui/tokens';
-import { useFormatter } from '../../../ui/useFormatter';
+import { Pressable } from '../../../ui/touch/Pressable';
 import { VideoThumbnail } from './VideoThumbnail';
 
 interface VideoRowProps {

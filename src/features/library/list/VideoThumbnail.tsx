@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Video } from '../../../domain/video';
 import { useServices } from '../../../state/useServices';
-import { formatDuration } from '../../../ui/formatTime';
+import { formatDuration } from '../../../ui/formatting/formatTime';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { COLORS, SPACING } from '../../../ui/tokens';

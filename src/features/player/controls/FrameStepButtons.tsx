@@ -3,7 +3,7 @@ import StepForward from 'lucide-react-native/icons/step-forward';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { StepButton } from '../../../ui/StepButton';
+import { StepButton } from '../../../ui/buttons/StepButton';
 import { usePlayer } from '../usePlayer';
 
 export function FrameStepButtons({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {

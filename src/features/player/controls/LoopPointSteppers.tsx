@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { getMaxLoopPointS, type LoopPointName } from '../../../domain/loop';
-import { formatDuration } from '../../../ui/formatTime';
-import { Stepper } from '../../../ui/Stepper';
+import { formatDuration } from '../../../ui/formatting/formatTime';
+import { Stepper } from '../../../ui/inputs/Stepper';
 import { SPACING } from '../../../ui/tokens';
 import { useIsRecording, usePractice } from '../usePlayer';
 import { useLoopActions } from './useLoopActions';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { MirrorButton } from '../../../components/MirrorButton';
-import type { IconButtonProps } from '../../../ui/IconButton';
+import { MirrorButton } from '../../../components/video/MirrorButton';
+import type { IconButtonProps } from '../../../ui/buttons/IconButton';
 import { useIsRecording, usePractice, usePracticeActions } from '../usePlayer';
 
 export function MirrorControl({ variant }: Pick<IconButtonProps, 'variant'>): ReactNode {

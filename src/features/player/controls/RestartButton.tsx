@@ -1,7 +1,7 @@
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import type { ReactNode } from 'react';
 
-import { IconButton, type IconButtonProps } from '../../../ui/IconButton';
+import { IconButton, type IconButtonProps } from '../../../ui/buttons/IconButton';
 import { usePlayer } from '../usePlayer';
 
 export function RestartButton({ variant }: Pick<IconButtonProps, 'variant'>): ReactNode {

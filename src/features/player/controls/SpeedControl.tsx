@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { SpeedStepper } from '../../../components/SpeedStepper';
-import type { StepperProps } from '../../../ui/Stepper';
+import { SpeedStepper } from '../../../components/video/SpeedStepper';
+import type { StepperProps } from '../../../ui/inputs/Stepper';
 import { usePractice, usePracticeActions } from '../usePlayer';
 
 export function SpeedControl({ variant }: Pick<StepperProps, 'variant'>): ReactNode {

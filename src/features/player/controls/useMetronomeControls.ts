@@ -1,7 +1,7 @@
 import { selectTempoSettings } from '../../../state/practiceStore';
-import type { PressableProps } from '../../../ui/Pressable';
-import type { ToggleProps } from '../../../ui/Toggle';
-import { useFormatter } from '../../../ui/useFormatter';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
+import type { ToggleProps } from '../../../ui/inputs/Toggle';
+import type { PressableProps } from '../../../ui/touch/Pressable';
 import { useIsRecording, usePlayer, usePractice } from '../usePlayer';
 import { useSetMetronomeEnabled } from '../useSetMetronomeEnabled';
 

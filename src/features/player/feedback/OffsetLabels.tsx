@@ -8,12 +8,12 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { getOffsetColor } from '../../../components/results/getOffsetColor';
 import { ON_TIME_WINDOW_MS } from '../../../domain/analysis/eventOffset';
 import { clamp } from '../../../domain/clamp';
-import { getOffsetColor } from '../../../ui/offsetAppearance';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { Text } from '../../../ui/Text';
 import { COLORS, RADII, SPACING } from '../../../ui/tokens';
-import { useFormatter } from '../../../ui/useFormatter';
 import { useRecentOffsets, type RecentOffset, type SubscribeToOffsets } from './useRecentOffsets';
 
 /** One for each thumb. More would be unreadable in a stream. */

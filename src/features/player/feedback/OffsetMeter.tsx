@@ -2,14 +2,14 @@ import { memo, useId, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
+import { getOffsetColor } from '../../../components/results/getOffsetColor';
 import { ON_TIME_WINDOW_MS } from '../../../domain/analysis/eventOffset';
 import { clamp } from '../../../domain/clamp';
 import { getMean } from '../../../domain/statistics';
 import type { LiveOffset } from '../../../playback/feedback/LiveOffsetMeter';
-import { getOffsetColor } from '../../../ui/offsetAppearance';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { Text } from '../../../ui/Text';
 import { COLORS, MIN_TOUCH_TARGET_PT, OVER_VIDEO_STYLE, RADII, SPACING } from '../../../ui/tokens';
-import { useFormatter } from '../../../ui/useFormatter';
 import { useRecentOffsets, type SubscribeToOffsets } from './useRecentOffsets';
 
 const TICK_COUNT = 12;

@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 
 import { QueryStatusView } from '../../../components/QueryStatusView';
 import { useReferenceChartQuery, useTakeDetailQuery } from '../../../state/queries';
-import { Dialog } from '../../../ui/Dialog';
-import { IconButton } from '../../../ui/IconButton';
+import { IconButton } from '../../../ui/buttons/IconButton';
+import { Dialog } from '../../../ui/modals/Dialog';
+import { useDismissalAction } from '../../../ui/modals/useDismissalAction';
 import { SPACING } from '../../../ui/tokens';
-import { useDismissalAction } from '../../../ui/useDismissalAction';
 import { usePractice } from '../usePlayer';
 import { TakeResultContent, type TakeResultActions } from './TakeResultContent';
 

@@ -1,17 +1,17 @@
 import Headphones from 'lucide-react-native/icons/headphones';
 import type { ReactNode } from 'react';
 
-import { useTakeAnalysis } from '../../../components/useTakeAnalysis';
+import { useTakeAnalysis } from '../../../components/results/useTakeAnalysis';
 import { isPersonalBest } from '../../../domain/analysis/isPersonalBest';
 import type { ReferenceChart } from '../../../domain/referenceChart';
 import type { TakeDetail } from '../../../domain/take';
 import { selectTempoSettings } from '../../../state/practiceStore';
 import { useTakeListQuery } from '../../../state/queries';
-import type { ButtonProps } from '../../../ui/Button';
-import { ButtonGroup } from '../../../ui/ButtonGroup';
-import { ListRow } from '../../../ui/ListRow';
-import { useFormatter } from '../../../ui/useFormatter';
-import { useIsLandscape } from '../../../ui/useIsLandscape';
+import type { ButtonProps } from '../../../ui/buttons/Button';
+import { ButtonGroup } from '../../../ui/buttons/ButtonGroup';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
+import { useIsLandscape } from '../../../ui/layout/useIsLandscape';
+import { ListRow } from '../../../ui/lists/ListRow';
 import { usePractice } from '../usePlayer';
 import { describeTakeResult } from './describeTakeResult';
 import { TakeResultSummary } from './TakeResultSummary';

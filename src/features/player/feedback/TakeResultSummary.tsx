@@ -2,13 +2,13 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OffsetStrip } from '../../../components/OffsetStrip';
-import { Badge } from '../../../ui/Badge';
-import { Stat } from '../../../ui/Stat';
-import { StatRow } from '../../../ui/StatRow';
+import { OffsetStrip } from '../../../components/results/OffsetStrip';
+import { Badge } from '../../../ui/display/Badge';
+import { Stat } from '../../../ui/display/Stat';
+import { StatRow } from '../../../ui/display/StatRow';
+import { useIsLandscape } from '../../../ui/layout/useIsLandscape';
 import { Text } from '../../../ui/Text';
 import { COLORS, MAX_COMPACT_FONT_SCALE, SPACING } from '../../../ui/tokens';
-import { useIsLandscape } from '../../../ui/useIsLandscape';
 import type { TakeResultDescription } from './describeTakeResult';
 
 const MAX_PORTRAIT_COLUMN_COUNT = 3;

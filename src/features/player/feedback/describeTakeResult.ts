@@ -5,11 +5,11 @@ import {
   PARTLY_JUDGED_MESSAGE,
   UNTIMED_TAPS_MESSAGE,
   type TakeStat,
-} from '../../../components/takeStats';
+} from '../../../components/results/takeStats';
 import { filterAnalysisByPass, type TakeAnalysis } from '../../../domain/analysis/analyzeTake';
 import type { PassJudgement } from '../../../domain/analysis/judgePass';
 import { MAX_SPEED_PCT, SPEED_STEP_PCT } from '../../../domain/speed';
-import type { Formatter } from '../../../ui/createFormatter';
+import type { Formatter } from '../../../ui/formatting/createFormatter';
 
 export interface TakeResultDescription {
   title: string;

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Line, Path } from 'react-native-svg';
 
-import { useVideoTime } from '../../../components/useVideoTime';
+import { useVideoTime } from '../../../components/video/useVideoTime';
 import { getWaveformBars } from '../../../domain/audioAnalysis';
 import { getBeatIntervalMs, getBeatTimeMs, type BeatGrid } from '../../../domain/beatGrid';
 import { useAudioAnalysisQuery } from '../../../state/queries';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
+import { useLayoutWidth } from '../../../ui/layout/useLayoutWidth';
 import { COLORS, RADII } from '../../../ui/tokens';
-import { useFormatter } from '../../../ui/useFormatter';
-import { useLayoutWidth } from '../../../ui/useLayoutWidth';
 import { useTheme } from '../../../ui/useTheme';
 import { usePlayer, usePractice } from '../usePlayer';
 

@@ -4,16 +4,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BpmDialog } from '../../../components/BpmDialog';
+import { BpmDialog } from '../../../components/dialogs/BpmDialog';
 import { MAX_BPM, MIN_BPM, roundBpm } from '../../../domain/bpm';
 import { clamp } from '../../../domain/clamp';
 import { usePreferences } from '../../../state/usePreferences';
+import { StepButton } from '../../../ui/buttons/StepButton';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { Icon } from '../../../ui/Icon';
-import { Pressable } from '../../../ui/Pressable';
-import { StepButton } from '../../../ui/StepButton';
 import { Text } from '../../../ui/Text';
 import { COLORS, SPACING } from '../../../ui/tokens';
-import { useFormatter } from '../../../ui/useFormatter';
+import { Pressable } from '../../../ui/touch/Pressable';
 
 interface BpmStepperProps {
   bpm: number | null;

@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { selectTempoSettings } from '../../../state/practiceStore';
 import { useTakeListQuery } from '../../../state/queries';
 import { useRuntime } from '../../../state/useRuntime';
-import { Chip } from '../../../ui/Chip';
-import { ListRow } from '../../../ui/ListRow';
-import { useFormatter } from '../../../ui/useFormatter';
+import { Chip } from '../../../ui/buttons/Chip';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
+import { ListRow } from '../../../ui/lists/ListRow';
 import { usePractice } from '../usePlayer';
 import { listGovernedTakes } from './gridOwner';
 

@@ -5,12 +5,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { BeatGrid } from '../../../domain/beatGrid';
-import { Card } from '../../../ui/Card';
-import { Chip } from '../../../ui/Chip';
+import { useLiveRegion } from '../../../ui/accessibility/useLiveRegion';
+import { Chip } from '../../../ui/buttons/Chip';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
+import { Card } from '../../../ui/layout/Card';
 import { Text } from '../../../ui/Text';
 import { COLORS, SPACING } from '../../../ui/tokens';
-import { useFormatter } from '../../../ui/useFormatter';
-import { useLiveRegion } from '../../../ui/useLiveRegion';
 import { usePlayer } from '../usePlayer';
 import type { GridActivity, GridEditor } from './GridEditor';
 

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { getBeatGrid } from '../../../domain/tempoSettings';
 import { selectTempoSettings } from '../../../state/practiceStore';
-import { Pressable, type PressableProps } from '../../../ui/Pressable';
-import { SectionLabel } from '../../../ui/SectionLabel';
-import { Stepper } from '../../../ui/Stepper';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
+import { Stepper } from '../../../ui/inputs/Stepper';
+import { SectionLabel } from '../../../ui/lists/SectionLabel';
 import { Text } from '../../../ui/Text';
 import { COLORS, RADII, SPACING } from '../../../ui/tokens';
-import { useFormatter } from '../../../ui/useFormatter';
+import { Pressable, type PressableProps } from '../../../ui/touch/Pressable';
 import { usePlayer, usePractice } from '../usePlayer';
 import { BeatWaveform } from './BeatWaveform';
 import type { GridEditor } from './GridEditor';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { PlayButton } from '../../../components/PlayButton';
-import { Sheet } from '../../../ui/Sheet';
-import { Toggle } from '../../../ui/Toggle';
+import { PlayButton } from '../../../components/video/PlayButton';
+import { Toggle } from '../../../ui/inputs/Toggle';
+import { Sheet } from '../../../ui/modals/Sheet';
 import { useMetronomeControls } from '../controls/useMetronomeControls';
 import { usePlayer } from '../usePlayer';
 import { EarlierTakesRow } from './EarlierTakesRow';

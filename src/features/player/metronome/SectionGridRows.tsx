@@ -5,8 +5,8 @@ import { findSelectedSection, type LoopSection } from '../../../domain/loopSecti
 import { UNSET_TEMPO_SETTINGS } from '../../../domain/tempoSettings';
 import { selectTempoSettings } from '../../../state/practiceStore';
 import { usePreferences } from '../../../state/usePreferences';
-import { ListRow } from '../../../ui/ListRow';
-import { Toggle } from '../../../ui/Toggle';
+import { Toggle } from '../../../ui/inputs/Toggle';
+import { ListRow } from '../../../ui/lists/ListRow';
 import { usePractice, usePracticeActions } from '../usePlayer';
 import type { GridEditor } from './GridEditor';
 

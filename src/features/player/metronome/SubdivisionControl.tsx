@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { SUBDIVISION_LABELS } from '../../../components/subdivisionLabels';
 import { SUBDIVISIONS } from '../../../domain/beatGrid';
-import { SectionLabel } from '../../../ui/SectionLabel';
-import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { SegmentedControl } from '../../../ui/inputs/SegmentedControl';
+import { SectionLabel } from '../../../ui/lists/SectionLabel';
 import { usePractice, usePracticeActions } from '../usePlayer';
 
 const LABEL = 'Measure taps against';

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { isValidBpm, roundBpm } from '../../../domain/bpm';
 import { selectTempoSettings } from '../../../state/practiceStore';
-import { Chip } from '../../../ui/Chip';
+import { Chip } from '../../../ui/buttons/Chip';
+import { useIsLandscape } from '../../../ui/layout/useIsLandscape';
 import { SPACING } from '../../../ui/tokens';
-import { useIsLandscape } from '../../../ui/useIsLandscape';
 import { usePractice } from '../usePlayer';
 import { BpmStepper } from './BpmStepper';
 import { EstimateCard } from './EstimateCard';

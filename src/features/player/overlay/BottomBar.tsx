@@ -3,9 +3,9 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PlayButton } from '../../../components/PlayButton';
-import { TimeReadout } from '../../../components/TimeReadout';
-import { IconButton } from '../../../ui/IconButton';
+import { PlayButton } from '../../../components/video/PlayButton';
+import { TimeReadout } from '../../../components/video/TimeReadout';
+import { IconButton } from '../../../ui/buttons/IconButton';
 import { COLORS, OVER_VIDEO_STYLE, RADII, SPACING } from '../../../ui/tokens';
 import { FrameStepButtons } from '../controls/FrameStepButtons';
 import { LoopPointSteppers } from '../controls/LoopPointSteppers';

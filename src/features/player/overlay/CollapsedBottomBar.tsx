@@ -2,8 +2,8 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PlayButton } from '../../../components/PlayButton';
-import { IconButton } from '../../../ui/IconButton';
+import { PlayButton } from '../../../components/video/PlayButton';
+import { IconButton } from '../../../ui/buttons/IconButton';
 import { SPACING } from '../../../ui/tokens';
 import { FrameStepButtons } from '../controls/FrameStepButtons';
 import { usePlayer } from '../usePlayer';

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../../ui/Icon';
-import { Pressable } from '../../../ui/Pressable';
 import { Text } from '../../../ui/Text';
 import { COLORS, RADII, SPACING } from '../../../ui/tokens';
+import { Pressable } from '../../../ui/touch/Pressable';
 import { useTheme } from '../../../ui/useTheme';
 import { useMetronomeControls } from '../controls/useMetronomeControls';
 import { overlayStyles } from './overlayStyles';

@@ -5,7 +5,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../../ui/IconButton';
+import { IconButton } from '../../../ui/buttons/IconButton';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
 import { MirrorControl } from '../controls/MirrorControl';

@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
 import { Icon } from '../../../ui/Icon';
-import { Pressable, type PressableProps } from '../../../ui/Pressable';
 import { Text } from '../../../ui/Text';
 import { COLORS } from '../../../ui/tokens';
+import { Pressable, type PressableProps } from '../../../ui/touch/Pressable';
 import { useTheme } from '../../../ui/useTheme';
 import { overlayStyles } from './overlayStyles';
 

@@ -7,7 +7,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
 
 import { findSelectedSection } from '../../../domain/loopSection';
-import { MenuSheet } from '../../../ui/MenuSheet';
+import { MenuSheet } from '../../../ui/modals/MenuSheet';
 import { usePlayer, usePractice } from '../usePlayer';
 
 interface PlayerMenuProps {

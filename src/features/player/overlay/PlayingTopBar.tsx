@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PlayButton } from '../../../components/PlayButton';
-import { TimeReadout } from '../../../components/TimeReadout';
+import { PlayButton } from '../../../components/video/PlayButton';
+import { TimeReadout } from '../../../components/video/TimeReadout';
 import { LiveMeter } from '../controls/LiveMeter';
 import { RestartButton } from '../controls/RestartButton';
 import { SpeedControl } from '../controls/SpeedControl';

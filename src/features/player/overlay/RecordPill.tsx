@@ -7,10 +7,10 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { Button } from '../../../ui/Button';
-import { Pressable } from '../../../ui/Pressable';
+import { Button } from '../../../ui/buttons/Button';
 import { Text } from '../../../ui/Text';
 import { COLORS, RADII } from '../../../ui/tokens';
+import { Pressable } from '../../../ui/touch/Pressable';
 import { RecordingStatus } from '../recording/RecordingStatus';
 import { useRecordButtonProps } from '../recording/useRecordButtonProps';
 import { useRecordingState } from '../usePlayer';

@@ -2,8 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../../ui/Card';
 import { Icon } from '../../../ui/Icon';
+import { Card } from '../../../ui/layout/Card';
 import { Text } from '../../../ui/Text';
 import { COLORS, SPACING } from '../../../ui/tokens';
 import { useIsCompactPanel } from './useIsCompactPanel';

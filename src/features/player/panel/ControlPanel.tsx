@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PlayButton } from '../../../components/PlayButton';
-import { TimeReadout } from '../../../components/TimeReadout';
-import { IconButton } from '../../../ui/IconButton';
+import { PlayButton } from '../../../components/video/PlayButton';
+import { TimeReadout } from '../../../components/video/TimeReadout';
+import { IconButton } from '../../../ui/buttons/IconButton';
+import { useHasLargeText } from '../../../ui/layout/useHasLargeText';
 import { GUTTER_PT, MIN_TOUCH_TARGET_PT, READABLE_WIDTH_STYLE, SPACING } from '../../../ui/tokens';
-import { useHasLargeText } from '../../../ui/useHasLargeText';
 import { FrameStepButtons } from '../controls/FrameStepButtons';
 import { MirrorControl } from '../controls/MirrorControl';
 import { RestartButton } from '../controls/RestartButton';

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { getLoopRange } from '../../../domain/loop';
 import { findSelectedSection } from '../../../domain/loopSection';
-import { Chip } from '../../../ui/Chip';
-import { Toggle } from '../../../ui/Toggle';
+import { Chip } from '../../../ui/buttons/Chip';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
+import { Toggle } from '../../../ui/inputs/Toggle';
 import { SPACING } from '../../../ui/tokens';
-import { useFormatter } from '../../../ui/useFormatter';
 import { LoopPointSteppers } from '../controls/LoopPointSteppers';
 import { useLoopActions } from '../controls/useLoopActions';
 import { useIsRecording, usePlayer, usePractice } from '../usePlayer';

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../../ui/Icon';
-import { Pressable } from '../../../ui/Pressable';
+import { Toggle } from '../../../ui/inputs/Toggle';
 import { Text } from '../../../ui/Text';
-import { Toggle } from '../../../ui/Toggle';
 import { COLORS, RADII } from '../../../ui/tokens';
+import { Pressable } from '../../../ui/touch/Pressable';
 import { useMetronomeControls } from '../controls/useMetronomeControls';
 import { ControlCard } from './ControlCard';
 

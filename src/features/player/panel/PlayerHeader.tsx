@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Chip } from '../../../ui/Chip';
-import { IconButton } from '../../../ui/IconButton';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { Chip } from '../../../ui/buttons/Chip';
+import { IconButton } from '../../../ui/buttons/IconButton';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { SPACING } from '../../../ui/tokens';
 import { usePractice } from '../usePlayer';
 import { useTakesLink } from '../useTakesLink';

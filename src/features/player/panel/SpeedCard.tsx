@@ -3,9 +3,9 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { IconBadge } from '../../../ui/display/IconBadge';
 import { Icon } from '../../../ui/Icon';
-import { IconBadge } from '../../../ui/IconBadge';
-import { Pressable } from '../../../ui/Pressable';
+import { Pressable } from '../../../ui/touch/Pressable';
 import { SpeedControl } from '../controls/SpeedControl';
 import { useIsRecording, usePlayer, usePractice } from '../usePlayer';
 import { ControlCard } from './ControlCard';

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
-import { formatDuration } from '../../../ui/formatTime';
+import { useLiveRegion } from '../../../ui/accessibility/useLiveRegion';
+import { formatDuration } from '../../../ui/formatting/formatTime';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { Text } from '../../../ui/Text';
 import { ANIMATION_DURATION_MS, COLORS, SPACING } from '../../../ui/tokens';
-import { useFormatter } from '../../../ui/useFormatter';
-import { useLiveRegion } from '../../../ui/useLiveRegion';
 import { overlayStyles } from '../overlay/overlayStyles';
 import { usePractice, useRecordingState } from '../usePlayer';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Pressable } from '../../../ui/Pressable';
 import { COLORS, MIN_TOUCH_TARGET_PT, RADII } from '../../../ui/tokens';
+import { Pressable } from '../../../ui/touch/Pressable';
 import { useIsRecording } from '../usePlayer';
 import { useRecordButtonProps } from './useRecordButtonProps';
 

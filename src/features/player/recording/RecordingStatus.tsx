@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { Text } from '../../../ui/Text';
 import { COLORS, RADII, SPACING } from '../../../ui/tokens';
-import { useFormatter } from '../../../ui/useFormatter';
 import { usePlayer, usePractice } from '../usePlayer';
 
 /** Re-renders on every recorded touch, so it has no children that cost anything. */

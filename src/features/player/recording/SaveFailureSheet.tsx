@@ -1,8 +1,8 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useState, type ReactNode } from 'react';
 
-import { ConfirmDialog } from '../../../ui/ConfirmDialog';
-import { MessageSheet } from '../../../ui/MessageSheet';
+import { ConfirmDialog } from '../../../ui/modals/ConfirmDialog';
+import { MessageSheet } from '../../../ui/modals/MessageSheet';
 import { usePlayer } from '../usePlayer';
 
 /** Has no `onClose`, so a stray tap cannot give up the take. */

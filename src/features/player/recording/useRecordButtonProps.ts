@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import type { PressableProps } from '../../../ui/Pressable';
+import type { PressableProps } from '../../../ui/touch/Pressable';
 import { usePlayer, useRecordingState } from '../usePlayer';
 
 /** Returns the label and action of the button that starts, cancels and stops a recording. */

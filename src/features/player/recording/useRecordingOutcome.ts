@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { MAX_TAKE_EVENT_COUNT } from '../../../domain/limits';
 import type { RecordingState } from '../../../playback/recording/RecordingState';
 import { useShowNotice } from '../../../state/useNotice';
-import { useFormatter } from '../../../ui/useFormatter';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { usePlayer, useRecordingState } from '../usePlayer';
 
 /** The outcomes that need a modal. The others are reported as notices. */

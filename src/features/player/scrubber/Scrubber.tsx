@@ -2,12 +2,12 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { useVideoTime } from '../../../components/useVideoTime';
-import { formatDuration } from '../../../ui/formatTime';
-import { getAdjustableProps } from '../../../ui/getAdjustableProps';
-import { HorizontalDragDetector } from '../../../ui/HorizontalDragDetector';
+import { useVideoTime } from '../../../components/video/useVideoTime';
+import { getAdjustableProps } from '../../../ui/accessibility/getAdjustableProps';
+import { formatDuration } from '../../../ui/formatting/formatTime';
+import { useLayoutWidth } from '../../../ui/layout/useLayoutWidth';
 import { COLORS, RADII } from '../../../ui/tokens';
-import { useLayoutWidth } from '../../../ui/useLayoutWidth';
+import { HorizontalDragDetector } from '../../../ui/touch/HorizontalDragDetector';
 import { usePlayer, usePractice } from '../usePlayer';
 import { LoopMarkers, MARKER_LABEL_HEIGHT_PT } from './LoopMarkers';
 import { ScrubberTrack } from './ScrubberTrack';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { getEffectivePreRollS } from '../../../domain/speedTrainer';
-import { SectionLabel } from '../../../ui/SectionLabel';
-import { SegmentedControl } from '../../../ui/SegmentedControl';
-import { useFormatter } from '../../../ui/useFormatter';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
+import { SegmentedControl } from '../../../ui/inputs/SegmentedControl';
+import { SectionLabel } from '../../../ui/lists/SectionLabel';
 import { usePractice, usePracticeActions } from '../usePlayer';
 
 const PRE_ROLL_OPTIONS_S = [0, 1, 2, 3];

@@ -1,13 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
+import { RenameDialog } from '../../../components/dialogs/RenameDialog';
 import { getLoopRange } from '../../../domain/loop';
 import { findSelectedSection } from '../../../domain/loopSection';
 import { UNSET_TEMPO_SETTINGS } from '../../../domain/tempoSettings';
 import { useRuntime } from '../../../state/useRuntime';
-import { Chip } from '../../../ui/Chip';
-import { formatTimeRange } from '../../../ui/formatTime';
-import { RenameDialog } from '../../../ui/RenameDialog';
+import { Chip } from '../../../ui/buttons/Chip';
+import { formatTimeRange } from '../../../ui/formatting/formatTime';
 import { usePractice } from '../usePlayer';
 
 /** Disabled until A and B are set, and for a loop that is already a section. */

@@ -2,15 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState, type ReactNode } from 'react';
 
+import { RenameDialog } from '../../../components/dialogs/RenameDialog';
 import { findSelectedSection, type LoopSection } from '../../../domain/loopSection';
 import { useTakeListQuery } from '../../../state/queries';
 import { useRuntime } from '../../../state/useRuntime';
-import { ConfirmDialog } from '../../../ui/ConfirmDialog';
-import { DividedList } from '../../../ui/DividedList';
-import { ListRow } from '../../../ui/ListRow';
-import { RenameDialog } from '../../../ui/RenameDialog';
-import { SwipeableRow } from '../../../ui/SwipeableRow';
-import { useFormatter } from '../../../ui/useFormatter';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
+import { DividedList } from '../../../ui/lists/DividedList';
+import { ListRow } from '../../../ui/lists/ListRow';
+import { SwipeableRow } from '../../../ui/lists/SwipeableRow';
+import { ConfirmDialog } from '../../../ui/modals/ConfirmDialog';
 import { usePlayer, usePractice, usePracticeActions } from '../usePlayer';
 import { describeSection } from './describeSection';
 

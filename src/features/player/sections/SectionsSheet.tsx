@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Sheet } from '../../../ui/Sheet';
+import { Sheet } from '../../../ui/modals/Sheet';
 import { PreRollControl } from './PreRollControl';
 import { SaveSectionButton } from './SaveSectionButton';
 import { SectionList } from './SectionList';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPEED_STEP_PCT } from '../../../domain/speed';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { Text } from '../../../ui/Text';
 import { COLORS, SPACING } from '../../../ui/tokens';
-import { useFormatter } from '../../../ui/useFormatter';
 import { useTheme } from '../../../ui/useTheme';
 
 interface SpeedStepChartProps {

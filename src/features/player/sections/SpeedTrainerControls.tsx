@@ -8,12 +8,12 @@ import { EMPTY_REFERENCE_CHART } from '../../../domain/referenceChart';
 import { MAX_SPEED_PCT, MIN_SPEED_PCT, SPEED_STEP_PCT } from '../../../domain/speed';
 import { FAILURE_COUNT_PER_STEP, type SpeedTrainerSettings } from '../../../domain/speedTrainer';
 import { useReferenceChartQuery } from '../../../state/queries';
-import { ListRow } from '../../../ui/ListRow';
-import { Stepper } from '../../../ui/Stepper';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
+import { Stepper } from '../../../ui/inputs/Stepper';
+import { Toggle } from '../../../ui/inputs/Toggle';
+import { ListRow } from '../../../ui/lists/ListRow';
 import { Text } from '../../../ui/Text';
-import { Toggle } from '../../../ui/Toggle';
 import { COLORS, SPACING } from '../../../ui/tokens';
-import { useFormatter } from '../../../ui/useFormatter';
 import { usePractice, usePracticeActions } from '../usePlayer';
 import { SpeedStepChart } from './SpeedStepChart';
 

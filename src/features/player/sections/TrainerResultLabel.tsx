@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TrainerResult } from '../../../playback/SpeedTrainer';
 import { useServices } from '../../../state/useServices';
+import { useLiveRegion } from '../../../ui/accessibility/useLiveRegion';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { Text } from '../../../ui/Text';
 import { COLORS, SPACING } from '../../../ui/tokens';
-import { useFormatter } from '../../../ui/useFormatter';
-import { useLiveRegion } from '../../../ui/useLiveRegion';
 import { useTheme } from '../../../ui/useTheme';
 import { overlayStyles } from '../overlay/overlayStyles';
 import { usePlayer, usePractice } from '../usePlayer';

@@ -4,8 +4,8 @@ import {
 } from '../../../domain/analysis/sectionProgress';
 import type { LoopSection } from '../../../domain/loopSection';
 import type { Take } from '../../../domain/take';
-import type { Formatter } from '../../../ui/createFormatter';
-import { formatTimeRange } from '../../../ui/formatTime';
+import type { Formatter } from '../../../ui/formatting/createFormatter';
+import { formatTimeRange } from '../../../ui/formatting/formatTime';
 
 function describeProgress(
   section: LoopSection,

@@ -1,6 +1,6 @@
 import type { SpeedTrainerSettings } from '../../../domain/speedTrainer';
 import type { TrainerResult } from '../../../playback/SpeedTrainer';
-import type { Formatter } from '../../../ui/createFormatter';
+import type { Formatter } from '../../../ui/formatting/createFormatter';
 
 function describeOutcome({ judgement }: TrainerResult, { formatCount }: Formatter): string {
   if (judgement === null) return 'Pass done';

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePreferenceActions } from '../../../state/usePreferences';
+import { useLiveRegion } from '../../../ui/accessibility/useLiveRegion';
+import { IconButton } from '../../../ui/buttons/IconButton';
 import { Icon } from '../../../ui/Icon';
-import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
 import { COLORS, MAX_COMPACT_FONT_SCALE, RADII, SPACING } from '../../../ui/tokens';
-import { useLiveRegion } from '../../../ui/useLiveRegion';
 import { useTheme } from '../../../ui/useTheme';
 import { usePractice } from '../usePlayer';
 import { getPracticeStep, type PracticeStep } from './getPracticeStep';

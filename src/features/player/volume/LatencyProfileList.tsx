@@ -1,12 +1,15 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import type { ReactNode } from 'react';
 
+import {
+  AUDIO_ROUTE_ICONS,
+  AUDIO_ROUTE_LABELS,
+} from '../../../components/audio/audioRouteAppearance';
 import { AUDIO_ROUTES, type AudioRoute } from '../../../domain/latencyProfile';
 import { usePreferenceActions, usePreferences } from '../../../state/usePreferences';
-import { AUDIO_ROUTE_ICONS, AUDIO_ROUTE_LABELS } from '../../../ui/audioRouteAppearance';
-import { DividedList } from '../../../ui/DividedList';
-import { ListRow } from '../../../ui/ListRow';
-import { useFormatter } from '../../../ui/useFormatter';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
+import { DividedList } from '../../../ui/lists/DividedList';
+import { ListRow } from '../../../ui/lists/ListRow';
 
 export function LatencyProfileList({ onCalibrate }: { onCalibrate: () => void }): ReactNode {
   const { formatMs } = useFormatter();

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { hasHighOutputLatency } from '../../../domain/padSoundMuting';
 import { selectActiveLatencyProfile } from '../../../domain/settings';
 import { usePreferenceActions, usePreferences } from '../../../state/usePreferences';
-import { Divider } from '../../../ui/Divider';
-import { ListRow } from '../../../ui/ListRow';
-import { Toggle } from '../../../ui/Toggle';
+import { Toggle } from '../../../ui/inputs/Toggle';
+import { Divider } from '../../../ui/lists/Divider';
+import { ListRow } from '../../../ui/lists/ListRow';
 
 const LABEL = 'Mute live tap sounds';
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { useActiveProfileLabel } from '../../../components/useActiveProfileLabel';
-import { VolumeRow } from '../../../components/VolumeRow';
+import { AUDIO_ROUTE_ICONS } from '../../../components/audio/audioRouteAppearance';
+import { useActiveProfileLabel } from '../../../components/audio/useActiveProfileLabel';
+import { VolumeRow } from '../../../components/audio/VolumeRow';
 import { NOTE_TYPES } from '../../../domain/noteStyle';
 import { usePreferences } from '../../../state/usePreferences';
-import { AUDIO_ROUTE_ICONS } from '../../../ui/audioRouteAppearance';
-import { DividedList } from '../../../ui/DividedList';
-import { ListRow } from '../../../ui/ListRow';
+import { DividedList } from '../../../ui/lists/DividedList';
+import { ListRow } from '../../../ui/lists/ListRow';
 
 export function VolumeList({ onChooseProfile }: { onChooseProfile: () => void }): ReactNode {
   const audioRoute = usePreferences(({ settings }) => settings.audioRoute);

@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { Chip } from '../../../ui/Chip';
-import { Sheet } from '../../../ui/Sheet';
-import { useDismissalAction } from '../../../ui/useDismissalAction';
+import { Chip } from '../../../ui/buttons/Chip';
+import { Sheet } from '../../../ui/modals/Sheet';
+import { useDismissalAction } from '../../../ui/modals/useDismissalAction';
 import { LatencyProfileList } from './LatencyProfileList';
 import { MuteLiveSoundsRow } from './MuteLiveSoundsRow';
 import { VolumeList } from './VolumeList';

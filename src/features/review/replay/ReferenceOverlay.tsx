@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { ReferenceNoteMarker } from '../../../components/ReferenceNoteMarker';
-import { useVideoTime } from '../../../components/useVideoTime';
+import { ReferenceNoteMarker } from '../../../components/video/ReferenceNoteMarker';
+import { useVideoTime } from '../../../components/video/useVideoTime';
 import { listNotesInRange } from '../../../domain/analysis/chartQueries';
 import { useReview } from '../useReview';
 

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { MirrorButton } from '../../../components/MirrorButton';
-import { PlayButton } from '../../../components/PlayButton';
-import { SpeedStepper } from '../../../components/SpeedStepper';
-import { TimeReadout } from '../../../components/TimeReadout';
+import { MirrorButton } from '../../../components/video/MirrorButton';
+import { PlayButton } from '../../../components/video/PlayButton';
+import { SpeedStepper } from '../../../components/video/SpeedStepper';
+import { TimeReadout } from '../../../components/video/TimeReadout';
 import { SPACING } from '../../../ui/tokens';
 import { useReview } from '../useReview';
 

@@ -2,15 +2,15 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { NoteEffects, type NoteEffectsHandle } from '../../../components/NoteEffects';
-import { TimeReadout } from '../../../components/TimeReadout';
-import { VideoFailure } from '../../../components/VideoFailure';
-import { VideoViewport } from '../../../components/VideoViewport';
+import { NoteEffects, type NoteEffectsHandle } from '../../../components/pad/NoteEffects';
+import { TimeReadout } from '../../../components/video/TimeReadout';
+import { VideoFailure } from '../../../components/video/VideoFailure';
+import { VideoViewport } from '../../../components/video/VideoViewport';
 import { useServices } from '../../../state/useServices';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
+import { useIsLandscape } from '../../../ui/layout/useIsLandscape';
 import { Text } from '../../../ui/Text';
 import { COLORS, OVER_VIDEO_STYLE, RADII, SPACING } from '../../../ui/tokens';
-import { useFormatter } from '../../../ui/useFormatter';
-import { useIsLandscape } from '../../../ui/useIsLandscape';
 import { useReview } from '../useReview';
 import { ReferenceOverlay } from './ReferenceOverlay';
 

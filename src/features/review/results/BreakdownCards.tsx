@@ -1,18 +1,18 @@
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NOTE_TYPE_LABELS } from '../../../components/noteTypeLabels';
+import { getOffsetColor } from '../../../components/results/getOffsetColor';
 import {
   getOffsetBreakdown,
   type OffsetStatistics,
 } from '../../../domain/analysis/offsetStatistics';
 import { NOTE_TYPES } from '../../../domain/noteStyle';
-import { Card } from '../../../ui/Card';
-import { NOTE_TYPE_LABELS } from '../../../ui/noteTypeLabels';
-import { getOffsetColor } from '../../../ui/offsetAppearance';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
+import { Card } from '../../../ui/layout/Card';
+import { useHasLargeText } from '../../../ui/layout/useHasLargeText';
 import { Text } from '../../../ui/Text';
 import { COLORS, SPACING } from '../../../ui/tokens';
-import { useFormatter } from '../../../ui/useFormatter';
-import { useHasLargeText } from '../../../ui/useHasLargeText';
 import { useReview } from '../useReview';
 import { Histogram } from './Histogram';
 

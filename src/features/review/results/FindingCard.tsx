@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getFindingLoop, type Finding } from '../../../domain/analysis/findings';
-import { Card } from '../../../ui/Card';
-import { Chip } from '../../../ui/Chip';
-import { formatTimeRange } from '../../../ui/formatTime';
+import { Chip } from '../../../ui/buttons/Chip';
+import { formatTimeRange } from '../../../ui/formatting/formatTime';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
+import { Card } from '../../../ui/layout/Card';
+import { useHasLargeText } from '../../../ui/layout/useHasLargeText';
 import { Text } from '../../../ui/Text';
 import { COLORS, SPACING } from '../../../ui/tokens';
-import { useFormatter } from '../../../ui/useFormatter';
-import { useHasLargeText } from '../../../ui/useHasLargeText';
 import { useReview } from '../useReview';
 import { describeFinding } from './describeFinding';
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getOffsetColor } from '../../../components/results/getOffsetColor';
 import { ON_TIME_WINDOW_MS } from '../../../domain/analysis/eventOffset';
 import type { HistogramBin } from '../../../domain/analysis/offsetStatistics';
-import { getOffsetColor } from '../../../ui/offsetAppearance';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { Text } from '../../../ui/Text';
 import { COLORS } from '../../../ui/tokens';
-import { useFormatter } from '../../../ui/useFormatter';
 
 const HEIGHT_PT = 40;
 const MIN_BAR_HEIGHT_PT = 2;

@@ -5,9 +5,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { listSourcePassIndexes } from '../../../domain/analysis/chartQueries';
-import { Chip } from '../../../ui/Chip';
+import { Chip } from '../../../ui/buttons/Chip';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { SPACING } from '../../../ui/tokens';
-import { useFormatter } from '../../../ui/useFormatter';
 import { useReview } from '../useReview';
 
 /** Virtualized, because a long take of a short loop has hundreds of passes. */

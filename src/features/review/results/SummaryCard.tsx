@@ -8,16 +8,16 @@ import {
   PARTLY_JUDGED_MESSAGE,
   UNTIMED_TAPS_MESSAGE,
   type TakeStat,
-} from '../../../components/takeStats';
+} from '../../../components/results/takeStats';
 import type { PassJudgement } from '../../../domain/analysis/judgePass';
 import type { OffsetStatistics } from '../../../domain/analysis/offsetStatistics';
 import { NORMAL_SPEED_PCT } from '../../../domain/speed';
-import { Card } from '../../../ui/Card';
-import { Stat } from '../../../ui/Stat';
-import { StatRow } from '../../../ui/StatRow';
+import { Stat } from '../../../ui/display/Stat';
+import { StatRow } from '../../../ui/display/StatRow';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
+import { Card } from '../../../ui/layout/Card';
 import { Text } from '../../../ui/Text';
 import { COLORS, SPACING } from '../../../ui/tokens';
-import { useFormatter } from '../../../ui/useFormatter';
 import { useTheme } from '../../../ui/useTheme';
 import { useReview } from '../useReview';
 import { PassFilter } from './PassFilter';

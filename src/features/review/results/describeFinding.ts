@@ -1,8 +1,8 @@
 import type { Finding } from '../../../domain/analysis/findings';
 import { getSide } from '../../../domain/analysis/offsetStatistics';
 import type { TimeRange } from '../../../domain/timeRange';
-import type { Formatter } from '../../../ui/createFormatter';
-import { formatTimeRange } from '../../../ui/formatTime';
+import type { Formatter } from '../../../ui/formatting/createFormatter';
+import { formatTimeRange } from '../../../ui/formatting/formatTime';
 
 /** `loopRange` is the range that "Loop it" sets. A side is named as the replay displays it. */
 export function describeFinding(

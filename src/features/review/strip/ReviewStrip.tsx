@@ -3,13 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
-import { describeOffsets } from '../../../components/describeOffsets';
-import { OffsetPlot } from '../../../components/OffsetPlot';
-import { usePlotScale } from '../../../components/usePlotScale';
-import { getAdjustableProps, type StepDirection } from '../../../ui/getAdjustableProps';
-import { HorizontalDragDetector } from '../../../ui/HorizontalDragDetector';
+import { describeOffsets } from '../../../components/results/describeOffsets';
+import { OffsetPlot } from '../../../components/results/OffsetPlot';
+import { usePlotScale } from '../../../components/results/usePlotScale';
+import {
+  getAdjustableProps,
+  type StepDirection,
+} from '../../../ui/accessibility/getAdjustableProps';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { SPACING } from '../../../ui/tokens';
-import { useFormatter } from '../../../ui/useFormatter';
+import { HorizontalDragDetector } from '../../../ui/touch/HorizontalDragDetector';
 import { useReview } from '../useReview';
 import { StripAxis } from './StripAxis';
 import { StripBands } from './StripBands';

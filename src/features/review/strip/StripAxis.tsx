@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { Text } from '../../../ui/Text';
 import { COLORS } from '../../../ui/tokens';
-import { useFormatter } from '../../../ui/useFormatter';
 
 export function StripAxis({ limitMs }: { limitMs: number }): ReactNode {
   const { formatMs, formatNumber } = useFormatter();

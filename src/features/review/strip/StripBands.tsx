@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getPlotXPt, getPlotYPt, type PlotScale } from '../../../components/offsetPlotGeometry';
+import {
+  getPlotXPt,
+  getPlotYPt,
+  type PlotScale,
+} from '../../../components/results/offsetPlotGeometry';
 import { ON_TIME_WINDOW_MS } from '../../../domain/analysis/eventOffset';
 import type { TimeRange } from '../../../domain/timeRange';
 import { COLORS } from '../../../ui/tokens';

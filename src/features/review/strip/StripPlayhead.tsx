@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { getPlotXPt, type PlotScale } from '../../../components/offsetPlotGeometry';
-import { usePlayhead } from '../../../components/usePlayhead';
+import { getPlotXPt, type PlotScale } from '../../../components/results/offsetPlotGeometry';
+import { usePlayhead } from '../../../components/video/usePlayhead';
 import type { PlaybackController } from '../../../playback/PlaybackController';
 import { COLORS } from '../../../ui/tokens';
 

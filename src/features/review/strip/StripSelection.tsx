@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { PlotScale } from '../../../components/offsetPlotGeometry';
+import type { PlotScale } from '../../../components/results/offsetPlotGeometry';
 import { Text } from '../../../ui/Text';
 import { COLORS, RADII, SPACING } from '../../../ui/tokens';
 import { useTheme } from '../../../ui/useTheme';

@@ -1,4 +1,8 @@
-import { getPlotXPt, getPlotYPt, type PlotScale } from '../../../components/offsetPlotGeometry';
+import {
+  getPlotXPt,
+  getPlotYPt,
+  type PlotScale,
+} from '../../../components/results/offsetPlotGeometry';
 import type { TakeAnalysis } from '../../../domain/analysis/analyzeTake';
 import { compareReplayOrder } from '../../../domain/analysis/passTiming';
 

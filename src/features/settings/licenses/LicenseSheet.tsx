@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useOpenLink } from '../../../state/useOpenLink';
-import { Divider } from '../../../ui/Divider';
-import { ListRow } from '../../../ui/ListRow';
-import { Sheet } from '../../../ui/Sheet';
+import { Divider } from '../../../ui/lists/Divider';
+import { ListRow } from '../../../ui/lists/ListRow';
+import { Sheet } from '../../../ui/modals/Sheet';
 import { Text } from '../../../ui/Text';
 import { COLORS, SPACING } from '../../../ui/tokens';
 import { LICENSED_WORKS } from './licensedWorks';

@@ -2,12 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Divider } from '../../../ui/Divider';
-import { ListRow } from '../../../ui/ListRow';
-import { Screen } from '../../../ui/Screen';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { Screen } from '../../../ui/layout/Screen';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
+import { useScrollEndStyle } from '../../../ui/layout/useScrollEndStyle';
+import { Divider } from '../../../ui/lists/Divider';
+import { ListRow } from '../../../ui/lists/ListRow';
 import { SPACING } from '../../../ui/tokens';
-import { useScrollEndStyle } from '../../../ui/useScrollEndStyle';
 import { LICENSED_WORKS } from './licensedWorks';
 import { LicenseSheet } from './LicenseSheet';
 

@@ -3,11 +3,11 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 
+import { RenameDialog } from '../../../components/dialogs/RenameDialog';
 import type { CustomSound } from '../../../domain/customSound';
 import { useRuntime } from '../../../state/useRuntime';
-import { ConfirmDialog } from '../../../ui/ConfirmDialog';
-import { MenuSheet } from '../../../ui/MenuSheet';
-import { RenameDialog } from '../../../ui/RenameDialog';
+import { ConfirmDialog } from '../../../ui/modals/ConfirmDialog';
+import { MenuSheet } from '../../../ui/modals/MenuSheet';
 
 interface CustomSoundMenuProps {
   /** Null hides the menu. */

@@ -3,7 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ListRow } from '../../../ui/ListRow';
+import { ListRow } from '../../../ui/lists/ListRow';
 import { Text } from '../../../ui/Text';
 import { COLORS, SPACING } from '../../../ui/tokens';
 

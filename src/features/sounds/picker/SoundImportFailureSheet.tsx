@@ -8,9 +8,9 @@ import type { ReactNode } from 'react';
 
 import { MAX_SOUND_SOURCE_DURATION_MS } from '../../../domain/limits';
 import { useOpenSystemSettings } from '../../../state/useOpenSystemSettings';
-import type { MessageProps } from '../../../ui/Message';
-import { MessageSheet } from '../../../ui/MessageSheet';
-import { useDismissalAction } from '../../../ui/useDismissalAction';
+import type { MessageProps } from '../../../ui/display/Message';
+import { MessageSheet } from '../../../ui/modals/MessageSheet';
+import { useDismissalAction } from '../../../ui/modals/useDismissalAction';
 import type { SoundImportFailure } from './useSoundImport';
 
 const MAX_SOURCE_DURATION_MINUTES = MAX_SOUND_SOURCE_DURATION_MS / 60_000;

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CustomSound } from '../../../domain/customSound';
-import { IconButton } from '../../../ui/IconButton';
-import { ListRow } from '../../../ui/ListRow';
+import { IconButton } from '../../../ui/buttons/IconButton';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
+import { ListRow } from '../../../ui/lists/ListRow';
 import { MIN_TOUCH_TARGET_PT, SPACING } from '../../../ui/tokens';
-import { useFormatter } from '../../../ui/useFormatter';
 
 export interface SoundActions {
   onSelect: (soundRef: string) => void;

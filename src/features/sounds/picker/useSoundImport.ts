@@ -6,7 +6,7 @@ import { useShowNotice } from '../../../state/useNotice';
 import { useRuntime } from '../../../state/useRuntime';
 import { useServices } from '../../../state/useServices';
 import { importSound } from '../../../storage/import/importSound';
-import { useFormatter } from '../../../ui/useFormatter';
+import { useFormatter } from '../../../ui/formatting/useFormatter';
 
 type SoundOrigin = 'musicLibrary' | 'files';
 

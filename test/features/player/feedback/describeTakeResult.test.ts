@@ -1,7 +1,7 @@
 import { analyzeTake } from '../../../../src/domain/analysis/analyzeTake';
 import { EMPTY_REFERENCE_CHART } from '../../../../src/domain/referenceChart';
 import { describeTakeResult } from '../../../../src/features/player/feedback/describeTakeResult';
-import { createFormatter } from '../../../../src/ui/createFormatter';
+import { createFormatter } from '../../../../src/ui/formatting/createFormatter';
 import {
   buildReferenceChart,
   buildTakeDetail,

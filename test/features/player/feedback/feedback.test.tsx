@@ -1,12 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { VIDEO_ID } from '../../../support/buildVideo';
-import { tapPad } from '../../../support/padTouches';
-import { pressControl } from '../../../support/pressControl';
-import { advanceTime } from '../../../support/renderApp';
-import { LANDSCAPE_SIZE, setWindowSize } from '../../../support/setWindowSize';
+import { tapPad } from '../../../support/screens/padTouches';
+import { pressControl } from '../../../support/screens/pressControl';
+import { advanceTime } from '../../../support/screens/renderApp';
+import {
+  createPlayerFixture,
+  openPlayer,
+  renderPlayer,
+} from '../../../support/screens/renderPlayer';
+import { LANDSCAPE_SIZE, setWindowSize } from '../../../support/screens/setWindowSize';
 import { buildReferenceChart } from '../../../support/takeBuilders';
-import { createPlayerFixture, openPlayer, renderPlayer } from '../renderPlayer';
 
 const MODAL_TRANSITION_MS = 250;
 const PAD_CENTER = { pageX: 195 };

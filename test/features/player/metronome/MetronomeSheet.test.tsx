@@ -7,15 +7,19 @@ import {
   synthesizeTempoChange,
 } from '../../../support/audioFixtures';
 import { VIDEO_ID } from '../../../support/buildVideo';
-import { pressControl } from '../../../support/pressControl';
-import { advanceTime, createPlatformServices, flushUpdates } from '../../../support/renderApp';
+import { pressControl } from '../../../support/screens/pressControl';
+import {
+  advanceTime,
+  createPlatformServices,
+  flushUpdates,
+} from '../../../support/screens/renderApp';
+import { openPlayer } from '../../../support/screens/renderPlayer';
 import {
   insertSection,
   insertTake,
   insertVideo,
   openTestStorage,
 } from '../../../support/storageFixtures';
-import { openPlayer } from '../renderPlayer';
 
 const SONG_SAMPLES = synthesizeSong({ bpm: 150, firstBeatMs: 1000, durationMs: 8000 });
 const TEMPO_CHANGE_SAMPLES = synthesizeTempoChange();

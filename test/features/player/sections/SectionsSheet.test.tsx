@@ -2,7 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DEFAULT_SPEED_TRAINER_SETTINGS } from '../../../../src/domain/speedTrainer';
 import { VIDEO_ID } from '../../../support/buildVideo';
-import { advanceTime, createPlatformServices } from '../../../support/renderApp';
+import { pressControl } from '../../../support/screens/pressControl';
+import { advanceTime, createPlatformServices } from '../../../support/screens/renderApp';
+import { openPlayer } from '../../../support/screens/renderPlayer';
 import {
   insertSection,
   insertTake,
@@ -11,8 +13,6 @@ import {
   readStoredVideo,
 } from '../../../support/storageFixtures';
 import { buildReferenceChart, buildTakePass, buildTapEvents } from '../../../support/takeBuilders';
-import { pressControl } from '../../../support/pressControl';
-import { openPlayer } from '../renderPlayer';
 
 const LOOP = { loopStartS: 10, loopEndS: 16, loopEnabled: true };
 const TRAINER_VIDEO = {

@@ -1,5 +1,5 @@
 import { describeTrainerResult } from '../../../../src/features/player/sections/describeTrainerResult';
-import { createFormatter } from '../../../../src/ui/createFormatter';
+import { createFormatter } from '../../../../src/ui/formatting/createFormatter';
 
 const SETTINGS = { isEnabled: true, startSpeedPct: 60, targetSpeedPct: 100, passCountPerStep: 2 };
 const FULL_COMBO = { isFullCombo: true, missCount: 0 };

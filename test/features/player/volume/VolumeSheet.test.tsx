@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { ANIMATION_DURATION_MS } from '../../../../src/ui/tokens';
-import { incrementSlider } from '../../../support/incrementSlider';
-import { pressControl } from '../../../support/pressControl';
-import { advanceTime } from '../../../support/renderApp';
+import { incrementSlider } from '../../../support/screens/incrementSlider';
+import { pressControl } from '../../../support/screens/pressControl';
+import { advanceTime } from '../../../support/screens/renderApp';
+import { createPlayerFixture, openPlayer } from '../../../support/screens/renderPlayer';
 import { readStoredPreferences } from '../../../support/storageFixtures';
-import { createPlayerFixture, openPlayer } from '../renderPlayer';
 
 async function openVolumeSheet(audioRoute = 'speaker', profile = null) {
   const fixture = await createPlayerFixture();

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { MAX_BPM, MIN_BPM, parseBpm } from '../../domain/bpm';
+import { useFormatter } from '../../ui/formatting/useFormatter';
+import { TextInputDialog, type ParseResult } from '../../ui/modals/TextInputDialog';
+
+interface BpmDialogProps {
+  isVisible: boolean;
+  onClose: () => void;
+  title: string;
+  message?: string;
+  /** Null starts with an empty field. */
+  bpm: number | null;
+  onSubmit: (bpm: number) => void;
+}
+
+function parseBpmText(text: string): ParseResult<number> {
+  const bpm = parseBpm(text);
+  if (bpm === null) return { errorMessage: `Enter a BPM from ${MIN_BPM} to ${MAX_BPM}.` };
+  return { value: bpm };
+}
+
+export function BpmDialog({ bpm, ...dialogProps }: BpmDialogProps): ReactNode {
+  const { formatNumber } = useFormatter();
+  return (
+    <TextInputDialog
+      {...dialogProps}
+      label="BPM"
+      initialText={bpm === null ? '' : formatNumber(bpm)}
+      keyboardType="decimal-pad"
+      parseText={parseBpmText}
+    />
+  );
+}
