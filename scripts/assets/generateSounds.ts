@@ -1,4 +1,4 @@
-import { BUILT_IN_SOUNDS, type BuiltInSoundId } from '../../src/domain/builtInSounds';
+import { BUILT_IN_SOUNDS, type BuiltInSoundId } from '../../src/domain/pad/builtInSounds';
 import type { Signal } from './audio/signal';
 import { writeWavFile } from './audio/writeWavFile';
 import { createClap, createSlash, createTambourine, createWhoosh } from './sounds/flickSignals';

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import type { BeatGrid } from '../../src/domain/beatGrid';
-import { containsTime, type TimeRange } from '../../src/domain/timeRange';
+import { containsTime, type TimeRange } from '../../src/domain/primitives/timeRange';
 
 const MIN_SECTION_NOTE_COUNT = 16;
 

@@ -2,8 +2,11 @@
 import { analyzeTake } from '../../src/domain/analysis/analyzeTake';
 import { detectSubdivision, type BeatGrid, type Subdivision } from '../../src/domain/beatGrid';
 import { matchNotes } from '../../src/domain/noteMatching';
-import { EMPTY_REFERENCE_CHART, type ReferenceChart } from '../../src/domain/referenceChart';
-import { getMean, getMeanAbsolute } from '../../src/domain/statistics';
+import { getMean, getMeanAbsolute } from '../../src/domain/primitives/statistics';
+import {
+  EMPTY_REFERENCE_CHART,
+  type ReferenceChart,
+} from '../../src/domain/reference/referenceChart';
 import { buildTakeDetail, buildTakePass, buildTapEvents } from '../../test/support/takeBuilders';
 import { formatShare } from '../figures';
 import { SeededRandom } from '../SeededRandom';

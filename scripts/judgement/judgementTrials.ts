@@ -1,16 +1,16 @@
 // Each function simulates one run on a chart of one range and returns what the app reports.
 import { analyzeTake, type TakeAnalysis } from '../../src/domain/analysis/analyzeTake';
-import { listNotesInRange } from '../../src/domain/analysis/chartQueries';
-import { createReference } from '../../src/domain/analysis/createReference';
 import { listFindings, type Finding } from '../../src/domain/analysis/findings';
 import type { BeatGrid } from '../../src/domain/beatGrid';
 import { MATCH_WINDOW_REAL_MS } from '../../src/domain/noteMatching';
-import type { ReferenceChart } from '../../src/domain/referenceChart';
+import { convertToVideoMs } from '../../src/domain/practice/speed';
+import { getMean } from '../../src/domain/primitives/statistics';
+import { containsTime, type TimeRange } from '../../src/domain/primitives/timeRange';
+import { listNotesInRange } from '../../src/domain/reference/chartLookups';
+import { createReference } from '../../src/domain/reference/createReference';
+import type { ReferenceChart } from '../../src/domain/reference/referenceChart';
 import { DEFAULT_PREFERENCES } from '../../src/domain/settings';
-import { convertToVideoMs } from '../../src/domain/speed';
-import { getMean } from '../../src/domain/statistics';
 import type { TapEvent } from '../../src/domain/take';
-import { containsTime, type TimeRange } from '../../src/domain/timeRange';
 import { buildReferenceNote, buildTapEvent } from '../../test/support/takeBuilders';
 import type { SeededRandom } from '../SeededRandom';
 import type { NoteMatcher } from './matchingBaselines';

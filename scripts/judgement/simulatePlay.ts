@@ -1,9 +1,9 @@
 import { getBeatTimeMs, type BeatGrid } from '../../src/domain/beatGrid';
-import type { ReferenceChart, ReferenceNote } from '../../src/domain/referenceChart';
-import { convertToVideoMs } from '../../src/domain/speed';
+import { convertToVideoMs } from '../../src/domain/practice/speed';
+import { compareByVideoTime } from '../../src/domain/primitives/timedItems';
+import type { TimeRange } from '../../src/domain/primitives/timeRange';
+import type { ReferenceChart, ReferenceNote } from '../../src/domain/reference/referenceChart';
 import type { TakeDetail, TapEvent } from '../../src/domain/take';
-import { compareByVideoTime } from '../../src/domain/timedItems';
-import type { TimeRange } from '../../src/domain/timeRange';
 import {
   buildReferenceChart,
   buildTakeDetail,

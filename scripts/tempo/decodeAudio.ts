@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-import { isTooLongToAnalyze } from '../../src/domain/audioAnalysis';
+import { isTooLongToAnalyze } from '../../src/domain/audio/audioAnalysis';
 import { MAX_ANALYSIS_DURATION_MS } from '../../src/domain/limits';
 
 interface ProbeResult {

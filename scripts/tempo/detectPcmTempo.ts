@@ -1,5 +1,5 @@
-import type { TempoEstimate } from '../../src/domain/audioAnalysis';
-import { runInTimeSlices, type SliceScheduler } from '../../src/domain/runInTimeSlices';
+import type { TempoEstimate } from '../../src/domain/audio/audioAnalysis';
+import { runInTimeSlices, type SliceScheduler } from '../../src/domain/primitives/runInTimeSlices';
 import { estimateTempo } from '../../src/domain/tempo/estimateTempo';
 import { extractAudioFeatures } from '../../src/domain/tempo/extractAudioFeatures';
 import { ANALYSIS_SAMPLE_RATE_HZ } from '../../src/domain/tempo/sampleRate';

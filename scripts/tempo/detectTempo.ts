@@ -3,8 +3,8 @@
 import { openAsBlob } from 'node:fs';
 import { resolve } from 'node:path';
 
-import type { TempoEstimate } from '../../src/domain/audioAnalysis';
-import { readAudioStartMs } from '../../src/domain/readAudioStartMs';
+import type { TempoEstimate } from '../../src/domain/audio/audioAnalysis';
+import { readAudioStartMs } from '../../src/domain/audio/readAudioStartMs';
 import { ANALYSIS_SAMPLE_RATE_HZ } from '../../src/domain/tempo/sampleRate';
 import { decodeAudio } from './decodeAudio';
 import { detectPcmTempo } from './detectPcmTempo';

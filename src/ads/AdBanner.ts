@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { Unsubscribe } from '../domain/Emitter';
+import type { Unsubscribe } from '../domain/primitives/Emitter';
 import type { AdConsent } from '../domain/settings';
 
 export type AdBannerEvent = 'loaded' | 'failedToLoad';

@@ -1,4 +1,4 @@
-import { Emitter } from '../domain/Emitter';
+import { Emitter } from '../domain/primitives/Emitter';
 import type { AdBanner, AdBannerEvent } from './AdBanner';
 
 /** Reports `failedToLoad` synchronously, so no banner shows and no network is used. */

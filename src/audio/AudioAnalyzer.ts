@@ -1,14 +1,14 @@
 import { Mutex } from 'async-mutex';
 
-import { isTooLongToAnalyze, type TempoEstimate } from '../domain/audioAnalysis';
-import { Emitter } from '../domain/Emitter';
-import { readAudioStartMs } from '../domain/readAudioStartMs';
-import { runInTimeSlices, type SlicedTask } from '../domain/runInTimeSlices';
+import { isTooLongToAnalyze, type TempoEstimate } from '../domain/audio/audioAnalysis';
+import { readAudioStartMs } from '../domain/audio/readAudioStartMs';
+import { Emitter } from '../domain/primitives/Emitter';
+import { runInTimeSlices, type SlicedTask } from '../domain/primitives/runInTimeSlices';
+import type { TimeRange } from '../domain/primitives/timeRange';
 import { alignBpm } from '../domain/tempo/alignBpm';
 import { estimateTempo } from '../domain/tempo/estimateTempo';
 import { extractAudioFeatures, type AudioFeatures } from '../domain/tempo/extractAudioFeatures';
 import { ANALYSIS_SAMPLE_RATE_HZ } from '../domain/tempo/sampleRate';
-import type { TimeRange } from '../domain/timeRange';
 import type { Video } from '../domain/video';
 import type { Services } from '../services/Services';
 import type { Storage } from '../storage/Storage';

@@ -1,4 +1,4 @@
-import type { NoteType } from '../domain/noteStyle';
+import type { NoteType } from '../domain/pad/noteStyle';
 import type { AudioDevice } from '../services/AudioDevice';
 import type { AudioGraphBuffer } from '../services/AudioGraph';
 import { MixerChannel } from './MixerChannel';

@@ -1,4 +1,4 @@
-import type { GestureEvent } from '../domain/gestureEvent';
+import type { GestureEvent } from '../domain/pad/gestureEvent';
 import type { AudioMixer } from './AudioMixer';
 import type { Voice } from './SoundSource';
 

@@ -1,4 +1,4 @@
-import type { NoteType } from '../domain/noteStyle';
+import type { NoteType } from '../domain/pad/noteStyle';
 
 export const NOTE_TYPE_LABELS: Record<NoteType, string> = {
   tap: 'Tap',

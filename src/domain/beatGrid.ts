@@ -1,5 +1,5 @@
+import { MS_PER_MINUTE } from './primitives/timeUnits';
 import { buildPhaseBins, scoreSubdivision } from './subdivisionScore';
-import { MS_PER_MINUTE } from './timeUnits';
 
 export interface BeatGrid {
   bpm: number;

@@ -1,4 +1,4 @@
-import { MS_PER_MINUTE } from './timeUnits';
+import { MS_PER_MINUTE } from './primitives/timeUnits';
 
 export const MIN_VIDEO_DURATION_MS = 1000;
 export const MAX_VIDEO_DURATION_MS = 180 * MS_PER_MINUTE;

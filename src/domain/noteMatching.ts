@@ -1,4 +1,4 @@
-import { compareByVideoTime } from './timedItems';
+import { compareByVideoTime } from './primitives/timedItems';
 
 /** Largest real-time offset at which an event can match a note. */
 export const MATCH_WINDOW_REAL_MS = 120;

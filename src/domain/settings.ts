@@ -1,5 +1,5 @@
-import type { AudioRoute, LatencyProfile, LatencyProfiles } from './latencyProfile';
-import { DEFAULT_NOTE_STYLES, type NoteStyles } from './noteStyle';
+import type { AudioRoute, LatencyProfile, LatencyProfiles } from './latency/latencyProfile';
+import { DEFAULT_NOTE_STYLES, type NoteStyles } from './pad/noteStyle';
 
 export const THEME_NAMES = ['orange', 'blue', 'gray', 'green', 'pink'] as const;
 export type ThemeName = (typeof THEME_NAMES)[number];

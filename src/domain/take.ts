@@ -1,8 +1,8 @@
 import type { Subdivision } from './beatGrid';
-import type { AudioRoute, LatencyProfile } from './latencyProfile';
-import type { LoopPoints } from './loop';
-import type { NoteType } from './noteStyle';
-import type { TimeRange } from './timeRange';
+import type { AudioRoute, LatencyProfile } from './latency/latencyProfile';
+import type { NoteType } from './pad/noteStyle';
+import type { LoopPoints } from './practice/loop';
+import type { TimeRange } from './primitives/timeRange';
 
 /** The settings in force when a recording starts. The loop points are null if the loop was off. */
 export interface TakeConditions extends LoopPoints {

@@ -1,8 +1,8 @@
 import type { Subdivision } from './beatGrid';
-import type { LoopSettings } from './loop';
-import { NORMAL_SPEED_PCT } from './speed';
-import { DEFAULT_SPEED_TRAINER_SETTINGS, type SpeedTrainerSettings } from './speedTrainer';
-import { UNSET_TEMPO_SETTINGS, type TempoSettings } from './tempoSettings';
+import type { LoopSettings } from './practice/loop';
+import { NORMAL_SPEED_PCT } from './practice/speed';
+import { DEFAULT_SPEED_TRAINER_SETTINGS, type SpeedTrainerSettings } from './practice/speedTrainer';
+import { UNSET_TEMPO_SETTINGS, type TempoSettings } from './practice/tempoSettings';
 
 /** What the Player stores for each video. */
 export interface PracticeSettings extends LoopSettings, TempoSettings {

@@ -1,9 +1,9 @@
 import type { AppState } from 'react-native';
 import type * as AudioApi from 'react-native-audio-api';
 
-import { Emitter } from '../domain/Emitter';
-import type { AudioRoute } from '../domain/latencyProfile';
-import type { PcmAudio } from '../domain/pcmAudio';
+import type { PcmAudio } from '../domain/audio/pcmAudio';
+import type { AudioRoute } from '../domain/latency/latencyProfile';
+import { Emitter } from '../domain/primitives/Emitter';
 import type { AudioDevice } from '../services/AudioDevice';
 
 type AudioLibrary = Pick<typeof AudioApi, 'AudioContext' | 'AudioManager' | 'decodeAudioData'>;

@@ -18,7 +18,7 @@ import * as AudioApi from 'react-native-audio-api';
 
 import type { MusicLibrary } from '../../modules/music-library/MusicLibrary';
 import { createNoOpAdBanner } from '../ads/createNoOpAdBanner';
-import type { Unsubscribe } from '../domain/Emitter';
+import type { Unsubscribe } from '../domain/primitives/Emitter';
 import type { BundledAssetName, DeviceInfo, HapticType, Services } from '../services/Services';
 import { BUNDLED_ASSET_MODULES } from './bundledAssetModules';
 import { createAudioDevice } from './createAudioDevice';

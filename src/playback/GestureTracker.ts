@@ -1,8 +1,8 @@
-import { clamp } from '../domain/clamp';
-import { Emitter } from '../domain/Emitter';
-import type { GestureEvent } from '../domain/gestureEvent';
-import { classifyPress, detectFlickAngleDeg, HOLD_THRESHOLD_MS } from '../domain/gestureRules';
-import type { NoteType } from '../domain/noteStyle';
+import type { GestureEvent } from '../domain/pad/gestureEvent';
+import { classifyPress, detectFlickAngleDeg, HOLD_THRESHOLD_MS } from '../domain/pad/gestureRules';
+import type { NoteType } from '../domain/pad/noteStyle';
+import { clamp } from '../domain/primitives/clamp';
+import { Emitter } from '../domain/primitives/Emitter';
 import type { CancelTimer, HostClock } from '../services/HostClock';
 import type { TouchPoint } from '../services/TouchInput';
 

@@ -1,16 +1,16 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { clamp } from '../domain/clamp';
-import { Emitter, type Unsubscribe } from '../domain/Emitter';
-import { clampSpeedPct, convertToPlaybackRate } from '../domain/speed';
-import type { TimeRange } from '../domain/timeRange';
+import { clampSpeedPct, convertToPlaybackRate } from '../domain/practice/speed';
+import { clamp } from '../domain/primitives/clamp';
+import { Emitter, type Unsubscribe } from '../domain/primitives/Emitter';
+import type { TimeRange } from '../domain/primitives/timeRange';
 import type { Services } from '../services/Services';
 import type { VideoPlayer, VideoPlayerEvent } from '../services/VideoPlayer';
 import { ClockSampler } from './clocks/ClockSampler';
+import { VideoClock } from './clocks/VideoClock';
 import { INITIAL_PLAYBACK_STATE, type PlaybackEvent, type PlaybackState } from './PlaybackState';
 import type { ReadonlyStore } from './ReadonlyStore';
-import { VideoClock } from './clocks/VideoClock';
 
 const DEFAULT_FRAME_RATE_HZ = 60;
 /** A player can stop this far short of an end time. */

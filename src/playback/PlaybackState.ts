@@ -1,4 +1,4 @@
-import { NORMAL_SPEED_PCT } from '../domain/speed';
+import { NORMAL_SPEED_PCT } from '../domain/practice/speed';
 
 /** Changes on commands only, never with the playhead. */
 export interface PlaybackState {

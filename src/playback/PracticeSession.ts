@@ -1,19 +1,19 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { Emitter } from '../domain/Emitter';
-import type { GestureListener } from '../domain/gestureEvent';
-import { getActiveLoopRange } from '../domain/loop';
-import { getEffectivePreRollS } from '../domain/speedTrainer';
+import type { GestureListener } from '../domain/pad/gestureEvent';
+import { getActiveLoopRange } from '../domain/practice/loop';
+import { getEffectivePreRollS } from '../domain/practice/speedTrainer';
+import { Emitter } from '../domain/primitives/Emitter';
 import type { PracticeSettings } from '../domain/video';
 import type { Services } from '../services/Services';
 import { LiveOffsetMeter } from './feedback/LiveOffsetMeter';
-import type { SchedulerDependencies } from './scheduling/LookAheadScheduler';
-import { MetronomeScheduler } from './scheduling/MetronomeScheduler';
 import { PlaybackController, type PlaybackControllerOptions } from './PlaybackController';
 import { RecordingController } from './recording/RecordingController';
+import type { RecordingRepository } from './recording/TakeWriter';
+import type { SchedulerDependencies } from './scheduling/LookAheadScheduler';
+import { MetronomeScheduler } from './scheduling/MetronomeScheduler';
 import { createTakeConditions, getLatencyProfile, type SessionSettings } from './SessionSettings';
 import { SpeedTrainer, type TrainerResult } from './SpeedTrainer';
-import type { RecordingRepository } from './recording/TakeWriter';
 
 interface PracticeSessionOptions extends PlaybackControllerOptions {
   services: PlaybackControllerOptions['services'] & Pick<Services, 'createId'>;

@@ -1,6 +1,9 @@
 import type { BeatGrid } from '../domain/beatGrid';
-import { UNCALIBRATED_LATENCY_PROFILE, type LatencyProfile } from '../domain/latencyProfile';
-import type { ReferenceChart } from '../domain/referenceChart';
+import {
+  UNCALIBRATED_LATENCY_PROFILE,
+  type LatencyProfile,
+} from '../domain/latency/latencyProfile';
+import type { ReferenceChart } from '../domain/reference/referenceChart';
 import { selectActiveLatencyProfile, type Preferences } from '../domain/settings';
 import type { TakeConditions } from '../domain/take';
 import type { PracticeSettings } from '../domain/video';

@@ -1,19 +1,19 @@
 import { judgePass, type PassJudgement } from '../domain/analysis/judgePass';
-import type { Unsubscribe } from '../domain/Emitter';
-import type { GestureEvent } from '../domain/gestureEvent';
-import { getLoopRange } from '../domain/loop';
 import { MATCH_WINDOW_REAL_MS } from '../domain/noteMatching';
-import { convertToRealMs } from '../domain/speed';
+import type { GestureEvent } from '../domain/pad/gestureEvent';
+import { getLoopRange } from '../domain/practice/loop';
+import { convertToRealMs } from '../domain/practice/speed';
 import {
   advanceSpeedTrainer,
   createSpeedTrainerState,
   type SpeedTrainerState,
-} from '../domain/speedTrainer';
+} from '../domain/practice/speedTrainer';
+import type { Unsubscribe } from '../domain/primitives/Emitter';
 import type { CancelTimer, HostClock } from '../services/HostClock';
-import type { PlaybackController } from './PlaybackController';
-import { createTakeConditions, getLatencyProfile, type SessionSettings } from './SessionSettings';
-import { TapEventBuffer } from './recording/TapEventBuffer';
 import { SPEED_SETTLING_MS } from './clocks/VideoClock';
+import type { PlaybackController } from './PlaybackController';
+import { TapEventBuffer } from './recording/TapEventBuffer';
+import { createTakeConditions, getLatencyProfile, type SessionSettings } from './SessionSettings';
 
 /** With this gap between passes, a tap that can match the last note is nearer to the ended pass. */
 const JUDGEMENT_DELAY_MS = 2 * MATCH_WINDOW_REAL_MS;

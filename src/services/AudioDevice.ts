@@ -1,6 +1,6 @@
-import type { Unsubscribe } from '../domain/Emitter';
-import type { AudioRoute } from '../domain/latencyProfile';
-import type { PcmAudio } from '../domain/pcmAudio';
+import type { PcmAudio } from '../domain/audio/pcmAudio';
+import type { AudioRoute } from '../domain/latency/latencyProfile';
+import type { Unsubscribe } from '../domain/primitives/Emitter';
 import type { AudioGraphBuffer, AudioGraphContext } from './AudioGraph';
 
 export interface AudioDevice {

@@ -1,6 +1,6 @@
 import type { AdBanner } from '../ads/AdBanner';
-import type { BuiltInSoundId } from '../domain/builtInSounds';
-import type { Unsubscribe } from '../domain/Emitter';
+import type { BuiltInSoundId } from '../domain/pad/builtInSounds';
+import type { Unsubscribe } from '../domain/primitives/Emitter';
 import type { AudioDevice } from './AudioDevice';
 import type { FileStore } from './FileStore';
 import type { HostClock } from './HostClock';

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { Unsubscribe } from '../domain/Emitter';
+import type { Unsubscribe } from '../domain/primitives/Emitter';
 
 export type VideoLoadResult =
   { status: 'loaded'; frameRateHz: number | null } | { status: 'unreadable' };

@@ -1,6 +1,6 @@
 import type { AudioMixer } from '../audio/AudioMixer';
-import type { Unsubscribe } from '../domain/Emitter';
-import { NOTE_TYPES, type NoteType } from '../domain/noteStyle';
+import { NOTE_TYPES, type NoteType } from '../domain/pad/noteStyle';
+import type { Unsubscribe } from '../domain/primitives/Emitter';
 import type { Preferences } from '../domain/settings';
 import type { Services } from '../services/Services';
 import type { Storage } from '../storage/Storage';

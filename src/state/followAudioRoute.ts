@@ -1,5 +1,5 @@
-import type { Unsubscribe } from '../domain/Emitter';
-import type { AudioRoute } from '../domain/latencyProfile';
+import type { AudioRoute } from '../domain/latency/latencyProfile';
+import type { Unsubscribe } from '../domain/primitives/Emitter';
 import type { AudioDevice } from '../services/AudioDevice';
 import type { PreferencesStore } from './preferencesStore';
 

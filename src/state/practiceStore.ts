@@ -2,8 +2,8 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { immer } from 'zustand/middleware/immer';
 import { createStore } from 'zustand/vanilla';
 
-import { findGridSection, type LoopSection } from '../domain/loopSection';
-import type { TempoSettings } from '../domain/tempoSettings';
+import { findGridSection, type LoopSection } from '../domain/practice/loopSection';
+import type { TempoSettings } from '../domain/practice/tempoSettings';
 import type { PracticeSettings, Video } from '../domain/video';
 import type { ReadonlyStore } from '../playback/ReadonlyStore';
 import type { Storage } from '../storage/Storage';

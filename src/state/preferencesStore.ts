@@ -1,8 +1,8 @@
 import { immer } from 'zustand/middleware/immer';
 import { createStore } from 'zustand/vanilla';
 
-import type { AudioRoute, LatencyProfile } from '../domain/latencyProfile';
-import type { NoteStyle, NoteType } from '../domain/noteStyle';
+import type { AudioRoute, LatencyProfile } from '../domain/latency/latencyProfile';
+import type { NoteStyle, NoteType } from '../domain/pad/noteStyle';
 import type { Preferences, Settings } from '../domain/settings';
 import type { ReadonlyStore } from '../playback/ReadonlyStore';
 import type { Storage } from '../storage/Storage';

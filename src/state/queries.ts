@@ -1,10 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { AudioAnalysis } from '../domain/audioAnalysis';
-import type { CustomSound } from '../domain/customSound';
-import type { AudioRoute } from '../domain/latencyProfile';
-import type { LoopSection } from '../domain/loopSection';
-import type { ReferenceChart } from '../domain/referenceChart';
+import type { AudioAnalysis } from '../domain/audio/audioAnalysis';
+import type { AudioRoute } from '../domain/latency/latencyProfile';
+import type { CustomSound } from '../domain/pad/customSound';
+import type { LoopSection } from '../domain/practice/loopSection';
+import type { ReferenceChart } from '../domain/reference/referenceChart';
 import type { Take, TakeDetail } from '../domain/take';
 import type { VideoListItem } from '../storage/repositories/VideoRepository';
 import type { Storage, StorageTopic } from '../storage/Storage';

@@ -1,4 +1,4 @@
-import { BUILT_IN_SOUNDS } from '../domain/builtInSounds';
+import { BUILT_IN_SOUNDS } from '../domain/pad/builtInSounds';
 import type { Services } from '../services/Services';
 import type { Storage } from '../storage/Storage';
 

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../domain/Emitter';
+import type { Unsubscribe } from '../domain/primitives/Emitter';
 import type { Services } from '../services/Services';
 import type { AudioAnalysisRepository } from './repositories/AudioAnalysisRepository';
 import type { CustomSoundRepository } from './repositories/CustomSoundRepository';

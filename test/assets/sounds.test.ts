@@ -7,8 +7,8 @@ import {
   renderSignal,
   sampleSine,
 } from '../../scripts/assets/audio/signal';
-import { BUILT_IN_SOUNDS } from '../../src/domain/builtInSounds';
-import { getPeakAmplitude } from '../../src/domain/pcmAudio';
+import { getPeakAmplitude } from '../../src/domain/audio/pcmAudio';
+import { BUILT_IN_SOUNDS } from '../../src/domain/pad/builtInSounds';
 
 const WAV_HEADER_BYTES = 44;
 const SAMPLES_PER_MS = 48;

@@ -1,7 +1,7 @@
 /** @jest-environment ./test/support/WebAudioEnvironment.js */
 import { smoothLoopSeam } from '../../src/audio/smoothLoopSeam';
-import { BUILT_IN_SOUNDS } from '../../src/domain/builtInSounds';
-import { encodeWav } from '../../src/domain/encodeWav';
+import { encodeWav } from '../../src/domain/audio/encodeWav';
+import { BUILT_IN_SOUNDS } from '../../src/domain/pad/builtInSounds';
 import {
   countRisingZeroCrossings,
   createOfflineMixer,

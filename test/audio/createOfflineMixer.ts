@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { AudioMixer } from '../../src/audio/AudioMixer';
-import { getPeakAmplitude } from '../../src/domain/pcmAudio';
+import { getPeakAmplitude } from '../../src/domain/audio/pcmAudio';
 
 const SAMPLE_RATE_HZ = 48_000;
 

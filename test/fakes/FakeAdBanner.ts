@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { AdBanner, AdBannerEvent } from '../../src/ads/AdBanner';
-import { Emitter } from '../../src/domain/Emitter';
+import { Emitter } from '../../src/domain/primitives/Emitter';
 import type { AdConsent } from '../../src/domain/settings';
 import type { HostClock } from '../../src/services/HostClock';
 

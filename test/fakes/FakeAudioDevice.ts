@@ -1,5 +1,5 @@
-import type { AudioRoute } from '../../src/domain/latencyProfile';
-import { getAudioDurationMs, type PcmAudio } from '../../src/domain/pcmAudio';
+import { getAudioDurationMs, type PcmAudio } from '../../src/domain/audio/pcmAudio';
+import type { AudioRoute } from '../../src/domain/latency/latencyProfile';
 import type { AudioDevice } from '../../src/services/AudioDevice';
 import type { HostClock } from '../../src/services/HostClock';
 import { CountingEmitter } from './CountingEmitter';

@@ -1,4 +1,4 @@
-import type { PcmAudio } from '../../src/domain/pcmAudio';
+import type { PcmAudio } from '../../src/domain/audio/pcmAudio';
 
 export interface FakeVideoTrack {
   durationMs: number;

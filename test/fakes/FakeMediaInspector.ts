@@ -1,4 +1,4 @@
-import { getAudioDurationMs } from '../../src/domain/pcmAudio';
+import { getAudioDurationMs } from '../../src/domain/audio/pcmAudio';
 import type { MediaInspector, Thumbnail } from '../../src/services/MediaInspector';
 import type { FakeFileStore } from './FakeFileStore';
 

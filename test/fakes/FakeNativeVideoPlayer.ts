@@ -6,7 +6,7 @@ import type {
 } from 'expo-video';
 import { EventEmitter } from 'node:events';
 
-import { clamp } from '../../src/domain/clamp';
+import { clamp } from '../../src/domain/primitives/clamp';
 import type { NativeVideoPlayer } from '../../src/platform/video/NativeVideoPlayer';
 import type { CancelTimer } from '../../src/services/HostClock';
 import type { FakeVideoTrack } from './FakeFile';

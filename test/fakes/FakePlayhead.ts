@@ -1,4 +1,4 @@
-import { clamp } from '../../src/domain/clamp';
+import { clamp } from '../../src/domain/primitives/clamp';
 
 interface Segment {
   startHostTimeMs: number;

@@ -1,10 +1,13 @@
 import { AudioMixer, type AudioChannel } from '../../src/audio/AudioMixer';
-import type { GestureEvent } from '../../src/domain/gestureEvent';
-import type { LatencyProfile } from '../../src/domain/latencyProfile';
-import { EMPTY_REFERENCE_CHART, type ReferenceChart } from '../../src/domain/referenceChart';
+import type { LatencyProfile } from '../../src/domain/latency/latencyProfile';
+import type { GestureEvent } from '../../src/domain/pad/gestureEvent';
+import { getBeatGrid } from '../../src/domain/practice/tempoSettings';
+import {
+  EMPTY_REFERENCE_CHART,
+  type ReferenceChart,
+} from '../../src/domain/reference/referenceChart';
 import { DEFAULT_PREFERENCES, type Settings } from '../../src/domain/settings';
 import type { TakeDetail } from '../../src/domain/take';
-import { getBeatGrid } from '../../src/domain/tempoSettings';
 import type { PracticeSettings, Video } from '../../src/domain/video';
 import { PracticeSession } from '../../src/playback/PracticeSession';
 import type { SessionSettings } from '../../src/playback/SessionSettings';

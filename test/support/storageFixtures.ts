@@ -1,8 +1,8 @@
-import type { CustomSound } from '../../src/domain/customSound';
-import type { LoopSection } from '../../src/domain/loopSection';
+import type { CustomSound } from '../../src/domain/pad/customSound';
+import type { LoopSection } from '../../src/domain/practice/loopSection';
+import { UNSET_TEMPO_SETTINGS } from '../../src/domain/practice/tempoSettings';
 import type { Preferences } from '../../src/domain/settings';
 import type { Take, TakeConditions, TakePass, TapEvent } from '../../src/domain/take';
-import { UNSET_TEMPO_SETTINGS } from '../../src/domain/tempoSettings';
 import type { Video } from '../../src/domain/video';
 import { getSoundPath } from '../../src/storage/files/mediaPaths';
 import { openStorage } from '../../src/storage/openStorage';

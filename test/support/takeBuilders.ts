@@ -2,7 +2,7 @@ import type {
   ReferenceChart,
   ReferenceNote,
   ReferenceRange,
-} from '../../src/domain/referenceChart';
+} from '../../src/domain/reference/referenceChart';
 import {
   EMPTY_TAKE_SUMMARY,
   type Take,

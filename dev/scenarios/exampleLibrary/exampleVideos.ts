@@ -1,4 +1,4 @@
-import type { LoopSection } from '../../../src/domain/loopSection';
+import type { LoopSection } from '../../../src/domain/practice/loopSection';
 import type { VideoPatch } from '../../../src/storage/repositories/VideoRepository';
 import { STREAM_LOOP, type TakePlan } from './simulateTake';
 

@@ -1,7 +1,7 @@
 import { SeededRandom } from '../../../scripts/SeededRandom';
 import { AudioAnalyzer } from '../../../src/audio/AudioAnalyzer';
-import { createReference } from '../../../src/domain/analysis/createReference';
-import { UNSET_TEMPO_SETTINGS } from '../../../src/domain/tempoSettings';
+import { UNSET_TEMPO_SETTINGS } from '../../../src/domain/practice/tempoSettings';
+import { createReference } from '../../../src/domain/reference/createReference';
 import type { Video } from '../../../src/domain/video';
 import type { Services } from '../../../src/services/Services';
 import type { SqlConnection } from '../../../src/services/SqlConnection';

@@ -1,8 +1,8 @@
 import { SAMPLE_SONG_GRID, SAMPLE_SONG_NOTES } from '../../../scripts/assets/sampleSong/chart';
 import type { SeededRandom } from '../../../scripts/SeededRandom';
-import { convertToVideoMs } from '../../../src/domain/speed';
+import { convertToVideoMs } from '../../../src/domain/practice/speed';
+import { containsTime, type TimeRange } from '../../../src/domain/primitives/timeRange';
 import type { TakeConditions, TakePass, TapEvent } from '../../../src/domain/take';
-import { containsTime, type TimeRange } from '../../../src/domain/timeRange';
 import { buildTakeConditions, buildTapEvent } from '../../../test/support/takeBuilders';
 
 export const STREAM_LOOP = { loopStartS: 22, loopEndS: 29 };

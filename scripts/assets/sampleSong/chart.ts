@@ -1,6 +1,6 @@
 import { getBeatTimeMs, type BeatGrid } from '../../../src/domain/beatGrid';
-import type { NoteType } from '../../../src/domain/noteStyle';
-import type { TimeRange } from '../../../src/domain/timeRange';
+import type { NoteType } from '../../../src/domain/pad/noteStyle';
+import type { TimeRange } from '../../../src/domain/primitives/timeRange';
 import { SCORE } from './score';
 
 export interface ChartNote {

@@ -1,6 +1,6 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
 
-import { clamp } from '../../../src/domain/clamp';
+import { clamp } from '../../../src/domain/primitives/clamp';
 import { fillGlow } from '../drawing';
 import { SAMPLE_SONG_GRID, SAMPLE_SONG_NOTES } from './chart';
 import { CUE_TIMES_MS } from './cues';

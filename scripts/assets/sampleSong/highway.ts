@@ -1,4 +1,4 @@
-import type { NoteType } from '../../../src/domain/noteStyle';
+import type { NoteType } from '../../../src/domain/pad/noteStyle';
 import type { Point } from '../drawing';
 import { JUDGEMENT_LINE_Y, LANE_COUNT, LANE_WIDTH } from './chart';
 

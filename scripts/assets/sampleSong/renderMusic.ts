@@ -1,4 +1,4 @@
-import { getPeakAmplitude } from '../../../src/domain/pcmAudio';
+import { getPeakAmplitude } from '../../../src/domain/audio/pcmAudio';
 import { applyFadeOut, convertToSampleCount, mixSamples } from '../audio/signal';
 import { ACCOMPANIMENTS, CHORD_VOICINGS, SNARE_FILL } from './arrangement';
 import { parsePattern, SAMPLE_SONG_DURATION_MS } from './chart';

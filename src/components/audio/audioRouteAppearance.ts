@@ -3,7 +3,7 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 
-import type { AudioRoute } from '../../domain/latencyProfile';
+import type { AudioRoute } from '../../domain/latency/latencyProfile';
 
 export const AUDIO_ROUTE_LABELS: Record<AudioRoute, string> = {
   speaker: 'Speaker',

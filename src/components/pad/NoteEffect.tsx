@@ -6,7 +6,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import type { NoteStyle } from '../../domain/noteStyle';
+import type { NoteStyle } from '../../domain/pad/noteStyle';
 import { getGlowingShapeStyle, getOutlineStyle } from './noteShapeStyles';
 import { useNoteEffectAnimation, type NoteEffectHandle } from './useNoteEffectAnimation';
 

@@ -1,7 +1,7 @@
 import { createRef, type RefObject } from 'react';
 
-import type { GestureEvent } from '../../domain/gestureEvent';
-import type { NoteType } from '../../domain/noteStyle';
+import type { GestureEvent } from '../../domain/pad/gestureEvent';
+import type { NoteType } from '../../domain/pad/noteStyle';
 import type { NoteEffectHandle } from './useNoteEffectAnimation';
 
 const FINGER_COUNT = 10;

@@ -2,8 +2,8 @@ import { useImperativeHandle, useState, type ReactElement, type Ref } from 'reac
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
-import type { GestureEvent } from '../../domain/gestureEvent';
-import { NOTE_TYPES } from '../../domain/noteStyle';
+import type { GestureEvent } from '../../domain/pad/gestureEvent';
+import { NOTE_TYPES } from '../../domain/pad/noteStyle';
 import { usePreferences } from '../../state/usePreferences';
 import { NoteEffect } from './NoteEffect';
 import { NoteEffectPool } from './NoteEffectPool';

@@ -3,8 +3,8 @@ import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GestureSoundPlayer } from '../../audio/GestureSoundPlayer';
-import type { GestureListener } from '../../domain/gestureEvent';
-import { shouldMutePadSounds } from '../../domain/padSoundMuting';
+import { shouldMutePadSounds } from '../../domain/latency/padSoundMuting';
+import type { GestureListener } from '../../domain/pad/gestureEvent';
 import { usePreferences } from '../../state/usePreferences';
 import { useRuntime } from '../../state/useRuntime';
 import { NoteEffects, type NoteEffectsHandle } from './NoteEffects';

@@ -1,6 +1,6 @@
 import type { ViewStyle } from 'react-native';
 
-import type { NoteShape, NoteStyle } from '../../domain/noteStyle';
+import type { NoteShape, NoteStyle } from '../../domain/pad/noteStyle';
 
 /** Side lengths that give the four shapes a similar visual weight. */
 const SIDE_RATIOS: Record<NoteShape, number> = { circle: 1, ring: 1, square: 0.92, diamond: 0.86 };

@@ -8,8 +8,8 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import type { GestureEvent } from '../../domain/gestureEvent';
-import type { NoteStyle } from '../../domain/noteStyle';
+import type { GestureEvent } from '../../domain/pad/gestureEvent';
+import type { NoteStyle } from '../../domain/pad/noteStyle';
 
 /** Keeps a hold's repeating outline below three flashes per second. */
 const MIN_PULSE_PERIOD_MS = 400;

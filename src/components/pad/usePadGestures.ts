@@ -10,7 +10,7 @@ import {
 } from 'react';
 import { Dimensions, type HostInstance, type ViewProps } from 'react-native';
 
-import type { GestureListener } from '../../domain/gestureEvent';
+import type { GestureListener } from '../../domain/pad/gestureEvent';
 import { GestureTracker } from '../../playback/GestureTracker';
 import type { PagePoint, TouchPoint } from '../../services/TouchInput';
 import { useServices } from '../../state/useServices';

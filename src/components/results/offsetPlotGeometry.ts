@@ -1,7 +1,7 @@
 import type { TakeAnalysis } from '../../domain/analysis/analyzeTake';
 import { ON_TIME_WINDOW_MS, type EventOffset } from '../../domain/analysis/eventOffset';
-import { clamp } from '../../domain/clamp';
-import type { TimeRange } from '../../domain/timeRange';
+import { clamp } from '../../domain/primitives/clamp';
+import type { TimeRange } from '../../domain/primitives/timeRange';
 import { getOffsetColor } from './getOffsetColor';
 
 /** Keeps a marker at the limit of either axis inside the plot. */

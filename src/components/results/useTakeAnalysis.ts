@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { analyzeTake, type TakeAnalysis } from '../../domain/analysis/analyzeTake';
-import type { ReferenceChart } from '../../domain/referenceChart';
+import type { ReferenceChart } from '../../domain/reference/referenceChart';
 import type { TakeDetail } from '../../domain/take';
 import { usePreferences } from '../../state/usePreferences';
 

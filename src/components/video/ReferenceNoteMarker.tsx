@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import type { ReferenceNote } from '../../domain/referenceChart';
+import type { ReferenceNote } from '../../domain/reference/referenceChart';
 import { COLORS } from '../../ui/tokens';
 import { useTheme } from '../../ui/useTheme';
 

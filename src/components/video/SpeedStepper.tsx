@@ -6,7 +6,7 @@ import {
   MIN_SPEED_PCT,
   NORMAL_SPEED_PCT,
   SPEED_STEP_PCT,
-} from '../../domain/speed';
+} from '../../domain/practice/speed';
 import { useServices } from '../../state/useServices';
 import { useFormatter } from '../../ui/formatting/useFormatter';
 import { Stepper, type StepperProps } from '../../ui/inputs/Stepper';

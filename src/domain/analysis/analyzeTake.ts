@@ -1,9 +1,9 @@
-import { getLoopRange } from '../loop';
-import type { ReferenceChart } from '../referenceChart';
+import { getLoopRange } from '../practice/loop';
+import { getTimeExtent } from '../primitives/timedItems';
+import { getEnclosingRange, type TimeRange } from '../primitives/timeRange';
+import { coversRange, coversTime, listSourcePassIndexes } from '../reference/chartLookups';
+import type { ReferenceChart } from '../reference/referenceChart';
 import type { TakeDetail, TakePass, TapEvent } from '../take';
-import { getTimeExtent } from '../timedItems';
-import { getEnclosingRange, type TimeRange } from '../timeRange';
-import { coversRange, coversTime, listSourcePassIndexes } from './chartQueries';
 import type { EventOffset } from './eventOffset';
 import { judgePass, type PassJudgement } from './judgePass';
 import { measureGridOffsets, type GridBasis } from './measureGridOffsets';

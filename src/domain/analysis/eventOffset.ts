@@ -1,5 +1,5 @@
-import type { NoteType } from '../noteStyle';
-import { convertToRealMs } from '../speed';
+import type { NoteType } from '../pad/noteStyle';
+import { convertToRealMs } from '../practice/speed';
 import type { CorrectedEvent } from './passTiming';
 
 /** One scored event. A negative offset is early. */

@@ -1,5 +1,5 @@
-import type { ReferenceNote } from '../referenceChart';
-import { containsTime, type TimeRange } from '../timeRange';
+import { containsTime, type TimeRange } from '../primitives/timeRange';
+import type { ReferenceNote } from '../reference/referenceChart';
 import type { PassJudgement } from './judgePass';
 
 const MIN_MISS_COUNT = 2;

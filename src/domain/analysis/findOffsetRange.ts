@@ -1,5 +1,5 @@
-import { getMean } from '../statistics';
-import { containsTime, type TimeRange } from '../timeRange';
+import { getMean } from '../primitives/statistics';
+import { containsTime, type TimeRange } from '../primitives/timeRange';
 import type { EventOffset } from './eventOffset';
 import { groupByPassIndex } from './passTiming';
 

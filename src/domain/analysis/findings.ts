@@ -1,7 +1,7 @@
-import { clamp } from '../clamp';
-import { getMaxLoopPointS } from '../loop';
+import { getMaxLoopPointS } from '../practice/loop';
+import { clamp } from '../primitives/clamp';
+import type { TimeRange } from '../primitives/timeRange';
 import type { TakeConditions } from '../take';
-import type { TimeRange } from '../timeRange';
 import type { TakeAnalysis } from './analyzeTake';
 import { findMissedNotes, type MissedNoteFinding } from './findMissedNotes';
 import { findOffsetRange, type OffsetRangeFinding } from './findOffsetRange';

@@ -1,4 +1,4 @@
-import { containsLoop } from '../loopSection';
+import { containsLoop } from '../practice/loopSection';
 import type { Take } from '../take';
 
 /** Returns true when `take` has a full combo and no take of the same range has a faster one. */

@@ -1,8 +1,8 @@
 import { matchNotes } from '../noteMatching';
-import type { ReferenceChart, ReferenceNote } from '../referenceChart';
+import { containsTime } from '../primitives/timeRange';
+import { coversTime, listNotesInRange } from '../reference/chartLookups';
+import type { ReferenceChart, ReferenceNote } from '../reference/referenceChart';
 import type { TakeConditions, TakePass, TapEvent } from '../take';
-import { containsTime } from '../timeRange';
-import { coversTime, listNotesInRange } from './chartQueries';
 import { createEventOffset, type EventOffset } from './eventOffset';
 import {
   getMatchableRange,

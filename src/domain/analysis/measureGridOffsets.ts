@@ -1,7 +1,7 @@
 import { detectSubdivision, getGridOffsetVideoMs, type Subdivision } from '../beatGrid';
-import { getLoopRange } from '../loop';
+import { getLoopRange } from '../practice/loop';
+import { getBeatGrid } from '../practice/tempoSettings';
 import type { TakeConditions } from '../take';
-import { getBeatGrid } from '../tempoSettings';
 import { createEventOffset, type EventOffset } from './eventOffset';
 import { getMatchWindowVideoMs, type CorrectedEvent } from './passTiming';
 

@@ -1,6 +1,6 @@
-import { clamp } from '../clamp';
-import type { NoteType } from '../noteStyle';
-import { getMean, getMeanAbsolute, getStandardDeviation } from '../statistics';
+import type { NoteType } from '../pad/noteStyle';
+import { clamp } from '../primitives/clamp';
+import { getMean, getMeanAbsolute, getStandardDeviation } from '../primitives/statistics';
 import type { EventOffset } from './eventOffset';
 
 const AXIS_LIMITS_MS = [60, 120, 240, 480, 960, 1500];

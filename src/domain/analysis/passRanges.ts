@@ -1,9 +1,9 @@
-import { getLoopRange, type LoopPoints } from '../loop';
-import type { ReferenceChart } from '../referenceChart';
-import { convertToVideoMs } from '../speed';
+import { getLoopRange, type LoopPoints } from '../practice/loop';
+import { convertToVideoMs } from '../practice/speed';
+import { getTimeExtent } from '../primitives/timedItems';
+import { expandRange, type TimeRange } from '../primitives/timeRange';
+import type { ReferenceChart } from '../reference/referenceChart';
 import type { TakeConditions, TakePass } from '../take';
-import { getTimeExtent } from '../timedItems';
-import { expandRange, type TimeRange } from '../timeRange';
 import { getInputLatencyVideoMs, getMatchWindowVideoMs, type CorrectedEvent } from './passTiming';
 
 /** Time allowed for moving a hand between the pad and the Record or Stop button. */

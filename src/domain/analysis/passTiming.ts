@@ -1,5 +1,5 @@
 import { MATCH_WINDOW_REAL_MS } from '../noteMatching';
-import { convertToVideoMs } from '../speed';
+import { convertToVideoMs } from '../practice/speed';
 import type { TakeConditions, TakePass, TapEvent } from '../take';
 
 /** An event in the coordinates of the reference notes. */

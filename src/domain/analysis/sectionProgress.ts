@@ -1,5 +1,5 @@
-import type { LoopPoints } from '../loop';
-import { containsLoop } from '../loopSection';
+import type { LoopPoints } from '../practice/loop';
+import { containsLoop } from '../practice/loopSection';
 import type { Take } from '../take';
 
 /** Returns the takes whose loop lies within `section`. */

@@ -1,4 +1,4 @@
-import type { ReferenceChart } from '../referenceChart';
+import type { ReferenceChart } from '../reference/referenceChart';
 import type { TakeDetail, TakeSummary } from '../take';
 import { analyzeTake } from './analyzeTake';
 

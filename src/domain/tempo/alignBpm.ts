@@ -1,6 +1,6 @@
 import { getBeatIntervalMs, getGridOffsetVideoMs } from '../beatGrid';
-import type { SlicedTask } from '../runInTimeSlices';
-import type { TimeRange } from '../timeRange';
+import type { SlicedTask } from '../primitives/runInTimeSlices';
+import type { TimeRange } from '../primitives/timeRange';
 import { estimateBpm } from './estimateBpm';
 import { isOctaveEquivalent } from './estimateCoarseTempo';
 import { findBeatPhase } from './findBeatPhase';

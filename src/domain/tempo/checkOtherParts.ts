@@ -1,5 +1,5 @@
 import { getGridOffsetVideoMs, type BeatGrid } from '../beatGrid';
-import type { SlicedTask } from '../runInTimeSlices';
+import type { SlicedTask } from '../primitives/runInTimeSlices';
 import { estimateCoarseTempo, isOctaveEquivalent } from './estimateCoarseTempo';
 import { findBeatPhase } from './findBeatPhase';
 import type { Song } from './isolateSong';

@@ -1,4 +1,4 @@
-import type { SlicedTask } from '../runInTimeSlices';
+import type { SlicedTask } from '../primitives/runInTimeSlices';
 import { findPeakIndexes } from './findPeakIndexes';
 import { convertSamplesToMs } from './sampleRate';
 import { ENERGY_TO_LEVEL_EXPONENT } from './SpectrumAnalyzer';

@@ -1,4 +1,4 @@
-import type { SlicedTask } from '../runInTimeSlices';
+import type { SlicedTask } from '../primitives/runInTimeSlices';
 import { estimateCoarseTempo } from './estimateCoarseTempo';
 import { findTripletTempo } from './findTripletTempo';
 import { refineBpm } from './refineBpm';

@@ -1,5 +1,5 @@
 import { getBeatIntervalMs } from '../beatGrid';
-import type { SlicedTask } from '../runInTimeSlices';
+import type { SlicedTask } from '../primitives/runInTimeSlices';
 import { autocorrelateFlux } from './autocorrelateFlux';
 import { interpolateValue } from './interpolateValue';
 import { FRAME_INTERVAL_MS } from './SpectrumAnalyzer';

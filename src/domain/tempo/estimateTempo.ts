@@ -1,6 +1,6 @@
-import type { TempoEstimate } from '../audioAnalysis';
-import type { SlicedTask } from '../runInTimeSlices';
-import type { TimeRange } from '../timeRange';
+import type { TempoEstimate } from '../audio/audioAnalysis';
+import type { SlicedTask } from '../primitives/runInTimeSlices';
+import type { TimeRange } from '../primitives/timeRange';
 import { estimateBpm } from './estimateBpm';
 import { fitBeatGrid } from './fitBeatGrid';
 import { isolateSong } from './isolateSong';

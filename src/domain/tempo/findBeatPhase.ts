@@ -1,5 +1,5 @@
 import { getBeatIntervalMs, type BeatGrid } from '../beatGrid';
-import type { SlicedTask } from '../runInTimeSlices';
+import type { SlicedTask } from '../primitives/runInTimeSlices';
 import { correctSwingPhase } from './correctSwingPhase';
 import { findPeakIndexes } from './findPeakIndexes';
 import { foldOnsets } from './foldOnsets';

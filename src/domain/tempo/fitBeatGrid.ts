@@ -1,6 +1,6 @@
-import type { TempoEstimate } from '../audioAnalysis';
+import type { TempoEstimate } from '../audio/audioAnalysis';
 import { getBeatIntervalMs, getBeatTimeMs, type BeatGrid } from '../beatGrid';
-import type { SlicedTask } from '../runInTimeSlices';
+import type { SlicedTask } from '../primitives/runInTimeSlices';
 import { checkOtherParts } from './checkOtherParts';
 import { findBeatPhase } from './findBeatPhase';
 import type { Song } from './isolateSong';

@@ -1,4 +1,4 @@
-import type { SlicedTask } from '../runInTimeSlices';
+import type { SlicedTask } from '../primitives/runInTimeSlices';
 import type { RhythmFeatures } from './rhythmFeatures';
 import { sumValues } from './sumValues';
 

@@ -1,5 +1,5 @@
-import type { SlicedTask } from '../runInTimeSlices';
-import type { TimeRange } from '../timeRange';
+import type { SlicedTask } from '../primitives/runInTimeSlices';
+import type { TimeRange } from '../primitives/timeRange';
 import { sliceFeatures, type RhythmFeatures } from './rhythmFeatures';
 import { BAND_COUNT, FRAME_INTERVAL_MS } from './SpectrumAnalyzer';
 import { sumValues } from './sumValues';

@@ -1,5 +1,5 @@
 import { getBeatIntervalMs, getBeatTimeMs, type BeatGrid } from '../beatGrid';
-import type { SlicedTask } from '../runInTimeSlices';
+import type { SlicedTask } from '../primitives/runInTimeSlices';
 import { interpolateValue } from './interpolateValue';
 import { getDurationMs, getFramePosition, type RhythmFeatures } from './rhythmFeatures';
 

@@ -1,5 +1,5 @@
 import { getBeatIntervalMs, getGridOffsetVideoMs, type BeatGrid } from '../beatGrid';
-import type { SlicedTask } from '../runInTimeSlices';
+import type { SlicedTask } from '../primitives/runInTimeSlices';
 import { getDurationMs, type RhythmFeatures } from './rhythmFeatures';
 import { sumValues } from './sumValues';
 

@@ -1,5 +1,5 @@
 import { getBeatIntervalMs, type BeatGrid } from '../beatGrid';
-import type { SlicedTask } from '../runInTimeSlices';
+import type { SlicedTask } from '../primitives/runInTimeSlices';
 import { findPeakIndexes } from './findPeakIndexes';
 import { getContrast } from './getContrast';
 import { getFramePosition, type RhythmFeatures } from './rhythmFeatures';

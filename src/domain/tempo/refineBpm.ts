@@ -1,6 +1,6 @@
 import { getBeatIntervalMs } from '../beatGrid';
 import { roundBpm } from '../bpm';
-import type { SlicedTask } from '../runInTimeSlices';
+import type { SlicedTask } from '../primitives/runInTimeSlices';
 import { foldOnsets } from './foldOnsets';
 import { getDurationMs, type RhythmFeatures } from './rhythmFeatures';
 

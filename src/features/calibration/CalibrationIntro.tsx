@@ -5,7 +5,7 @@ import {
   AUDIO_ROUTES,
   UNCALIBRATED_LATENCY_PROFILE,
   type LatencyProfile,
-} from '../../domain/latencyProfile';
+} from '../../domain/latency/latencyProfile';
 import { usePreferenceActions, usePreferences } from '../../state/usePreferences';
 import { useFormatter } from '../../ui/formatting/useFormatter';
 import { Card } from '../../ui/layout/Card';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import type { AudioRoute, LatencyProfile } from '../../domain/latencyProfile';
+import type { AudioRoute, LatencyProfile } from '../../domain/latency/latencyProfile';
 import { usePreferences } from '../../state/usePreferences';
 import { Screen } from '../../ui/layout/Screen';
 import { ScreenHeader } from '../../ui/layout/ScreenHeader';

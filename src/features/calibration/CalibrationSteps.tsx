@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import type { AudioRoute, LatencyProfile } from '../../domain/latencyProfile';
+import type { AudioRoute, LatencyProfile } from '../../domain/latency/latencyProfile';
 import { TapStep } from './TapStep';
 
 interface CalibrationStepsProps {

@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AUDIO_ROUTE_LABELS } from '../../components/audio/audioRouteAppearance';
-import type { AudioRoute, LatencyProfile } from '../../domain/latencyProfile';
-import { hasHighOutputLatency } from '../../domain/padSoundMuting';
+import type { AudioRoute, LatencyProfile } from '../../domain/latency/latencyProfile';
+import { hasHighOutputLatency } from '../../domain/latency/padSoundMuting';
 import { useUncalibratedTakeCountQuery } from '../../state/queries';
 import { useShowNotice } from '../../state/useNotice';
 import { usePreferenceActions, usePreferences } from '../../state/usePreferences';

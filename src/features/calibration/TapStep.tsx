@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { AUDIO_ROUTE_ICONS, AUDIO_ROUTE_LABELS } from '../../components/audio/audioRouteAppearance';
 import { getOutputLatencyMs } from '../../domain/calibration';
-import type { AudioRoute } from '../../domain/latencyProfile';
+import type { AudioRoute } from '../../domain/latency/latencyProfile';
 import { Button } from '../../ui/buttons/Button';
 import { Badge } from '../../ui/display/Badge';
 import { Stat } from '../../ui/display/Stat';

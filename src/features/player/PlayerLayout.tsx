@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { GestureEvent } from '../../domain/gestureEvent';
+import type { GestureEvent } from '../../domain/pad/gestureEvent';
 import { useIsLandscape } from '../../ui/layout/useIsLandscape';
 import { COLORS } from '../../ui/tokens';
 import { ControlRegistry, ControlRegistryContext } from '../../ui/touch/ControlRegistry';

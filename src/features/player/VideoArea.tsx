@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { TapPad } from '../../components/pad/TapPad';
 import { VideoViewport } from '../../components/video/VideoViewport';
-import type { GestureListener } from '../../domain/gestureEvent';
+import type { GestureListener } from '../../domain/pad/gestureEvent';
 import { StatusView } from '../../ui/display/StatusView';
 import { COLORS } from '../../ui/tokens';
 import { OffsetLabels } from './feedback/OffsetLabels';

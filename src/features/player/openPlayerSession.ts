@@ -1,8 +1,8 @@
 import type { ComponentType } from 'react';
 
-import { getActiveLoopRange } from '../../domain/loop';
-import { EMPTY_REFERENCE_CHART } from '../../domain/referenceChart';
-import { getBeatGrid } from '../../domain/tempoSettings';
+import { getActiveLoopRange } from '../../domain/practice/loop';
+import { getBeatGrid } from '../../domain/practice/tempoSettings';
+import { EMPTY_REFERENCE_CHART } from '../../domain/reference/referenceChart';
 import { PracticeSession } from '../../playback/PracticeSession';
 import type { SessionSettings } from '../../playback/SessionSettings';
 import type { Services } from '../../services/Services';

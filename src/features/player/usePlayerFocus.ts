@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef } from 'react';
 import { shallow } from 'zustand/shallow';
 
-import { getActiveLoopRange } from '../../domain/loop';
+import { getActiveLoopRange } from '../../domain/practice/loop';
 import type { PracticeSession } from '../../playback/PracticeSession';
 import type { PracticeStore } from '../../state/practiceStore';
 import { useServices } from '../../state/useServices';

@@ -4,7 +4,7 @@ import { ReferenceNoteMarker } from '../../components/video/ReferenceNoteMarker'
 import { useVideoPlayback } from '../../components/video/useVideoPlayback';
 import { VideoFailure } from '../../components/video/VideoFailure';
 import { VideoViewport } from '../../components/video/VideoViewport';
-import { listNotesInRange } from '../../domain/analysis/chartQueries';
+import { listNotesInRange } from '../../domain/reference/chartLookups';
 import type { Video } from '../../domain/video';
 import { StatusView } from '../../ui/display/StatusView';
 import type { ChartEditor } from './useChartEditor';

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 
-import { listNotesInRange } from '../../domain/analysis/chartQueries';
-import { NOTE_TYPES } from '../../domain/noteStyle';
-import type { ReferenceNote } from '../../domain/referenceChart';
-import { findNearestNoteIndex, getTimelinePage } from '../../domain/referenceTimeline';
+import { NOTE_TYPES } from '../../domain/pad/noteStyle';
+import { listNotesInRange } from '../../domain/reference/chartLookups';
+import type { ReferenceNote } from '../../domain/reference/referenceChart';
+import { findNearestNoteIndex, getTimelinePage } from '../../domain/reference/referenceTimeline';
 import { usePreferences } from '../../state/usePreferences';
 import { formatDuration, formatTimeRange } from '../../ui/formatting/formatTime';
 import { useFormatter } from '../../ui/formatting/useFormatter';

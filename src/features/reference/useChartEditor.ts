@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
-import { removeReferenceNote } from '../../domain/analysis/chartEdits';
-import { getActiveLoopRange } from '../../domain/loop';
-import { EMPTY_REFERENCE_CHART, type ReferenceChart } from '../../domain/referenceChart';
-import { countItemsBefore } from '../../domain/timedItems';
+import { getActiveLoopRange } from '../../domain/practice/loop';
+import { countItemsBefore } from '../../domain/primitives/timedItems';
+import { removeReferenceNote } from '../../domain/reference/chartEdits';
+import { EMPTY_REFERENCE_CHART, type ReferenceChart } from '../../domain/reference/referenceChart';
 import type { Video } from '../../domain/video';
 import { useReferenceChartQuery } from '../../state/queries';
 import { useRuntime } from '../../state/useRuntime';

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { QueryStatusView } from '../../components/QueryStatusView';
 import { useVideoPlayback } from '../../components/video/useVideoPlayback';
-import type { ReferenceChart } from '../../domain/referenceChart';
+import type { ReferenceChart } from '../../domain/reference/referenceChart';
 import type { TakeDetail } from '../../domain/take';
 import type { PracticeStore } from '../../state/practiceStore';
 import { useReferenceChartQuery, useTakeDetailQuery } from '../../state/queries';

@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand';
 
 import type { TakeAnalysis } from '../../domain/analysis/analyzeTake';
 import type { Finding } from '../../domain/analysis/findings';
-import type { ReferenceChart } from '../../domain/referenceChart';
+import type { ReferenceChart } from '../../domain/reference/referenceChart';
 import type { TakeDetail } from '../../domain/take';
 import type { PlaybackController } from '../../playback/PlaybackController';
 import type { TakeReplayer } from '../../playback/replay/TakeReplayer';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getShapeStyle } from '../../components/pad/noteShapeStyles';
-import { NOTE_SHAPES, type NoteShape } from '../../domain/noteStyle';
+import { NOTE_SHAPES, type NoteShape } from '../../domain/pad/noteStyle';
 import { useHasLargeText } from '../../ui/layout/useHasLargeText';
 import { Text } from '../../ui/Text';
 import { COLORS, RADII, SPACING } from '../../ui/tokens';

@@ -12,9 +12,9 @@ import Svg, { Circle, Defs, Pattern, Rect } from 'react-native-svg';
 
 import { getGlowingShapeStyle, getOutlineStyle } from '../../components/pad/noteShapeStyles';
 import { TapPad } from '../../components/pad/TapPad';
-import type { GestureEvent } from '../../domain/gestureEvent';
-import { MAX_NOTE_ANIM_MS, type NoteStyle } from '../../domain/noteStyle';
-import { shouldMutePadSounds } from '../../domain/padSoundMuting';
+import { shouldMutePadSounds } from '../../domain/latency/padSoundMuting';
+import type { GestureEvent } from '../../domain/pad/gestureEvent';
+import { MAX_NOTE_ANIM_MS, type NoteStyle } from '../../domain/pad/noteStyle';
 import { usePreferences } from '../../state/usePreferences';
 import { Text } from '../../ui/Text';
 import { ANIMATION_DURATION_MS, COLORS, RADII, SPACING } from '../../ui/tokens';

@@ -2,8 +2,8 @@ import Music from 'lucide-react-native/icons/music';
 import { useState, type ReactNode } from 'react';
 
 import { VolumeRow } from '../../components/audio/VolumeRow';
-import { BUILT_IN_SOUNDS } from '../../domain/builtInSounds';
-import type { NoteStyle } from '../../domain/noteStyle';
+import { BUILT_IN_SOUNDS } from '../../domain/pad/builtInSounds';
+import type { NoteStyle } from '../../domain/pad/noteStyle';
 import { useCustomSoundListQuery } from '../../state/queries';
 import { usePreferenceActions } from '../../state/usePreferences';
 import { Card } from '../../ui/layout/Card';

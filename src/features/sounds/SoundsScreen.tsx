@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { NOTE_TYPE_LABELS } from '../../components/noteTypeLabels';
-import { DEFAULT_NOTE_STYLES, NOTE_TYPES, type NoteType } from '../../domain/noteStyle';
+import { DEFAULT_NOTE_STYLES, NOTE_TYPES, type NoteType } from '../../domain/pad/noteStyle';
 import { usePreferenceActions, usePreferences } from '../../state/usePreferences';
 import { Chip } from '../../ui/buttons/Chip';
 import { SegmentedControl } from '../../ui/inputs/SegmentedControl';

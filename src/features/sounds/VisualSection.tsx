@@ -6,7 +6,7 @@ import {
   MIN_NOTE_ANIM_MS,
   MIN_NOTE_SIZE_PT,
   type NoteStyle,
-} from '../../domain/noteStyle';
+} from '../../domain/pad/noteStyle';
 import { usePreferenceActions } from '../../state/usePreferences';
 import { useFormatter } from '../../ui/formatting/useFormatter';
 import { SliderRow } from '../../ui/inputs/SliderRow';

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import type { NoteType } from '../../domain/noteStyle';
+import type { NoteType } from '../../domain/pad/noteStyle';
 import { resolveSoundUri } from '../../state/resolveSoundUri';
 import { useRuntime } from '../../state/useRuntime';
 import { useServices } from '../../state/useServices';

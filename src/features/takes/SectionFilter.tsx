@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import type { LoopSection } from '../../domain/loopSection';
+import type { LoopSection } from '../../domain/practice/loopSection';
 import { Chip } from '../../ui/buttons/Chip';
 import { GUTTER_PT, SPACING } from '../../ui/tokens';
 

@@ -9,8 +9,8 @@ import {
   getOffsetTrendRealMs,
   listSectionTakes,
 } from '../../domain/analysis/sectionProgress';
-import type { LoopSection } from '../../domain/loopSection';
-import type { ReferenceChart } from '../../domain/referenceChart';
+import type { LoopSection } from '../../domain/practice/loopSection';
+import type { ReferenceChart } from '../../domain/reference/referenceChart';
 import type { Take } from '../../domain/take';
 import { StatusView } from '../../ui/display/StatusView';
 import { useScrollEndStyle } from '../../ui/layout/useScrollEndStyle';

@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { TakeAction } from '../../components/dialogs/TakeDialogs';
-import { listSourcePassIndexes } from '../../domain/analysis/chartQueries';
-import { getLoopRange } from '../../domain/loop';
-import type { ReferenceChart } from '../../domain/referenceChart';
+import { getLoopRange } from '../../domain/practice/loop';
+import { listSourcePassIndexes } from '../../domain/reference/chartLookups';
+import type { ReferenceChart } from '../../domain/reference/referenceChart';
 import type { Take } from '../../domain/take';
 import { useServices } from '../../state/useServices';
 import { Badge, type BadgeProps } from '../../ui/display/Badge';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { OffsetStrip } from '../../components/results/OffsetStrip';
 import { useTakeAnalysis } from '../../components/results/useTakeAnalysis';
-import type { ReferenceChart } from '../../domain/referenceChart';
+import type { ReferenceChart } from '../../domain/reference/referenceChart';
 import type { TakeDetail } from '../../domain/take';
 import { useTakeDetailQuery } from '../../state/queries';
 import { Text } from '../../ui/Text';

@@ -1,6 +1,6 @@
 import type { PlatformOSType } from 'react-native';
 
-import { Emitter, type Unsubscribe } from '../../domain/Emitter';
+import { Emitter, type Unsubscribe } from '../../domain/primitives/Emitter';
 import type { VideoLoadResult, VideoPlayer, VideoPlayerEvent } from '../../services/VideoPlayer';
 import { loadSource, type SourceLoad } from './loadSource';
 import type { NativeVideoPlayer } from './NativeVideoPlayer';

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../../domain/Emitter';
+import type { Unsubscribe } from '../../domain/primitives/Emitter';
 import type { TakePass } from '../../domain/take';
 import type { ClockSegment } from './ClockSegment';
 import { SPEED_SETTLING_MS, type VideoClock } from './VideoClock';

@@ -1,11 +1,11 @@
-import { clamp } from '../../domain/clamp';
-import { Emitter } from '../../domain/Emitter';
 import {
   convertToPlaybackRate,
   convertToRealMs,
   MAX_SPEED_PCT,
   NORMAL_SPEED_PCT,
-} from '../../domain/speed';
+} from '../../domain/practice/speed';
+import { clamp } from '../../domain/primitives/clamp';
+import { Emitter } from '../../domain/primitives/Emitter';
 import type { HostClock } from '../../services/HostClock';
 import type { VideoPlayer } from '../../services/VideoPlayer';
 import { ClockFilter } from './ClockFilter';

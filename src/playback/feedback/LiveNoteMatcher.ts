@@ -1,11 +1,11 @@
-import { listNotesInRange } from '../../domain/analysis/chartQueries';
 import {
   MATCH_WINDOW_REAL_MS,
   MAX_MATCH_DISTANCE_X,
   type TimedPosition,
 } from '../../domain/noteMatching';
-import type { ReferenceChart, ReferenceNote } from '../../domain/referenceChart';
-import { convertToRealMs, convertToVideoMs } from '../../domain/speed';
+import { convertToRealMs, convertToVideoMs } from '../../domain/practice/speed';
+import { listNotesInRange } from '../../domain/reference/chartLookups';
+import type { ReferenceChart, ReferenceNote } from '../../domain/reference/referenceChart';
 
 /** Cost of passing over an unplayed note, about half the interval of a fast stream. */
 const SKIPPED_NOTE_COST_MS = 40;

@@ -1,4 +1,3 @@
-import { coversTime } from '../../domain/analysis/chartQueries';
 import {
   detectSubdivision,
   getBeatIntervalMs,
@@ -6,13 +5,14 @@ import {
   MIN_SUBDIVISION_TAP_COUNT,
   type Subdivision,
 } from '../../domain/beatGrid';
-import { Emitter } from '../../domain/Emitter';
-import type { GestureEvent } from '../../domain/gestureEvent';
-import { convertToRealMs, convertToVideoMs } from '../../domain/speed';
-import { LiveNoteMatcher } from './LiveNoteMatcher';
+import type { GestureEvent } from '../../domain/pad/gestureEvent';
+import { convertToRealMs, convertToVideoMs } from '../../domain/practice/speed';
+import { Emitter } from '../../domain/primitives/Emitter';
+import { coversTime } from '../../domain/reference/chartLookups';
 import { PassTimeline, type TimelinePass } from '../clocks/PassTimeline';
-import { getLatencyProfile, type SessionSettings } from '../SessionSettings';
 import type { VideoClock } from '../clocks/VideoClock';
+import { getLatencyProfile, type SessionSettings } from '../SessionSettings';
+import { LiveNoteMatcher } from './LiveNoteMatcher';
 
 /** Number of recent taps from which the subdivision is detected. */
 const RECENT_TAP_COUNT = 48;

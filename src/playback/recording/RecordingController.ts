@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Unsubscribe } from '../../domain/Emitter';
-import type { GestureEvent } from '../../domain/gestureEvent';
-import { getLoopRange } from '../../domain/loop';
+import type { GestureEvent } from '../../domain/pad/gestureEvent';
+import { getLoopRange } from '../../domain/practice/loop';
+import type { Unsubscribe } from '../../domain/primitives/Emitter';
 import type { TakeConditions } from '../../domain/take';
 import type { CancelTimer } from '../../services/HostClock';
 import type { Services } from '../../services/Services';

@@ -1,12 +1,12 @@
-import type { Unsubscribe } from '../../domain/Emitter';
-import type { GestureEvent } from '../../domain/gestureEvent';
 import { MAX_TAKE_EVENT_COUNT } from '../../domain/limits';
+import type { GestureEvent } from '../../domain/pad/gestureEvent';
+import type { Unsubscribe } from '../../domain/primitives/Emitter';
 import type { Take, TakeConditions } from '../../domain/take';
 import type { CancelTimer, HostClock } from '../../services/HostClock';
+import type { VideoClock } from '../clocks/VideoClock';
 import type { RecordingProgress } from './RecordingState';
 import { TakeWriter, type RecordingRepository } from './TakeWriter';
 import { TapEventBuffer } from './TapEventBuffer';
-import type { VideoClock } from '../clocks/VideoClock';
 
 /** With a late timer and the write itself, a kill loses at most 5 s of a recording. */
 const BATCH_INTERVAL_MS = 4500;

@@ -1,4 +1,4 @@
-import type { GestureEvent } from '../../domain/gestureEvent';
+import type { GestureEvent } from '../../domain/pad/gestureEvent';
 import type { TapEvent } from '../../domain/take';
 import type { TakeBatch } from '../../storage/queries/recordingQueries';
 import { PassTimeline, type TimelinePass, type TouchLocation } from '../clocks/PassTimeline';

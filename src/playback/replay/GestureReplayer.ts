@@ -1,10 +1,10 @@
-import type { Unsubscribe } from '../../domain/Emitter';
-import type { GestureEvent, GestureListener } from '../../domain/gestureEvent';
+import type { GestureEvent, GestureListener } from '../../domain/pad/gestureEvent';
+import type { Unsubscribe } from '../../domain/primitives/Emitter';
+import { countItemsBefore } from '../../domain/primitives/timedItems';
 import type { TapEvent } from '../../domain/take';
-import { countItemsBefore } from '../../domain/timedItems';
 import type { CancelTimer, HostClock } from '../../services/HostClock';
-import type { ReplayStep } from './createReplayScript';
 import type { PlaybackController } from '../PlaybackController';
+import type { ReplayStep } from './createReplayScript';
 
 /**
  * Emits a script's gestures as the video reaches them. Every gesture that starts also ends: at

@@ -1,20 +1,20 @@
 import { createStore } from 'zustand/vanilla';
 
-import { clamp } from '../../domain/clamp';
-import { Emitter, type Unsubscribe } from '../../domain/Emitter';
-import type { GestureEvent } from '../../domain/gestureEvent';
+import type { GestureEvent } from '../../domain/pad/gestureEvent';
+import { clamp } from '../../domain/primitives/clamp';
+import { Emitter, type Unsubscribe } from '../../domain/primitives/Emitter';
+import { countItemsBefore } from '../../domain/primitives/timedItems';
+import type { TimeRange } from '../../domain/primitives/timeRange';
 import type { TakeDetail, TapEvent } from '../../domain/take';
-import { countItemsBefore } from '../../domain/timedItems';
-import type { TimeRange } from '../../domain/timeRange';
-import { createReplayScript, type ReplayScript } from './createReplayScript';
-import { GestureReplayer } from './GestureReplayer';
+import type { PlaybackController } from '../PlaybackController';
+import type { ReadonlyStore } from '../ReadonlyStore';
 import {
   LookAheadScheduler,
   type SchedulerDependencies,
   type SoundCue,
 } from '../scheduling/LookAheadScheduler';
-import type { PlaybackController } from '../PlaybackController';
-import type { ReadonlyStore } from '../ReadonlyStore';
+import { createReplayScript, type ReplayScript } from './createReplayScript';
+import { GestureReplayer } from './GestureReplayer';
 
 interface ReplayState {
   passIndex: number;

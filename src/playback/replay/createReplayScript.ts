@@ -1,10 +1,10 @@
-import { clamp } from '../../domain/clamp';
-import type { GestureEvent } from '../../domain/gestureEvent';
-import { HOLD_THRESHOLD_MS } from '../../domain/gestureRules';
-import { convertToVideoMs } from '../../domain/speed';
+import type { GestureEvent } from '../../domain/pad/gestureEvent';
+import { HOLD_THRESHOLD_MS } from '../../domain/pad/gestureRules';
+import { convertToVideoMs } from '../../domain/practice/speed';
+import { clamp } from '../../domain/primitives/clamp';
+import { compareByVideoTime } from '../../domain/primitives/timedItems';
+import type { TimeRange } from '../../domain/primitives/timeRange';
 import type { TakePass, TapEvent } from '../../domain/take';
-import { compareByVideoTime } from '../../domain/timedItems';
-import type { TimeRange } from '../../domain/timeRange';
 import type { SoundCue } from '../scheduling/LookAheadScheduler';
 
 /** The moment of recognition is not stored; this is a typical one. */

@@ -1,7 +1,7 @@
 import type { AudioChannel, AudioMixer } from '../../audio/AudioMixer';
 import type { Voice } from '../../audio/SoundSource';
-import type { Unsubscribe } from '../../domain/Emitter';
-import type { TimeRange } from '../../domain/timeRange';
+import type { Unsubscribe } from '../../domain/primitives/Emitter';
+import type { TimeRange } from '../../domain/primitives/timeRange';
 import type { HostClock } from '../../services/HostClock';
 import { AudioClock } from '../clocks/AudioClock';
 import type { ClockSegment } from '../clocks/ClockSegment';

@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { getBeatIntervalMs, getBeatTimeMs, type BeatGrid } from '../../domain/beatGrid';
-import type { TimeRange } from '../../domain/timeRange';
+import type { TimeRange } from '../../domain/primitives/timeRange';
 import {
   LookAheadScheduler,
   type SchedulerDependencies,

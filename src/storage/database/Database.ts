@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
 
-import { Emitter } from '../../domain/Emitter';
+import { Emitter } from '../../domain/primitives/Emitter';
 import type { SqlConnection } from '../../services/SqlConnection';
 import type { StorageTopic } from '../Storage';
 

@@ -10,14 +10,14 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 
-import type { TempoEstimate } from '../../domain/audioAnalysis';
+import type { TempoEstimate } from '../../domain/audio/audioAnalysis';
 import type { Subdivision } from '../../domain/beatGrid';
-import type { AudioRoute, LatencyProfile } from '../../domain/latencyProfile';
-import type { NoteShape, NoteType } from '../../domain/noteStyle';
+import type { AudioRoute, LatencyProfile } from '../../domain/latency/latencyProfile';
+import type { NoteShape, NoteType } from '../../domain/pad/noteStyle';
+import type { SpeedTrainerSettings } from '../../domain/practice/speedTrainer';
+import type { GridSource } from '../../domain/practice/tempoSettings';
 import type { Settings } from '../../domain/settings';
-import type { SpeedTrainerSettings } from '../../domain/speedTrainer';
 import type { TakeSummary } from '../../domain/take';
-import type { GridSource } from '../../domain/tempoSettings';
 
 /** Drizzle's own `blob` needs Node's `Buffer`, which Hermes lacks. */
 const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'blob' });

@@ -1,9 +1,9 @@
-import type { CustomSound } from '../../domain/customSound';
-import { encodeWav } from '../../domain/encodeWav';
+import { encodeWav } from '../../domain/audio/encodeWav';
+import { trimSound } from '../../domain/audio/trimSound';
+import { getNameFromFileName } from '../../domain/library/mediaName';
 import { MAX_SOUND_SOURCE_DURATION_MS } from '../../domain/limits';
-import { getNameFromFileName } from '../../domain/mediaName';
-import { runInTimeSlices } from '../../domain/runInTimeSlices';
-import { trimSound } from '../../domain/trimSound';
+import type { CustomSound } from '../../domain/pad/customSound';
+import { runInTimeSlices } from '../../domain/primitives/runInTimeSlices';
 import type { Services } from '../../services/Services';
 import type { PickedSound } from '../../services/SoundPicker';
 import { discardFiles } from '../files/discardFiles';

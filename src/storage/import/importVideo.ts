@@ -1,4 +1,4 @@
-import { createVideoTitle } from '../../domain/mediaName';
+import { createVideoTitle } from '../../domain/library/mediaName';
 import { DEFAULT_PRACTICE_SETTINGS, type Video } from '../../domain/video';
 import { createVideoThumbnail } from '../files/createVideoThumbnail';
 import { discardFiles } from '../files/discardFiles';

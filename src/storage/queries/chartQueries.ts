@@ -1,6 +1,6 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 
-import type { ReferenceChart } from '../../domain/referenceChart';
+import type { ReferenceChart } from '../../domain/reference/referenceChart';
 import type { QuerySession } from '../database/Database';
 import { insertRows } from '../database/insertRows';
 import { referenceNotes, referenceRanges, takes } from '../database/schema';

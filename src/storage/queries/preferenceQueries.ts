@@ -1,5 +1,5 @@
-import type { LatencyProfiles } from '../../domain/latencyProfile';
-import type { NoteStyles } from '../../domain/noteStyle';
+import type { LatencyProfiles } from '../../domain/latency/latencyProfile';
+import type { NoteStyles } from '../../domain/pad/noteStyle';
 import { DEFAULT_PREFERENCES, type Settings } from '../../domain/settings';
 import type { QuerySession } from '../database/Database';
 import { latencyProfiles, noteStyles, settings } from '../database/schema';

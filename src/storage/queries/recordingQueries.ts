@@ -1,6 +1,7 @@
 import { and, eq, inArray, max } from 'drizzle-orm';
 
 import { summarizeTake } from '../../domain/analysis/summarizeTake';
+import { getEnclosingRange } from '../../domain/primitives/timeRange';
 import {
   EMPTY_TAKE_SUMMARY,
   type Take,
@@ -8,7 +9,6 @@ import {
   type TakePass,
   type TapEvent,
 } from '../../domain/take';
-import { getEnclosingRange } from '../../domain/timeRange';
 import type { QuerySession } from '../database/Database';
 import { insertRows } from '../database/insertRows';
 import { takePasses, takes, tapEvents } from '../database/schema';

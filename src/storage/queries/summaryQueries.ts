@@ -1,7 +1,7 @@
 import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
 
 import { summarizeTake } from '../../domain/analysis/summarizeTake';
-import type { ReferenceChart } from '../../domain/referenceChart';
+import type { ReferenceChart } from '../../domain/reference/referenceChart';
 import type { QuerySession } from '../database/Database';
 import { takes } from '../database/schema';
 import { selectChart } from './chartQueries';

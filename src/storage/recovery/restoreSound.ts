@@ -1,4 +1,4 @@
-import { createUniqueName } from '../../domain/mediaName';
+import { createUniqueName } from '../../domain/library/mediaName';
 import { getIdFromPath } from '../files/mediaPaths';
 import type { Storage, StorageServices } from '../Storage';
 

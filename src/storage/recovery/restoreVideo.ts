@@ -1,4 +1,4 @@
-import { createUniqueName } from '../../domain/mediaName';
+import { createUniqueName } from '../../domain/library/mediaName';
 import { DEFAULT_PRACTICE_SETTINGS } from '../../domain/video';
 import { createVideoThumbnail } from '../files/createVideoThumbnail';
 import { getIdFromPath, getThumbnailPath } from '../files/mediaPaths';

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import type { AudioAnalysis } from '../../domain/audioAnalysis';
+import type { AudioAnalysis } from '../../domain/audio/audioAnalysis';
 import type { Database } from '../database/Database';
 import { audioAnalyses, videos } from '../database/schema';
 

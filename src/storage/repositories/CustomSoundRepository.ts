@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 
-import type { CustomSound } from '../../domain/customSound';
-import { DEFAULT_NOTE_STYLES, NOTE_TYPES } from '../../domain/noteStyle';
+import type { CustomSound } from '../../domain/pad/customSound';
+import { DEFAULT_NOTE_STYLES, NOTE_TYPES } from '../../domain/pad/noteStyle';
 import type { FileStore } from '../../services/FileStore';
 import type { Database, QuerySession } from '../database/Database';
 import { customSounds, noteStyles, pendingDeletions } from '../database/schema';

@@ -1,7 +1,7 @@
 import { eq, inArray } from 'drizzle-orm';
 
-import type { AudioRoute, LatencyProfile } from '../../domain/latencyProfile';
-import type { NoteStyle, NoteType } from '../../domain/noteStyle';
+import type { AudioRoute, LatencyProfile } from '../../domain/latency/latencyProfile';
+import type { NoteStyle, NoteType } from '../../domain/pad/noteStyle';
 import type { Preferences, Settings } from '../../domain/settings';
 import type { Database } from '../database/Database';
 import { latencyProfiles, noteStyles, referenceRanges, takes } from '../database/schema';

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import type { ReferenceChart } from '../../domain/referenceChart';
+import type { ReferenceChart } from '../../domain/reference/referenceChart';
 import type { Database } from '../database/Database';
 import { takes } from '../database/schema';
 import { replaceChart, selectChart } from '../queries/chartQueries';

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import type { LoopSection } from '../../domain/loopSection';
+import type { LoopSection } from '../../domain/practice/loopSection';
 import type { Database } from '../database/Database';
 import { loopSections } from '../database/schema';
 

@@ -1,6 +1,6 @@
 import { and, count, eq, inArray, isNull, type SQL } from 'drizzle-orm';
 
-import type { AudioRoute, LatencyProfile } from '../../domain/latencyProfile';
+import type { AudioRoute, LatencyProfile } from '../../domain/latency/latencyProfile';
 import type { Take, TakeConditions, TakeDetail } from '../../domain/take';
 import type { HostClock } from '../../services/HostClock';
 import type { Database } from '../database/Database';

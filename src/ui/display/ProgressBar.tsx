@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { clamp } from '../../domain/clamp';
+import { clamp } from '../../domain/primitives/clamp';
 import { ANIMATION_DURATION_MS, COLORS, RADII } from '../tokens';
 import { useTheme } from '../useTheme';
 

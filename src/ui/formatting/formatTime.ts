@@ -1,4 +1,4 @@
-import type { TimeRange } from '../../domain/timeRange';
+import type { TimeRange } from '../../domain/primitives/timeRange';
 
 function padNumber(value: number, digitCount: number): string {
   return String(value).padStart(digitCount, '0');

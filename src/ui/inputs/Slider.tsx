@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { clamp } from '../../domain/clamp';
+import { clamp } from '../../domain/primitives/clamp';
 import { useServices } from '../../state/useServices';
 import { getAdjustableProps, type StepDirection } from '../accessibility/getAdjustableProps';
 import { useLayoutWidth } from '../layout/useLayoutWidth';

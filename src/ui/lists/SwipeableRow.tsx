@@ -2,7 +2,7 @@ import { useCallback, useEffect, useLayoutEffect, useRef, useState, type ReactNo
 import type { ViewProps } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { Emitter } from '../../domain/Emitter';
+import { Emitter } from '../../domain/primitives/Emitter';
 import { SwipeActions } from './SwipeActions';
 
 /** Spread onto the row's pressable: they offer the actions without the swipe. */

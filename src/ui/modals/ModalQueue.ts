@@ -1,4 +1,4 @@
-import { Emitter } from '../../domain/Emitter';
+import { Emitter } from '../../domain/primitives/Emitter';
 
 /**
  * Orders the modals of one presenter. An iOS view controller presents one modal at a time, and

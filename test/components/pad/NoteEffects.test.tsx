@@ -4,7 +4,7 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import { createStore } from 'zustand/vanilla';
 
 import { NoteEffects } from '../../../src/components/pad/NoteEffects';
-import { DEFAULT_NOTE_STYLES } from '../../../src/domain/noteStyle';
+import { DEFAULT_NOTE_STYLES } from '../../../src/domain/pad/noteStyle';
 import { RuntimeContext } from '../../../src/state/useRuntime';
 
 const HIDDEN = { includeHiddenElements: true };

@@ -1,5 +1,5 @@
 import { analyzeTake, filterAnalysisByPass } from '../../../src/domain/analysis/analyzeTake';
-import { EMPTY_REFERENCE_CHART } from '../../../src/domain/referenceChart';
+import { EMPTY_REFERENCE_CHART } from '../../../src/domain/reference/referenceChart';
 import {
   buildReferenceChart,
   buildTakeDetail,

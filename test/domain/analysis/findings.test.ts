@@ -5,7 +5,7 @@ import {
   isLatencySuspected,
   listFindings,
 } from '../../../src/domain/analysis/findings';
-import { EMPTY_REFERENCE_CHART } from '../../../src/domain/referenceChart';
+import { EMPTY_REFERENCE_CHART } from '../../../src/domain/reference/referenceChart';
 import { buildReferenceChart, buildTakeDetail, buildTapEvents } from '../../support/takeBuilders';
 
 const RANGE = { startMs: 0, endMs: 10_000 };

@@ -3,7 +3,7 @@ import {
   getOffsetAxisLimitMs,
   getOffsetBreakdown,
 } from '../../../src/domain/analysis/offsetStatistics';
-import { EMPTY_REFERENCE_CHART } from '../../../src/domain/referenceChart';
+import { EMPTY_REFERENCE_CHART } from '../../../src/domain/reference/referenceChart';
 import { buildTakeDetail, buildTapEvent, buildTapEvents } from '../../support/takeBuilders';
 
 /** Measures `events` against the default grid of 120 BPM. */

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { DEFAULT_NOTE_STYLES } from '../../../src/domain/noteStyle';
+import { DEFAULT_NOTE_STYLES } from '../../../src/domain/pad/noteStyle';
 import { buildSoundFile } from '../../fakes/FakeFile';
 import { incrementSlider } from '../../support/screens/incrementSlider';
 import { tapPad } from '../../support/screens/padTouches';

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { SPEED_STEP_PCT } from '../../../src/domain/speed';
+import { SPEED_STEP_PCT } from '../../../src/domain/practice/speed';
 import { formatDuration } from '../../../src/ui/formatting/formatTime';
 import type { AppDriver } from './AppDriver';
 import type { MediaObserver } from './MediaObserver';

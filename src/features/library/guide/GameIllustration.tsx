@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, ClipPath, Defs, G, Path, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
 
-import { DEFAULT_NOTE_STYLES } from '../../../domain/noteStyle';
+import { DEFAULT_NOTE_STYLES } from '../../../domain/pad/noteStyle';
 import { COLORS } from '../../../ui/tokens';
 import {
   createLaneEdgePath,

@@ -1,4 +1,4 @@
-import { Emitter } from '../../../domain/Emitter';
+import { Emitter } from '../../../domain/primitives/Emitter';
 import type { Services } from '../../../services/Services';
 import type { VideoPickResult } from '../../../services/VideoPicker';
 import type { VideoRejection, VideoSource } from '../../../storage/import/checkVideoSource';

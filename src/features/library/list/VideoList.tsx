@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { filterVideos, sortVideos } from '../../../domain/videoList';
+import { filterVideos, sortVideos } from '../../../domain/library/videoList';
 import { usePreferences } from '../../../state/usePreferences';
 import { useRuntime } from '../../../state/useRuntime';
 import { useServices } from '../../../state/useServices';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { getMaxLoopPointS, type LoopPointName } from '../../../domain/loop';
+import { getMaxLoopPointS, type LoopPointName } from '../../../domain/practice/loop';
 import { formatDuration } from '../../../ui/formatting/formatTime';
 import { Stepper } from '../../../ui/inputs/Stepper';
 import { SPACING } from '../../../ui/tokens';

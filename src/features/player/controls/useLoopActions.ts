@@ -4,7 +4,7 @@ import {
   type LoopChange,
   type LoopError,
   type LoopPointName,
-} from '../../../domain/loop';
+} from '../../../domain/practice/loop';
 import { useShowNotice } from '../../../state/useNotice';
 import { useServices } from '../../../state/useServices';
 import { usePlayer } from '../usePlayer';

@@ -10,7 +10,7 @@ import Animated, {
 
 import { getOffsetColor } from '../../../components/results/getOffsetColor';
 import { ON_TIME_WINDOW_MS } from '../../../domain/analysis/eventOffset';
-import { clamp } from '../../../domain/clamp';
+import { clamp } from '../../../domain/primitives/clamp';
 import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { Text } from '../../../ui/Text';
 import { COLORS, RADII, SPACING } from '../../../ui/tokens';

@@ -4,8 +4,8 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { getOffsetColor } from '../../../components/results/getOffsetColor';
 import { ON_TIME_WINDOW_MS } from '../../../domain/analysis/eventOffset';
-import { clamp } from '../../../domain/clamp';
-import { getMean } from '../../../domain/statistics';
+import { clamp } from '../../../domain/primitives/clamp';
+import { getMean } from '../../../domain/primitives/statistics';
 import type { LiveOffset } from '../../../playback/feedback/LiveOffsetMeter';
 import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { Text } from '../../../ui/Text';

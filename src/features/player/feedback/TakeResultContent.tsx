@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useTakeAnalysis } from '../../../components/results/useTakeAnalysis';
 import { isPersonalBest } from '../../../domain/analysis/isPersonalBest';
-import type { ReferenceChart } from '../../../domain/referenceChart';
+import type { ReferenceChart } from '../../../domain/reference/referenceChart';
 import type { TakeDetail } from '../../../domain/take';
 import { selectTempoSettings } from '../../../state/practiceStore';
 import { useTakeListQuery } from '../../../state/queries';

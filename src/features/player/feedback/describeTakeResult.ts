@@ -8,7 +8,7 @@ import {
 } from '../../../components/results/takeStats';
 import { filterAnalysisByPass, type TakeAnalysis } from '../../../domain/analysis/analyzeTake';
 import type { PassJudgement } from '../../../domain/analysis/judgePass';
-import { MAX_SPEED_PCT, SPEED_STEP_PCT } from '../../../domain/speed';
+import { MAX_SPEED_PCT, SPEED_STEP_PCT } from '../../../domain/practice/speed';
 import type { Formatter } from '../../../ui/formatting/createFormatter';
 
 export interface TakeResultDescription {

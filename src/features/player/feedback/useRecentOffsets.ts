@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { Unsubscribe } from '../../../domain/Emitter';
+import type { Unsubscribe } from '../../../domain/primitives/Emitter';
 import type { LiveOffset } from '../../../playback/feedback/LiveOffsetMeter';
 
 export type SubscribeToOffsets = (listener: (offset: LiveOffset) => void) => Unsubscribe;

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Line, Path } from 'react-native-svg';
 
 import { useVideoTime } from '../../../components/video/useVideoTime';
-import { getWaveformBars } from '../../../domain/audioAnalysis';
+import { getWaveformBars } from '../../../domain/audio/audioAnalysis';
 import { getBeatIntervalMs, getBeatTimeMs, type BeatGrid } from '../../../domain/beatGrid';
 import { useAudioAnalysisQuery } from '../../../state/queries';
 import { useFormatter } from '../../../ui/formatting/useFormatter';

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BpmDialog } from '../../../components/dialogs/BpmDialog';
 import { MAX_BPM, MIN_BPM, roundBpm } from '../../../domain/bpm';
-import { clamp } from '../../../domain/clamp';
+import { clamp } from '../../../domain/primitives/clamp';
 import { usePreferences } from '../../../state/usePreferences';
 import { StepButton } from '../../../ui/buttons/StepButton';
 import { useFormatter } from '../../../ui/formatting/useFormatter';

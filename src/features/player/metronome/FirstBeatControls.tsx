@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getBeatGrid } from '../../../domain/tempoSettings';
+import { getBeatGrid } from '../../../domain/practice/tempoSettings';
 import { selectTempoSettings } from '../../../state/practiceStore';
 import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { Stepper } from '../../../ui/inputs/Stepper';

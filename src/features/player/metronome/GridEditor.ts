@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { AudioAnalyzer } from '../../../audio/AudioAnalyzer';
-import type { TempoEstimate } from '../../../domain/audioAnalysis';
+import type { TempoEstimate } from '../../../domain/audio/audioAnalysis';
 import { getBeatIntervalMs, type BeatGrid } from '../../../domain/beatGrid';
-import { getLoopRange } from '../../../domain/loop';
-import type { TempoSettings } from '../../../domain/tempoSettings';
-import type { TimeRange } from '../../../domain/timeRange';
+import { getLoopRange } from '../../../domain/practice/loop';
+import type { TempoSettings } from '../../../domain/practice/tempoSettings';
+import type { TimeRange } from '../../../domain/primitives/timeRange';
 import type { Video } from '../../../domain/video';
 import type { CancelTimer, HostClock } from '../../../services/HostClock';
 import { selectTempoSettings, type PracticeStore } from '../../../state/practiceStore';

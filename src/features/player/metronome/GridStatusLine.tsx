@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { MAX_ANALYSIS_DURATION_MS } from '../../../domain/limits';
-import type { TempoSettings } from '../../../domain/tempoSettings';
-import { MS_PER_MINUTE } from '../../../domain/timeUnits';
+import type { TempoSettings } from '../../../domain/practice/tempoSettings';
+import { MS_PER_MINUTE } from '../../../domain/primitives/timeUnits';
 import { useLiveRegion } from '../../../ui/accessibility/useLiveRegion';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';

@@ -1,8 +1,8 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactNode } from 'react';
 
-import { findSelectedSection, type LoopSection } from '../../../domain/loopSection';
-import { UNSET_TEMPO_SETTINGS } from '../../../domain/tempoSettings';
+import { findSelectedSection, type LoopSection } from '../../../domain/practice/loopSection';
+import { UNSET_TEMPO_SETTINGS } from '../../../domain/practice/tempoSettings';
 import { selectTempoSettings } from '../../../state/practiceStore';
 import { usePreferences } from '../../../state/usePreferences';
 import { Toggle } from '../../../ui/inputs/Toggle';

@@ -1,6 +1,6 @@
-import { findGridSection, type LoopSection } from '../../../domain/loopSection';
+import { findGridSection, type LoopSection } from '../../../domain/practice/loopSection';
+import type { TempoSettings } from '../../../domain/practice/tempoSettings';
 import type { Take } from '../../../domain/take';
-import type { TempoSettings } from '../../../domain/tempoSettings';
 import type { Video } from '../../../domain/video';
 import type { PracticeData } from '../../../state/practiceStore';
 

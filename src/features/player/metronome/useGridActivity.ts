@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
-import { isTooLongToAnalyze } from '../../../domain/audioAnalysis';
+import { isTooLongToAnalyze } from '../../../domain/audio/audioAnalysis';
 import { selectTempoSettings } from '../../../state/practiceStore';
 import { useAudioAnalysisQuery } from '../../../state/queries';
 import { useRuntime } from '../../../state/useRuntime';

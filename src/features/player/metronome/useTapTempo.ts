@@ -1,7 +1,11 @@
 import { useEffect, useState } from 'react';
 
-import { NORMAL_SPEED_PCT } from '../../../domain/speed';
-import { appendTempoTap, getTappedBpm, MAX_TAP_INTERVAL_MS } from '../../../domain/tapTempo';
+import { NORMAL_SPEED_PCT } from '../../../domain/practice/speed';
+import {
+  appendTempoTap,
+  getTappedBpm,
+  MAX_TAP_INTERVAL_MS,
+} from '../../../domain/practice/tapTempo';
 import { useServices } from '../../../state/useServices';
 import { usePlayer } from '../usePlayer';
 

@@ -6,7 +6,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
 
-import { findSelectedSection } from '../../../domain/loopSection';
+import { findSelectedSection } from '../../../domain/practice/loopSection';
 import { MenuSheet } from '../../../ui/modals/MenuSheet';
 import { usePlayer, usePractice } from '../usePlayer';
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { clamp } from '../../../domain/clamp';
-import { getActiveLoopRange } from '../../../domain/loop';
+import { getActiveLoopRange } from '../../../domain/practice/loop';
+import { clamp } from '../../../domain/primitives/clamp';
 import { useTheme } from '../../../ui/useTheme';
 import { usePlayer, usePractice } from '../usePlayer';
 

@@ -3,8 +3,8 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getLoopRange } from '../../../domain/loop';
-import { findSelectedSection } from '../../../domain/loopSection';
+import { getLoopRange } from '../../../domain/practice/loop';
+import { findSelectedSection } from '../../../domain/practice/loopSection';
 import { Chip } from '../../../ui/buttons/Chip';
 import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { Toggle } from '../../../ui/inputs/Toggle';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { clamp } from '../../../domain/clamp';
+import { clamp } from '../../../domain/primitives/clamp';
 import { Text } from '../../../ui/Text';
 import { COLORS } from '../../../ui/tokens';
 import { useTheme } from '../../../ui/useTheme';

@@ -2,8 +2,8 @@ import { useMemo, type ReactNode } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useShallow } from 'zustand/shallow';
 
-import { getWaveformBars } from '../../../domain/audioAnalysis';
-import { getLoopRange } from '../../../domain/loop';
+import { getWaveformBars } from '../../../domain/audio/audioAnalysis';
+import { getLoopRange } from '../../../domain/practice/loop';
 import { useAudioAnalysisQuery } from '../../../state/queries';
 import { COLORS } from '../../../ui/tokens';
 import { useTheme } from '../../../ui/useTheme';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { getEffectivePreRollS } from '../../../domain/speedTrainer';
+import { getEffectivePreRollS } from '../../../domain/practice/speedTrainer';
 import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { SegmentedControl } from '../../../ui/inputs/SegmentedControl';
 import { SectionLabel } from '../../../ui/lists/SectionLabel';

@@ -2,9 +2,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
 import { RenameDialog } from '../../../components/dialogs/RenameDialog';
-import { getLoopRange } from '../../../domain/loop';
-import { findSelectedSection } from '../../../domain/loopSection';
-import { UNSET_TEMPO_SETTINGS } from '../../../domain/tempoSettings';
+import { getLoopRange } from '../../../domain/practice/loop';
+import { findSelectedSection } from '../../../domain/practice/loopSection';
+import { UNSET_TEMPO_SETTINGS } from '../../../domain/practice/tempoSettings';
 import { useRuntime } from '../../../state/useRuntime';
 import { Chip } from '../../../ui/buttons/Chip';
 import { formatTimeRange } from '../../../ui/formatting/formatTime';

@@ -3,7 +3,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState, type ReactNode } from 'react';
 
 import { RenameDialog } from '../../../components/dialogs/RenameDialog';
-import { findSelectedSection, type LoopSection } from '../../../domain/loopSection';
+import { findSelectedSection, type LoopSection } from '../../../domain/practice/loopSection';
 import { useTakeListQuery } from '../../../state/queries';
 import { useRuntime } from '../../../state/useRuntime';
 import { useFormatter } from '../../../ui/formatting/useFormatter';

@@ -2,11 +2,14 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listNotesInRange } from '../../../domain/analysis/chartQueries';
-import { getLoopRange } from '../../../domain/loop';
-import { EMPTY_REFERENCE_CHART } from '../../../domain/referenceChart';
-import { MAX_SPEED_PCT, MIN_SPEED_PCT, SPEED_STEP_PCT } from '../../../domain/speed';
-import { FAILURE_COUNT_PER_STEP, type SpeedTrainerSettings } from '../../../domain/speedTrainer';
+import { getLoopRange } from '../../../domain/practice/loop';
+import { MAX_SPEED_PCT, MIN_SPEED_PCT, SPEED_STEP_PCT } from '../../../domain/practice/speed';
+import {
+  FAILURE_COUNT_PER_STEP,
+  type SpeedTrainerSettings,
+} from '../../../domain/practice/speedTrainer';
+import { listNotesInRange } from '../../../domain/reference/chartLookups';
+import { EMPTY_REFERENCE_CHART } from '../../../domain/reference/referenceChart';
 import { useReferenceChartQuery } from '../../../state/queries';
 import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { Stepper } from '../../../ui/inputs/Stepper';

@@ -2,7 +2,7 @@ import {
   getBestFullComboSpeedPct,
   listSectionTakes,
 } from '../../../domain/analysis/sectionProgress';
-import type { LoopSection } from '../../../domain/loopSection';
+import type { LoopSection } from '../../../domain/practice/loopSection';
 import type { Take } from '../../../domain/take';
 import type { Formatter } from '../../../ui/formatting/createFormatter';
 import { formatTimeRange } from '../../../ui/formatting/formatTime';

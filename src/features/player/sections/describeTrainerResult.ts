@@ -1,4 +1,4 @@
-import type { SpeedTrainerSettings } from '../../../domain/speedTrainer';
+import type { SpeedTrainerSettings } from '../../../domain/practice/speedTrainer';
 import type { TrainerResult } from '../../../playback/SpeedTrainer';
 import type { Formatter } from '../../../ui/formatting/createFormatter';
 

@@ -1,4 +1,4 @@
-import type { LoopSettings } from '../../../domain/loop';
+import type { LoopSettings } from '../../../domain/practice/loop';
 
 export type PracticeStep = 'setLoopStart' | 'setLoopEnd' | 'enableLoop' | 'record';
 

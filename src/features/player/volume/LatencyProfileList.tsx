@@ -5,7 +5,7 @@ import {
   AUDIO_ROUTE_ICONS,
   AUDIO_ROUTE_LABELS,
 } from '../../../components/audio/audioRouteAppearance';
-import { AUDIO_ROUTES, type AudioRoute } from '../../../domain/latencyProfile';
+import { AUDIO_ROUTES, type AudioRoute } from '../../../domain/latency/latencyProfile';
 import { usePreferenceActions, usePreferences } from '../../../state/usePreferences';
 import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { DividedList } from '../../../ui/lists/DividedList';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { hasHighOutputLatency } from '../../../domain/padSoundMuting';
+import { hasHighOutputLatency } from '../../../domain/latency/padSoundMuting';
 import { selectActiveLatencyProfile } from '../../../domain/settings';
 import { usePreferenceActions, usePreferences } from '../../../state/usePreferences';
 import { Toggle } from '../../../ui/inputs/Toggle';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { AUDIO_ROUTE_ICONS } from '../../../components/audio/audioRouteAppearance';
 import { useActiveProfileLabel } from '../../../components/audio/useActiveProfileLabel';
 import { VolumeRow } from '../../../components/audio/VolumeRow';
-import { NOTE_TYPES } from '../../../domain/noteStyle';
+import { NOTE_TYPES } from '../../../domain/pad/noteStyle';
 import { usePreferences } from '../../../state/usePreferences';
 import { DividedList } from '../../../ui/lists/DividedList';
 import { ListRow } from '../../../ui/lists/ListRow';

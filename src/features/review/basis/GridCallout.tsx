@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { findGridSection } from '../../../domain/loopSection';
-import { getBeatGrid } from '../../../domain/tempoSettings';
+import { findGridSection } from '../../../domain/practice/loopSection';
+import { getBeatGrid } from '../../../domain/practice/tempoSettings';
 import { Chip } from '../../../ui/buttons/Chip';
 import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { Callout } from '../Callout';

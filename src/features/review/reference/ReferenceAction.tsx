@@ -3,13 +3,13 @@ import Star from 'lucide-react-native/icons/star';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { containsReference, mergeReference } from '../../../domain/analysis/chartEdits';
-import { listNotesInRange } from '../../../domain/analysis/chartQueries';
+import { containsReference, mergeReference } from '../../../domain/reference/chartEdits';
+import { listNotesInRange } from '../../../domain/reference/chartLookups';
 import {
   createReference,
   selectReferencePassIndex,
   type PassReference,
-} from '../../../domain/analysis/createReference';
+} from '../../../domain/reference/createReference';
 import { useShowNotice } from '../../../state/useNotice';
 import { useRuntime } from '../../../state/useRuntime';
 import { Button } from '../../../ui/buttons/Button';

@@ -1,7 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 
-import { listSourcePassIndexes } from '../../../domain/analysis/chartQueries';
+import { listSourcePassIndexes } from '../../../domain/reference/chartLookups';
 import { Chip } from '../../../ui/buttons/Chip';
 import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { Callout } from '../Callout';

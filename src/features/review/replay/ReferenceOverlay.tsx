@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ReferenceNoteMarker } from '../../../components/video/ReferenceNoteMarker';
 import { useVideoTime } from '../../../components/video/useVideoTime';
-import { listNotesInRange } from '../../../domain/analysis/chartQueries';
+import { listNotesInRange } from '../../../domain/reference/chartLookups';
 import { useReview } from '../useReview';
 
 /** Video time before and after a note. At 200% it still spans one clock sample. */

@@ -7,7 +7,7 @@ import {
   getOffsetBreakdown,
   type OffsetStatistics,
 } from '../../../domain/analysis/offsetStatistics';
-import { NOTE_TYPES } from '../../../domain/noteStyle';
+import { NOTE_TYPES } from '../../../domain/pad/noteStyle';
 import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { Card } from '../../../ui/layout/Card';
 import { useHasLargeText } from '../../../ui/layout/useHasLargeText';

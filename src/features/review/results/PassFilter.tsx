@@ -4,7 +4,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { listSourcePassIndexes } from '../../../domain/analysis/chartQueries';
+import { listSourcePassIndexes } from '../../../domain/reference/chartLookups';
 import { Chip } from '../../../ui/buttons/Chip';
 import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { SPACING } from '../../../ui/tokens';

@@ -11,7 +11,7 @@ import {
 } from '../../../components/results/takeStats';
 import type { PassJudgement } from '../../../domain/analysis/judgePass';
 import type { OffsetStatistics } from '../../../domain/analysis/offsetStatistics';
-import { NORMAL_SPEED_PCT } from '../../../domain/speed';
+import { NORMAL_SPEED_PCT } from '../../../domain/practice/speed';
 import { Stat } from '../../../ui/display/Stat';
 import { StatRow } from '../../../ui/display/StatRow';
 import { useFormatter } from '../../../ui/formatting/useFormatter';

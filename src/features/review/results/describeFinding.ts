@@ -1,6 +1,6 @@
 import type { Finding } from '../../../domain/analysis/findings';
 import { getSide } from '../../../domain/analysis/offsetStatistics';
-import type { TimeRange } from '../../../domain/timeRange';
+import type { TimeRange } from '../../../domain/primitives/timeRange';
 import type { Formatter } from '../../../ui/formatting/createFormatter';
 import { formatTimeRange } from '../../../ui/formatting/formatTime';
 

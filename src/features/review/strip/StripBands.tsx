@@ -7,7 +7,7 @@ import {
   type PlotScale,
 } from '../../../components/results/offsetPlotGeometry';
 import { ON_TIME_WINDOW_MS } from '../../../domain/analysis/eventOffset';
-import type { TimeRange } from '../../../domain/timeRange';
+import type { TimeRange } from '../../../domain/primitives/timeRange';
 import { COLORS } from '../../../ui/tokens';
 import { useTheme } from '../../../ui/useTheme';
 

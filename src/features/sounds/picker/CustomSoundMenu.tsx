@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 
 import { RenameDialog } from '../../../components/dialogs/RenameDialog';
-import type { CustomSound } from '../../../domain/customSound';
+import type { CustomSound } from '../../../domain/pad/customSound';
 import { useRuntime } from '../../../state/useRuntime';
 import { ConfirmDialog } from '../../../ui/modals/ConfirmDialog';
 import { MenuSheet } from '../../../ui/modals/MenuSheet';

@@ -3,9 +3,9 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { BUILT_IN_SOUNDS } from '../../../domain/builtInSounds';
-import type { CustomSound } from '../../../domain/customSound';
-import type { NoteStyle } from '../../../domain/noteStyle';
+import { BUILT_IN_SOUNDS } from '../../../domain/pad/builtInSounds';
+import type { CustomSound } from '../../../domain/pad/customSound';
+import type { NoteStyle } from '../../../domain/pad/noteStyle';
 import { useCustomSoundListQuery } from '../../../state/queries';
 import { DividedList } from '../../../ui/lists/DividedList';
 import { Divider } from '../../../ui/lists/Divider';

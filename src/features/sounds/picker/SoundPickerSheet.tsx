@@ -4,8 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
 import { NOTE_TYPE_LABELS } from '../../../components/noteTypeLabels';
-import type { CustomSound } from '../../../domain/customSound';
-import type { NoteStyle } from '../../../domain/noteStyle';
+import type { CustomSound } from '../../../domain/pad/customSound';
+import type { NoteStyle } from '../../../domain/pad/noteStyle';
 import { Button } from '../../../ui/buttons/Button';
 import { Chip } from '../../../ui/buttons/Chip';
 import { useIsLandscape } from '../../../ui/layout/useIsLandscape';

@@ -3,7 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { CustomSound } from '../../../domain/customSound';
+import type { CustomSound } from '../../../domain/pad/customSound';
 import { IconButton } from '../../../ui/buttons/IconButton';
 import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { ListRow } from '../../../ui/lists/ListRow';

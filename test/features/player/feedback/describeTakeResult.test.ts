@@ -1,5 +1,5 @@
 import { analyzeTake } from '../../../../src/domain/analysis/analyzeTake';
-import { EMPTY_REFERENCE_CHART } from '../../../../src/domain/referenceChart';
+import { EMPTY_REFERENCE_CHART } from '../../../../src/domain/reference/referenceChart';
 import { describeTakeResult } from '../../../../src/features/player/feedback/describeTakeResult';
 import { createFormatter } from '../../../../src/ui/formatting/createFormatter';
 import {

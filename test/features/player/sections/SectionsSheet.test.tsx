@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { DEFAULT_SPEED_TRAINER_SETTINGS } from '../../../../src/domain/speedTrainer';
+import { DEFAULT_SPEED_TRAINER_SETTINGS } from '../../../../src/domain/practice/speedTrainer';
 import { VIDEO_ID } from '../../../support/buildVideo';
 import { pressControl } from '../../../support/screens/pressControl';
 import { advanceTime, createPlatformServices } from '../../../support/screens/renderApp';
