@@ -1,4 +1,5 @@
-// Fails if a phone bundle contains development code, or the app config requests an unused capability.
+// Fails if a phone bundle contains development code, or the app config requests an unused
+// capability.
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';

@@ -50,7 +50,9 @@ function measureMusicErrorsMs(): number[] {
   });
 }
 
-/** Finds the frame in which the judgement line is brightest across the middle of each note's lane. */
+/**
+ * Finds the frame in which the judgement line is brightest across the middle of each note's lane.
+ */
 function measurePictureErrorsMs(): number[] {
   const rowFilter = `format=gray,crop=iw:24:0:ih*${JUDGEMENT_LINE_Y}-12,scale=iw:1:flags=area`;
   const rows = decodeFile(SAMPLE_SONG_PATH, ['-vf', rowFilter, '-f', 'rawvideo']);

@@ -1,5 +1,6 @@
 import { getBeatTimeMs } from '../../src/domain/beatGrid';
 import { ANALYSIS_SAMPLE_RATE_HZ } from '../../src/domain/tempo/sampleRate';
+import { sampleSine } from '../assets/audio/signal';
 import { SeededRandom } from '../SeededRandom';
 
 interface SongOptions {
@@ -42,10 +43,6 @@ export function renderSignal(
   );
 }
 
-function getSine(frequencyHz: number, timeS: number): number {
-  return Math.sin(2 * Math.PI * frequencyHz * timeS);
-}
-
 /** Returns silence until `firstBeatMs`, then a kick on each beat, hi-hats and a chord per bar. */
 export function synthesizeSong(overrides: Partial<SongOptions> = {}): Float32Array {
   const options = { ...DEFAULT_OPTIONS, ...overrides };
@@ -53,13 +50,13 @@ export function synthesizeSong(overrides: Partial<SongOptions> = {}): Float32Arr
   const hiHat = renderSignal(50, (timeS) => random.sampleUniform(-1, 1) * Math.exp(-100 * timeS));
   const kick = renderSignal(
     150,
-    (timeS) => (getSine(60, timeS) + random.sampleUniform(-0.2, 0.2)) * Math.exp(-35 * timeS),
+    (timeS) => (sampleSine(60, timeS) + random.sampleUniform(-0.2, 0.2)) * Math.exp(-35 * timeS),
   );
   const chords = CHORD_ROOTS_HZ.map((rootHz) =>
     renderSignal(
       1200,
       (timeS) =>
-        MAJOR_TRIAD_RATIOS.reduce((sum, ratio) => sum + getSine(rootHz * ratio, timeS), 0) *
+        MAJOR_TRIAD_RATIOS.reduce((sum, ratio) => sum + sampleSine(rootHz * ratio, timeS), 0) *
         (1 - timeS / 1.2),
     ),
   );

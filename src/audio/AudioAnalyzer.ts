@@ -3,7 +3,11 @@ import { Mutex } from 'async-mutex';
 import { isTooLongToAnalyze, type TempoEstimate } from '../domain/audio/audioAnalysis';
 import { readAudioStartMs } from '../domain/audio/readAudioStartMs';
 import { Emitter } from '../domain/primitives/Emitter';
-import { runInTimeSlices, type SlicedTask } from '../domain/primitives/runInTimeSlices';
+import {
+  createSliceScheduler,
+  runInTimeSlices,
+  type SlicedTask,
+} from '../domain/primitives/runInTimeSlices';
 import type { TimeRange } from '../domain/primitives/timeRange';
 import { alignBpm } from '../domain/tempo/alignBpm';
 import { estimateTempo } from '../domain/tempo/estimateTempo';
@@ -23,7 +27,7 @@ export class AudioAnalyzer {
   private readonly statusEmitter = new Emitter();
   private isSuspended = false;
   private resumeJob: (() => void) | null = null;
-  /** Under 1 MB a minute, and saves decoding again for each section or typed BPM. */
+  /** Avoids decoding again for each section or typed BPM. Takes under 1 MB per minute of audio. */
   private featureCache: { videoId: string; features: AudioFeatures } | null = null;
 
   /** Reports that `isAnalyzing` may have changed. */
@@ -66,7 +70,7 @@ export class AudioAnalyzer {
     return estimate === null ? { status: 'noBeat' } : { status: 'detected', estimate };
   }
 
-  /** Returns the `firstBeatMs` that fits `bpm` to the audio; null for an unsure fit. */
+  /** Returns the `firstBeatMs` that fits `bpm` to the audio; null unless the fit is confident. */
   async alignBpm(video: Video, bpm: number, range: TimeRange | null): Promise<number | null> {
     if (isTooLongToAnalyze(video.durationMs)) return null;
     return this.runFeatureJob(video, (features) => alignBpm(features, bpm, range));
@@ -116,16 +120,13 @@ export class AudioAnalyzer {
   }
 
   private async runTask<Result>(task: SlicedTask<Result>): Promise<Result> {
-    const { hostClock } = this.services;
+    const scheduler = createSliceScheduler(this.services.hostClock);
     const waitForNextSlice = async (): Promise<void> => {
-      await new Promise<void>((resolve) => hostClock.startTimer(0, resolve));
+      await scheduler.waitForNextSlice();
       await this.waitUntilResumed();
     };
     await waitForNextSlice();
-    return runInTimeSlices(task, {
-      getHostTimeMs: () => hostClock.getHostTimeMs(),
-      waitForNextSlice,
-    });
+    return runInTimeSlices(task, { ...scheduler, waitForNextSlice });
   }
 
   private async waitUntilResumed(): Promise<void> {

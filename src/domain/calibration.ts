@@ -13,7 +13,7 @@ export const MAX_LATENCY_MS = MIN_LATENCY_MS + CLICK_INTERVAL_MS;
 const MIN_ESTIMATE_TAP_COUNT = 4;
 /** With 32 taps, this is a standard deviation of about 58 ms. */
 const MAX_MARGIN_MS = 20;
-/** Taps halfway between clicks add nothing to the margin. This allows three of 32. */
+/** Rejects taps halfway between clicks, which `marginMs` does not detect. Three of 32 pass. */
 const MIN_RESULTANT_LENGTH = 0.77;
 const Z_SCORE_95_PCT = 1.96;
 const RADIANS_PER_MS = (2 * Math.PI) / CLICK_INTERVAL_MS;

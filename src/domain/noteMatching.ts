@@ -9,7 +9,9 @@ export const MAX_MATCH_DISTANCE_X = 0.15;
 const SAME_LANE_DISTANCE_X = 0.05;
 /** Notes in different lanes form a chord when at most this fraction of the match window apart. */
 const CHORD_WINDOW_FRACTION = 0.5;
-/** Each note in an event's window takes one bit of a 32-bit mask. This allows 125 notes a second. */
+/**
+ * Each note in an event's window takes one bit of a 32-bit mask. This allows 125 notes a second.
+ */
 const MAX_WINDOW_NOTE_COUNT = 30;
 /** Bounds the work per event. Only chords of five or more notes reach it. */
 const MAX_MATCHING_COUNT = 64;

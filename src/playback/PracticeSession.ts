@@ -34,8 +34,8 @@ function hasTrainerRestarted(
 }
 
 /**
- * Everything behind the Player screen. Speed, loop and volume come from `setSettings`; loading,
- * play, pause and seeks go to `controller`.
+ * Combines the Player screen's playback, metronome, recording, live offsets and speed trainer.
+ * Speed, loop and volume come from `setSettings`; load, play, pause and seek go to `controller`.
  */
 export class PracticeSession {
   private readonly metronome: MetronomeScheduler;
@@ -91,7 +91,7 @@ export class PracticeSession {
     const preRollS = getEffectivePreRollS(video.preRollS, video.speedTrainer);
     this.settings = settings;
 
-    // A take stores one latency profile, which would misplace the taps made on another route.
+    // A take stores one latency profile, which would be wrong for the taps made on another route.
     if (preferences.settings.audioRoute !== previousPreferences.settings.audioRoute) {
       this.recording.stopRecording('audioRouteChanged');
     }

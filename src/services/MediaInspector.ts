@@ -6,7 +6,9 @@ export interface Thumbnail {
   heightPx: number;
 }
 
-/** Reads media files without decoding them whole. Each method returns null for an unreadable file. */
+/**
+ * Reads media files without decoding them whole. Each method returns null for an unreadable file.
+ */
 export interface MediaInspector {
   readVideoDurationMs(uri: string): Promise<number | null>;
   readAudioDurationMs(uri: string): Promise<number | null>;

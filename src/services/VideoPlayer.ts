@@ -5,7 +5,9 @@ import type { Unsubscribe } from '../domain/primitives/Emitter';
 export type VideoLoadResult =
   { status: 'loaded'; frameRateHz: number | null } | { status: 'unreadable' };
 
-/** The player is paused after `playedToEnd`, even if a seek has started since it reached the end. */
+/**
+ * The player is paused after `playedToEnd`, even if a seek has started since it reached the end.
+ */
 export type VideoPlayerEvent = 'playedToEnd' | 'failed';
 
 export interface VideoPlayer {

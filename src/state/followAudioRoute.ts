@@ -3,7 +3,9 @@ import type { Unsubscribe } from '../domain/primitives/Emitter';
 import type { AudioDevice } from '../services/AudioDevice';
 import type { PreferencesStore } from './preferencesStore';
 
-/** Selects the latency profile of each route that the OS reports. Otherwise the user's choice stays. */
+/**
+ * Selects the latency profile of each route that the OS reports. Otherwise the user's choice stays.
+ */
 export function followAudioRoute(
   audioDevice: AudioDevice,
   preferencesStore: PreferencesStore,

@@ -3,7 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useShowNotice } from './useNotice';
 import { useServices } from './useServices';
 
-/** Returns a function that opens `url` outside the app. Offline or on failure, it shows a notice. */
+/**
+ * Returns a function that opens `url` outside the app. Offline or on failure, it shows a notice.
+ */
 export function useOpenLink(): (url: string) => void {
   const services = useServices();
   const showNotice = useShowNotice();

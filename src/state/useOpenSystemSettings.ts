@@ -3,7 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useShowNotice } from './useNotice';
 import { useServices } from './useServices';
 
-/** Returns a function that opens the app's page in the system settings. A failure shows a notice. */
+/**
+ * Returns a function that opens the app's page in the system settings. A failure shows a notice.
+ */
 export function useOpenSystemSettings(): () => void {
   const services = useServices();
   const showNotice = useShowNotice();

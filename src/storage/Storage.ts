@@ -21,7 +21,9 @@ interface Repositories {
 
 export type StorageTopic = keyof Repositories;
 
-/** Everything that the app persists. Calls run in order, and a write that rejects changes nothing. */
+/**
+ * Everything that the app persists. Calls run in order, and a write that rejects changes nothing.
+ */
 export interface Storage extends Repositories {
   summaryUpdater: Pick<SummaryUpdater, 'setSuspended' | 'updateStaleSummaries'>;
   /** Reports, after each committed write, every repository whose reads it can change. */

@@ -46,13 +46,13 @@ describe('analyzeVideo', () => {
     });
   });
 
-  test('keeps the values of the user', async () => {
+  test('keeps a grid that the user set', async () => {
     await finishJob(analyzer.analyzeVideo(await insertSong({ bpm: 99, gridSource: 'user' })));
 
     expect(await readVideo()).toMatchObject({ bpm: 99, firstBeatMs: 0 });
   });
 
-  test('stores an unsure estimate without applying it', async () => {
+  test('stores an estimate that is not confident without applying it', async () => {
     await finishJob(
       analyzer.analyzeVideo(await insertVideoWithAudio(fixture, synthesizeTempoChange())),
     );

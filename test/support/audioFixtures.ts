@@ -11,7 +11,7 @@ export function concatenateSamples(first: Float32Array, second: Float32Array): F
   return samples;
 }
 
-/** 150 BPM from 1 s to 16 s, then 126 BPM to 26 s, so the estimate of the whole is unsure. */
+/** 150 BPM from 1 s to 16 s, then 126 BPM to 26 s, so its estimate is not confident. */
 export function synthesizeTempoChange(): Float32Array {
   return concatenateSamples(
     synthesizeSong({ durationMs: 16_000 }),

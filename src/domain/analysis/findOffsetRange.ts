@@ -38,7 +38,9 @@ interface RangeScore extends TimeRange {
   tStatistic: number;
 }
 
-/** Returns the range that differs most significantly from the rest, or null if noise explains it. */
+/**
+ * Returns the range that differs most significantly from the rest, or null if noise explains it.
+ */
 export function findOffsetRange(
   allOffsets: readonly EventOffset[],
   takeRange: TimeRange,

@@ -51,7 +51,7 @@ export function judgePass(
   hitWindowRealMs: number,
 ): PassJudgement | null {
   const scoredRange = getScoredRange(conditions, pass);
-  const windowMs = getMatchWindowVideoMs(pass);
+  const windowVideoMs = getMatchWindowVideoMs(pass);
   // Includes the notes just outside `scoredRange`, whose taps could otherwise match a scored note.
   const notes = listNotesInRange(chart, getMatchableRange(pass));
   const isScored = (note: ReferenceNote): boolean => containsTime(scoredRange, note.videoTimeMs);
@@ -59,7 +59,7 @@ export function judgePass(
 
   const events = correctEvents(conditions, pass, passEvents);
   const validEvents = events.filter(({ event }) => event.hasValidTiming);
-  const result = matchNotes(notes, validEvents, windowMs);
+  const result = matchNotes(notes, validEvents, windowVideoMs);
   const offsets = new Array<EventOffset | null>(notes.length).fill(null);
   for (const { noteIndex, eventIndex } of result.matches) {
     const { videoTimeMs, isSnapped } = notes[noteIndex];
@@ -67,7 +67,9 @@ export function judgePass(
   }
 
   const unmatchedNotes = result.missedNoteIndexes.map((index) => notes[index]);
-  const untimedNotes = new Set(listUntimedNotes(unmatchedNotes, events, windowMs).filter(isScored));
+  const untimedNotes = new Set(
+    listUntimedNotes(unmatchedNotes, events, windowVideoMs).filter(isScored),
+  );
   const playableRange = getPlayableRange(conditions, pass, events, chart);
   const verdicts = notes
     .map((note, index) => gradeNote(note, offsets[index], hitWindowRealMs))
@@ -80,7 +82,7 @@ export function judgePass(
   const unmatchedEvents = result.extraEventIndexes.map((index) => validEvents[index]);
   const extraCount = unmatchedEvents.filter(
     ({ videoTimeMs }) =>
-      isJudgedTime(videoTimeMs - windowMs) && isJudgedTime(videoTimeMs + windowMs),
+      isJudgedTime(videoTimeMs - windowVideoMs) && isJudgedTime(videoTimeMs + windowVideoMs),
   ).length;
 
   const noteCount = verdicts.length;
@@ -120,10 +122,10 @@ function gradeNote(
 function listUntimedNotes(
   unmatchedNotes: readonly ReferenceNote[],
   events: readonly CorrectedEvent[],
-  windowMs: number,
+  windowVideoMs: number,
 ): ReferenceNote[] {
   const invalidEvents = events.filter(({ event }) => !event.hasValidTiming);
-  const { matches } = matchNotes(unmatchedNotes, invalidEvents, windowMs);
+  const { matches } = matchNotes(unmatchedNotes, invalidEvents, windowVideoMs);
   return matches.map(({ noteIndex }) => unmatchedNotes[noteIndex]);
 }
 

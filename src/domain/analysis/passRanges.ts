@@ -20,9 +20,10 @@ export function getMatchableRange(pass: TakePass): TimeRange {
  */
 export function getScoredRange(loop: LoopPoints, pass: TakePass): TimeRange {
   const loopRange = getLoopRange(loop) ?? pass;
-  const windowMs = getMatchWindowVideoMs(pass);
-  const startMs = pass.startMs - windowMs <= loopRange.startMs ? loopRange.startMs : pass.startMs;
-  const endMs = pass.endMs + windowMs >= loopRange.endMs ? loopRange.endMs : pass.endMs;
+  const windowVideoMs = getMatchWindowVideoMs(pass);
+  const startMs =
+    pass.startMs - windowVideoMs <= loopRange.startMs ? loopRange.startMs : pass.startMs;
+  const endMs = pass.endMs + windowVideoMs >= loopRange.endMs ? loopRange.endMs : pass.endMs;
   return { startMs, endMs: Math.max(startMs, endMs) };
 }
 
@@ -48,21 +49,21 @@ export function getPlayableRange(
   events: readonly CorrectedEvent[],
   chart: ReferenceChart,
 ): TimeRange {
-  const windowMs = getMatchWindowVideoMs(pass);
-  const marginMs = convertToVideoMs(BUTTON_MARGIN_REAL_MS, pass.speedPct);
+  const windowVideoMs = getMatchWindowVideoMs(pass);
+  const marginVideoMs = convertToVideoMs(BUTTON_MARGIN_REAL_MS, pass.speedPct);
   const requiredRange = getRequiredRange(conditions, chart);
   const matchableRange = getMatchableRange(pass);
   const tappedRange = getTimeExtent(events);
   const isEndCut = matchableRange.endMs < requiredRange.endMs;
 
-  let { startMs, endMs } = expandRange(pass, -windowMs);
+  let { startMs, endMs } = expandRange(pass, -windowVideoMs);
   // Unlike a loop wrap, a stop loses the taps that the input latency was still delaying.
   if (isEndCut || getLoopRange(conditions) === null) {
     endMs -= Math.max(0, getInputLatencyVideoMs(conditions, pass));
   }
-  if (isEndCut) endMs = Math.min(endMs, Math.max(tappedRange.endMs, pass.endMs - marginMs));
+  if (isEndCut) endMs = Math.min(endMs, Math.max(tappedRange.endMs, pass.endMs - marginVideoMs));
   if (matchableRange.startMs > requiredRange.startMs) {
-    startMs = Math.max(startMs, Math.min(tappedRange.startMs, pass.startMs + marginMs));
+    startMs = Math.max(startMs, Math.min(tappedRange.startMs, pass.startMs + marginVideoMs));
   }
   return { startMs, endMs };
 }

@@ -1,6 +1,7 @@
 import { MATCH_WINDOW_REAL_MS } from '../noteMatching';
 import { convertToVideoMs } from '../practice/speed';
 import type { TakeConditions, TakePass, TapEvent } from '../take';
+import { applyMirror } from '../video';
 
 /** An event in the coordinates of the reference notes. */
 export interface CorrectedEvent {
@@ -30,7 +31,7 @@ export function correctEvents(
     event,
     pass,
     videoTimeMs: event.videoTimeMs - latencyVideoMs,
-    x: conditions.mirrored ? 1 - event.x : event.x,
+    x: applyMirror(event.x, conditions.mirrored),
   }));
 }
 

@@ -21,7 +21,9 @@ function foldSearchText(text: string): string {
   );
 }
 
-/** Returns the videos whose title contains every word of `searchText`. No character is a wildcard. */
+/**
+ * Returns the videos whose title contains every word of `searchText`. No character is a wildcard.
+ */
 export function filterVideos<Item extends Video>(
   videos: readonly Item[],
   searchText: string,

@@ -17,7 +17,9 @@ export function getTimeExtent(items: readonly TimedItem[]): TimeRange {
   };
 }
 
-/** Counts the items that precede `videoTimeMs` by binary search. `items` must be ordered by time. */
+/**
+ * Counts the items that precede `videoTimeMs` by binary search. `items` must be ordered by time.
+ */
 export function countItemsBefore(items: readonly TimedItem[], videoTimeMs: number): number {
   let lowIndex = 0;
   let highIndex = items.length;

@@ -15,7 +15,9 @@ export function mergeReference(chart: ReferenceChart, reference: PassReference):
   };
 }
 
-/** Returns true when `reference` was merged and no edit, grid or calibration has changed it since. */
+/**
+ * Returns true when `reference` was merged and no edit, grid or calibration has changed it since.
+ */
 export function containsReference(chart: ReferenceChart, { range, notes }: PassReference): boolean {
   const chartNotes = listNotesInRange(chart, range);
   return (

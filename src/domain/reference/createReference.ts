@@ -16,7 +16,10 @@ export interface PassReference {
   notes: ReferenceNote[];
 }
 
-/** Returns the index of the pass with the most timed events, which is the least likely to lack a note. */
+/**
+ * Returns the index of the pass with the most timed events, which is the least likely to lack a
+ * note.
+ */
 export function selectReferencePassIndex({ events }: TakeDetail): number {
   const [bestEntry] = [...groupByPassIndex(events.filter((event) => event.hasValidTiming))].sort(
     (left, right) => right[1].length - left[1].length,

@@ -19,7 +19,9 @@ export function getTimelinePage(chart: ReferenceChart, videoTimeMs: number): Tim
   return { startMs, endMs: Math.min(startMs + pageDurationMs, range.endMs) };
 }
 
-/** Returns the index in `chart.notes` of the note nearest to `videoTimeMs` in a non-empty `page`. */
+/**
+ * Returns the index in `chart.notes` of the note nearest to `videoTimeMs` in a non-empty `page`.
+ */
 export function findNearestNoteIndex(
   { notes }: ReferenceChart,
   page: TimeRange,

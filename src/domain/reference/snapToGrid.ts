@@ -15,7 +15,9 @@ import type { TakeConditions } from '../take';
 import type { ReferenceNote } from './referenceChart';
 
 const MAX_SNAP_DISTANCE_REAL_MS = 60;
-/** Fraction of the line interval. Below 1/3, so that a triplet does not snap to a 16th-note line. */
+/**
+ * Fraction of the line interval. Below 1/3, so that a triplet does not snap to a 16th-note line.
+ */
 const MAX_SNAP_DISTANCE_FRACTION = 0.3;
 /** Shifts tried within one line interval. */
 const SHIFT_COUNT = 16;

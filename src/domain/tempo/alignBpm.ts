@@ -7,12 +7,12 @@ import { findBeatPhase } from './findBeatPhase';
 import { fitBeatGrid } from './fitBeatGrid';
 import { isolateSong } from './isolateSong';
 import { refineBpm } from './refineBpm';
-import { getDurationMs, type RhythmFeatures } from './rhythmFeatures';
+import { getFeatureDurationMs, type RhythmFeatures } from './rhythmFeatures';
 
-/** Over the whole song, so a grid that is centered on it stays within 10 ms. */
+/** Drift over the whole song. A grid that is centered on the song then stays within 10 ms. */
 const MAX_DRIFT_MS = 20;
 
-/** Returns the `firstBeatMs` that puts `bpm` on the song's beats; null for an unsure fit. */
+/** Returns the `firstBeatMs` that puts `bpm` on the song's beats; null without a confident fit. */
 export function* alignBpm(
   features: RhythmFeatures,
   bpm: number,
@@ -33,7 +33,7 @@ export function* alignBpm(
   const tempoRatio = 2 ** Math.max(0, Math.round(Math.log2(relatedBpm / bpm)));
   const fittedBpm = bpm * tempoRatio;
   const songBpm = yield* refineBpm(song, fittedBpm);
-  if (Math.abs(songBpm / fittedBpm - 1) * getDurationMs(song) > MAX_DRIFT_MS) return null;
+  if (Math.abs(songBpm / fittedBpm - 1) * getFeatureDurationMs(song) > MAX_DRIFT_MS) return null;
 
   const { firstBeatMs, isConfident } = yield* fitBeatGrid(song, fittedBpm);
   if (!isConfident) return null;

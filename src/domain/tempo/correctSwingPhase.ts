@@ -9,11 +9,14 @@ const MIN_SHORT_NOTE_BEATS = 0.29;
 const MAX_SHORT_NOTE_BEATS = 0.43;
 /** Positions after the short note that the long note covers. Straight time accents one of them. */
 const LONG_NOTE_POSITIONS_BEATS = [1 / 2, 2 / 3, 3 / 4];
-/** The long note's accent, relative to the short note's and to those positions'. */
+/** Minimum accent of the long note, relative to the short note. */
 const MIN_SHORT_NOTE_ACCENT_RATIO = 0.3;
+/** Minimum accent of the long note, relative to each of LONG_NOTE_POSITIONS_BEATS. */
 const MIN_COVERED_ACCENT_RATIO = 1.5;
 
-/** Returns the time, within the audio's first beat, of the strongest onsets a short note late. */
+/**
+ * Returns the time in the audio's first beat of the strongest onsets one short note after `grid`.
+ */
 function* findLongNoteTimeMs(features: RhythmFeatures, grid: BeatGrid): SlicedTask<number> {
   const beatMs = getBeatIntervalMs(grid.bpm);
   const profile = yield* foldOnsets(features, beatMs, BIN_WIDTH_MS);

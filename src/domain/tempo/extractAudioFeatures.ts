@@ -56,7 +56,7 @@ function writeEnvelopes(
     let trebleEnergy = 0;
     for (let index = startIndex; index < endIndex; index += 1) {
       const sample = frameSamples[index];
-      // The first difference is a high-pass filter. Bass swells too slowly to time an attack.
+      // The first difference is a high-pass filter. Bass rises too slowly to time an attack.
       const difference = sample - previousSample;
       trebleEnergy += difference * difference;
       previousSample = sample;

@@ -31,7 +31,9 @@ function* foldAccents(spectralFlux: Float32Array, bpm: number): SlicedTask<numbe
   return squaredSums.map((sum, binIndex) => Math.sqrt(sum / Math.max(frameCounts[binIndex], 1)));
 }
 
-/** Returns the weakest accent of `beatCount` evenly spaced beats, at the phase that maximizes it. */
+/**
+ * Returns the weakest accent of `beatCount` evenly spaced beats, at the phase that maximizes it.
+ */
 function getPulseAccent(accents: readonly number[], beatCount: number): number {
   const beatBinCount = BIN_COUNT / beatCount;
   const weakestAccents = Array.from({ length: beatBinCount }, (_, phaseIndex) =>

@@ -1,11 +1,11 @@
 import type { TempoEstimate } from '../audio/audioAnalysis';
 import { getBeatIntervalMs, getBeatTimeMs, type BeatGrid } from '../beatGrid';
 import type { SlicedTask } from '../primitives/runInTimeSlices';
-import { checkOtherParts } from './checkOtherParts';
+import { hasConsistentParts } from './checkOtherParts';
 import { findBeatPhase } from './findBeatPhase';
 import type { Song } from './isolateSong';
 import { measureGridFit } from './measureGridFit';
-import { getDurationMs, type RhythmFeatures } from './rhythmFeatures';
+import { getFeatureDurationMs, type RhythmFeatures } from './rhythmFeatures';
 
 const MIN_OFF_BEAT_MARGIN = 0.3;
 /** Below this, attacks are too soft or too loosely played to position a grid within 10 ms. */
@@ -35,7 +35,7 @@ function* findFirstAudibleBeatMs({ onsets }: RhythmFeatures, grid: BeatGrid): Sl
 export function* fitBeatGrid(song: Song, bpm: number): SlicedTask<TempoEstimate> {
   const { grid, offBeatMargin } = yield* findBeatPhase(song, bpm);
   const { overallFit, minWindowFit } = yield* measureGridFit(song, grid);
-  const evidenceRatio = Math.min(1, getDurationMs(song) / FULL_EVIDENCE_DURATION_MS);
+  const evidenceRatio = Math.min(1, getFeatureDurationMs(song) / FULL_EVIDENCE_DURATION_MS);
 
   const isOnBeat = offBeatMargin * Math.sqrt(evidenceRatio) >= MIN_OFF_BEAT_MARGIN;
   const isPrecise = overallFit * evidenceRatio >= MIN_OVERALL_FIT;
@@ -43,6 +43,6 @@ export function* fitBeatGrid(song: Song, bpm: number): SlicedTask<TempoEstimate>
   return {
     bpm,
     firstBeatMs: Math.round(yield* findFirstAudibleBeatMs(song, grid)),
-    isConfident: isOnBeat && isPrecise && isSteady && (yield* checkOtherParts(song, grid)),
+    isConfident: isOnBeat && isPrecise && isSteady && (yield* hasConsistentParts(song, grid)),
   };
 }

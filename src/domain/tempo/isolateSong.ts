@@ -20,7 +20,7 @@ const MIN_SONG_DURATION_MS = 2000;
 /** A steady tone aliases with the frame rate into a faint periodic flux. Music has about 0.1. */
 const MIN_MEAN_FLUX = 0.03;
 
-function getLengthMs({ startMs, endMs }: TimeRange): number {
+function getRangeDurationMs({ startMs, endMs }: TimeRange): number {
   return endMs - startMs;
 }
 
@@ -62,9 +62,9 @@ export function* isolateSong(
   );
   if (audibleRanges.length === 0) return null;
   const [songRange, ...otherRanges] = audibleRanges.sort(
-    (left, right) => getLengthMs(right) - getLengthMs(left),
+    (left, right) => getRangeDurationMs(right) - getRangeDurationMs(left),
   );
-  if (getLengthMs(songRange) < MIN_SONG_DURATION_MS) return null;
+  if (getRangeDurationMs(songRange) < MIN_SONG_DURATION_MS) return null;
 
   const song = sliceFeatures(features, songRange);
   const meanFlux = sumValues(song.spectralFlux) / song.spectralFlux.length;
@@ -72,7 +72,8 @@ export function* isolateSong(
 
   const otherParts: RhythmFeatures[] = [];
   for (const partRange of otherRanges) {
-    if (getLengthMs(partRange) < getLengthMs(songRange) * MIN_PART_DURATION_RATIO) break;
+    if (getRangeDurationMs(partRange) < getRangeDurationMs(songRange) * MIN_PART_DURATION_RATIO)
+      break;
     yield;
     otherParts.push(sliceFeatures(features, partRange));
   }

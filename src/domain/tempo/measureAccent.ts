@@ -1,11 +1,11 @@
 import { getBeatIntervalMs, getBeatTimeMs, type BeatGrid } from '../beatGrid';
 import type { SlicedTask } from '../primitives/runInTimeSlices';
 import { interpolateValue } from './interpolateValue';
-import { getDurationMs, getFramePosition, type RhythmFeatures } from './rhythmFeatures';
+import { getFeatureDurationMs, getFramePosition, type RhythmFeatures } from './rhythmFeatures';
 
 /** Returns the root mean square of the spectral flux on the beats of `grid`. */
 export function* measureAccent(features: RhythmFeatures, grid: BeatGrid): SlicedTask<number> {
-  const beatCount = Math.floor(getDurationMs(features) / getBeatIntervalMs(grid.bpm));
+  const beatCount = Math.floor(getFeatureDurationMs(features) / getBeatIntervalMs(grid.bpm));
   let squaredFluxSum = 0;
   for (let beatIndex = 0; beatIndex < beatCount; beatIndex += 1) {
     const position = getFramePosition(features, getBeatTimeMs(grid, beatIndex));

@@ -1,6 +1,6 @@
 import { getBeatIntervalMs, getGridOffsetVideoMs, type BeatGrid } from '../beatGrid';
 import type { SlicedTask } from '../primitives/runInTimeSlices';
-import { getDurationMs, type RhythmFeatures } from './rhythmFeatures';
+import { getFeatureDurationMs, type RhythmFeatures } from './rhythmFeatures';
 import { sumValues } from './sumValues';
 
 /** A fit is how much more often onsets fall on beats and off-beats than by chance (0). */
@@ -20,7 +20,7 @@ export function* measureGridFit(features: RhythmFeatures, grid: BeatGrid): Slice
   const chanceCloseness = MAX_OFFSET_MS / (getBeatIntervalMs(grid.bpm) / 2);
 
   // Both hold one sum for each second.
-  const weights = new Float32Array(Math.ceil(getDurationMs(features) / 1000));
+  const weights = new Float32Array(Math.ceil(getFeatureDurationMs(features) / 1000));
   const weightedFits = new Float32Array(weights.length);
   for (const { timeMs, strength } of features.onsets) {
     const closeness = Math.max(
@@ -28,7 +28,7 @@ export function* measureGridFit(features: RhythmFeatures, grid: BeatGrid): Slice
       1 - Math.abs(getGridOffsetVideoMs(grid, timeMs, 2)) / MAX_OFFSET_MS,
     );
     const elapsedS = Math.floor((timeMs - features.startMs) / 1000);
-    // Squaring lets attacks outweigh the many small ripples of sustained sounds.
+    // Squaring lets attacks outweigh the many weak onsets within sustained sounds.
     const weight = strength * strength;
     weights[elapsedS] += weight;
     weightedFits[elapsedS] += weight * (closeness / chanceCloseness - 1);

@@ -2,10 +2,12 @@ import { getBeatIntervalMs } from '../beatGrid';
 import { roundBpm } from '../bpm';
 import type { SlicedTask } from '../primitives/runInTimeSlices';
 import { foldOnsets } from './foldOnsets';
-import { getDurationMs, type RhythmFeatures } from './rhythmFeatures';
+import { getFeatureDurationMs, type RhythmFeatures } from './rhythmFeatures';
 
-/** The coarse tempo is off by less than this fraction, plus two steps for short audio. */
+/** The coarse tempo is off by less than this fraction. */
 const COARSE_ERROR_RATIO = 0.002;
+/** Widens the search for short audio, whose coarse tempo is less precise. */
+const EXTRA_STEP_COUNT = 2;
 const COARSE_BIN_WIDTH_MS = 4;
 const FINE_BIN_WIDTH_MS = 1;
 /** Neighboring candidates drift apart by this many bins over the whole audio. */
@@ -28,8 +30,9 @@ export function* refineBpm(features: RhythmFeatures, coarseBpm: number): SlicedT
   let best = { bpm: coarseBpm, sharpness: 0 };
   let radiusBpm = coarseBpm * COARSE_ERROR_RATIO;
   for (const binWidthMs of [COARSE_BIN_WIDTH_MS, FINE_BIN_WIDTH_MS]) {
-    const stepBpm = (coarseBpm * STEP_DRIFT_BIN_COUNT * binWidthMs) / getDurationMs(features);
-    const stepCount = Math.ceil(radiusBpm / stepBpm) + 2;
+    const stepBpm =
+      (coarseBpm * STEP_DRIFT_BIN_COUNT * binWidthMs) / getFeatureDurationMs(features);
+    const stepCount = Math.ceil(radiusBpm / stepBpm) + EXTRA_STEP_COUNT;
     const centerBpm = best.bpm;
     best = { bpm: centerBpm, sharpness: 0 };
     for (let stepIndex = -stepCount; stepIndex <= stepCount; stepIndex += 1) {

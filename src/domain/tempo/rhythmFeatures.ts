@@ -3,19 +3,19 @@ import type { TimeRange } from '../primitives/timeRange';
 import type { Onset } from './detectOnsets';
 import { BAND_COUNT, FRAME_INTERVAL_MS } from './SpectrumAnalyzer';
 
-/** What tempo detection reads from a stretch of audio. Frames are FRAME_INTERVAL_MS apart. */
+/** What tempo detection reads from a range of audio. Frames are FRAME_INTERVAL_MS apart. */
 export interface RhythmFeatures {
   /** Time of the center of frame 0. */
   startMs: number;
   /** BAND_COUNT levels for each frame. */
   bandLevels: Float32Array;
-  /** For each frame, the sum of the increases of its band levels. */
+  /** For each frame, the mean relative increase of its band levels. */
   spectralFlux: Float32Array;
   /** Ordered by time. */
   onsets: Onset[];
 }
 
-export function getDurationMs(features: RhythmFeatures): number {
+export function getFeatureDurationMs(features: RhythmFeatures): number {
   return features.spectralFlux.length * FRAME_INTERVAL_MS;
 }
 

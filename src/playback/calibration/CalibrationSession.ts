@@ -10,7 +10,7 @@ import {
 import type { ReadonlyStore } from '../ReadonlyStore';
 import { ClickTrack, type ClickSource, type ClickTrackDependencies } from './ClickTrack';
 
-/** Taps count from the third click. Earlier ones are reactions, because the tempo is unknown. */
+/** Taps count from the third click. The user needs two clicks to anticipate the tempo. */
 const COUNT_IN_END_MS = 3 * CLICK_INTERVAL_MS + MIN_LATENCY_MS;
 /** Fingers that land within this interval are one tap. */
 const MIN_TAP_INTERVAL_MS = 100;
@@ -54,9 +54,9 @@ export class CalibrationSession {
     controller.store.subscribe(({ status }) => {
       if (status === 'failed') this.finishMeasurement('failed');
     });
-    const unsubscribeCountIn = controller.subscribeToSample(() => {
+    const unsubscribeFromSamples = controller.subscribeToSample(() => {
       if (controller.getVideoTimeMs() < COUNT_IN_END_MS) return;
-      unsubscribeCountIn();
+      unsubscribeFromSamples();
       this.stateStore.setState({ status: 'tapping' });
     });
     clickTrack.play().catch(() => {

@@ -4,7 +4,9 @@ import type { VideoClock } from './VideoClock';
 // Neither interval is a multiple of the position's 10 ms refresh, so samples vary in staleness.
 const SETTLED_INTERVAL_MS = 43;
 const UNSETTLED_INTERVAL_MS = 17;
-/** No sample starts this close to the end, where a late timer and a slow read would delay `onEnd`. */
+/**
+ * No sample starts this close to the end, where a late timer and a slow read would delay `onEnd`.
+ */
 const END_GUARD_MS = 65;
 /** The player stops a little after the pause request; this is when its position is final. */
 const PAUSE_SAMPLE_DELAY_MS = 150;

@@ -7,8 +7,8 @@ import { convertToRealMs, convertToVideoMs } from '../../domain/practice/speed';
 import { listNotesInRange } from '../../domain/reference/chartLookups';
 import type { ReferenceChart, ReferenceNote } from '../../domain/reference/referenceChart';
 
-/** Cost of passing over an unplayed note, about half the interval of a fast stream. */
-const SKIPPED_NOTE_COST_MS = 40;
+/** Cost of skipping an unplayed note, about half the interval of a fast stream. */
+const SKIPPED_NOTE_COST_REAL_MS = 40;
 /** Weight of the newest offset in the moving average. */
 const OFFSET_SMOOTHING_FACTOR = 0.25;
 
@@ -25,9 +25,12 @@ export class LiveNoteMatcher {
 
   /** Returns the real-time offset of `tap`, or null when no unplayed note is near it. */
   matchTap(chart: ReferenceChart, tap: TimedPosition): number | null {
-    const windowMs = convertToVideoMs(MATCH_WINDOW_REAL_MS, this.speedPct);
-    const window = { startMs: tap.videoTimeMs - windowMs, endMs: tap.videoTimeMs + windowMs };
-    const match = listNotesInRange(chart, window)
+    const windowVideoMs = convertToVideoMs(MATCH_WINDOW_REAL_MS, this.speedPct);
+    const matchableRange = {
+      startMs: tap.videoTimeMs - windowVideoMs,
+      endMs: tap.videoTimeMs + windowVideoMs,
+    };
+    const match = listNotesInRange(chart, matchableRange)
       .filter((note) => !this.matchedNotes.has(note))
       .filter((note) => Math.abs(note.x - tap.x) <= MAX_MATCH_DISTANCE_X)
       .map((note, skippedNoteCount) => {
@@ -36,7 +39,7 @@ export class LiveNoteMatcher {
         return {
           note,
           offsetRealMs,
-          costMs: deviationMs + skippedNoteCount * SKIPPED_NOTE_COST_MS,
+          costMs: deviationMs + skippedNoteCount * SKIPPED_NOTE_COST_REAL_MS,
         };
       })
       .sort((left, right) => left.costMs - right.costMs)

@@ -9,6 +9,7 @@ import type { GestureEvent } from '../../domain/pad/gestureEvent';
 import { convertToRealMs, convertToVideoMs } from '../../domain/practice/speed';
 import { Emitter } from '../../domain/primitives/Emitter';
 import { coversTime } from '../../domain/reference/chartLookups';
+import { applyMirror } from '../../domain/video';
 import { PassTimeline, type TimelinePass } from '../clocks/PassTimeline';
 import type { VideoClock } from '../clocks/VideoClock';
 import { getLatencyProfile, type SessionSettings } from '../SessionSettings';
@@ -34,7 +35,7 @@ export class LiveOffsetMeter {
   private readonly matchers = new WeakMap<TimelinePass, LiveNoteMatcher>();
   private recentOffsets: readonly LiveOffset[] = [];
   private recentTapTimesMs: number[] = [];
-  /** The latest subdivision that fitted, which outlasts a run of loose taps. */
+  /** The latest subdivision that was detected. It is kept while the recent taps fit none. */
   private detectedSubdivision: Subdivision | null = null;
 
   readonly subscribe = this.emitter.subscribe;
@@ -53,7 +54,7 @@ export class LiveOffsetMeter {
 
     const { pass } = location;
     const videoTimeMs = location.videoTimeMs - convertToVideoMs(inputLatencyMs, pass.speedPct);
-    const tap = { videoTimeMs, x: settings.video.mirrored ? 1 - x : x };
+    const tap = { videoTimeMs, x: applyMirror(x, settings.video.mirrored) };
     const offsetRealMs =
       this.getMatcher(pass).matchTap(settings.chart, tap) ??
       this.measureGridOffsetRealMs(videoTimeMs, pass.speedPct, settings);

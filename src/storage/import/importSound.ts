@@ -3,7 +3,7 @@ import { trimSound } from '../../domain/audio/trimSound';
 import { getNameFromFileName } from '../../domain/library/mediaName';
 import { MAX_SOUND_SOURCE_DURATION_MS } from '../../domain/limits';
 import type { CustomSound } from '../../domain/pad/customSound';
-import { runInTimeSlices } from '../../domain/primitives/runInTimeSlices';
+import { createSliceScheduler, runInTimeSlices } from '../../domain/primitives/runInTimeSlices';
 import type { Services } from '../../services/Services';
 import type { PickedSound } from '../../services/SoundPicker';
 import { discardFiles } from '../files/discardFiles';
@@ -48,10 +48,7 @@ export async function importSound(
       sourceDurationMs > MAX_FULL_RATE_DURATION_MS ? FULL_SAMPLE_RATE_HZ / 2 : FULL_SAMPLE_RATE_HZ;
     const sourceAudio = await audioDevice.decodePcm(sourceUri, sampleRateHz);
     if (sourceAudio === null) return { status: 'unreadable' };
-    const trimmed = await runInTimeSlices(trimSound(sourceAudio), {
-      getHostTimeMs: () => hostClock.getHostTimeMs(),
-      waitForNextSlice: () => new Promise((resolve) => hostClock.startTimer(0, resolve)),
-    });
+    const trimmed = await runInTimeSlices(trimSound(sourceAudio), createSliceScheduler(hostClock));
     if (trimmed === null) return { status: 'silent' };
 
     const sound: CustomSound = {

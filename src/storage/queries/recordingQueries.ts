@@ -59,7 +59,9 @@ export async function insertBatch(
   await insertRows(session, tapEvents, { takeId }, events);
 }
 
-/** Derives the take's range, count and summary from its stored batches, or deletes an empty take. */
+/**
+ * Derives the take's range, count and summary from its stored batches, or deletes an empty take.
+ */
 export async function finalizeStoredTake(
   session: QuerySession,
   takeId: string,

@@ -111,7 +111,7 @@ test.each([
   },
 );
 
-test('offers the tempo of a song that directly follows louder menu music', async () => {
+test('estimates the tempo of a song that directly follows louder menu music', async () => {
   const menuSamples = synthesizeSong({ bpm: 110, durationMs: 10_000 }).map((sample) => sample * 10);
   const songSamples = synthesizeSong({ firstBeatMs: 0, durationMs: 20_000 });
 
@@ -121,7 +121,7 @@ test('offers the tempo of a song that directly follows louder menu music', async
   });
 });
 
-test.each([72, 100, 150])('offers %s BPM for even triplets', async (bpm) => {
+test.each([72, 100, 150])('estimates %s BPM for even triplets', async (bpm) => {
   const samples = synthesizeSong({ bpm, hiHatOffsetsBeats: [0, 1 / 3, 2 / 3], durationMs: 30_000 });
 
   expect(await detectPcmTempo([samples])).toEqual({
@@ -131,7 +131,7 @@ test.each([72, 100, 150])('offers %s BPM for even triplets', async (bpm) => {
   });
 });
 
-test('is unsure of triplets that are as loud as the beat', async () => {
+test('is not confident of triplets that are as loud as the beat', async () => {
   const samples = synthesizeSong({
     bpm: 100,
     hiHatOffsetsBeats: [0, 1 / 3, 2 / 3],
@@ -142,13 +142,13 @@ test('is unsure of triplets that are as loud as the beat', async () => {
   expect(await detectPcmTempo([samples])).toMatchObject({ isConfident: false });
 });
 
-test('is unsure of a pulse slow enough to be every third beat', async () => {
+test('is not confident of a pulse slow enough to be every third beat', async () => {
   const samples = synthesizeSong({ bpm: 60, hiHatGain: 0, durationMs: 30_000 });
 
   expect(await detectPcmTempo([samples])).toMatchObject({ bpm: 60, isConfident: false });
 });
 
-test('is unsure of a song that changes tempo', async () => {
+test('is not confident of a song that changes tempo', async () => {
   expect(await detectPcmTempo([synthesizeTempoChange()])).toMatchObject({
     bpm: 150,
     isConfident: false,

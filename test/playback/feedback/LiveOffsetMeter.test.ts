@@ -68,7 +68,7 @@ test('reports nothing while paused', async () => {
 test.each([
   ['reads a late stream as late', [1050, 1127, 1204, 1281], [50, 50, 50, 50]],
   ['reads an early stream as early', [950, 1027, 1104, 1181], [-50, -50, -50, -50]],
-  ['continues from the right note after a miss', [995, 1149, 1226], [-5, -5, -5]],
+  ['continues from the correct note after a miss', [995, 1149, 1226], [-5, -5, -5]],
   ['reports nothing for an extra tap', [2000], []],
 ])('with reference notes, %s', async (_, tapTimesMs, expectedOffsetsMs) => {
   const chart = buildReferenceChart(STREAM_TIMES_MS);
