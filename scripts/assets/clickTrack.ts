@@ -1,4 +1,4 @@
-import { CLICK_INTERVAL_MS, CLICK_TRACK_DURATION_MS } from '../../src/domain/calibration';
+import { CLICK_INTERVAL_MS, CLICK_TRACK_DURATION_MS } from '../../src/domain/latency/calibration';
 import { convertToSampleCount, mixSamples } from './audio/signal';
 import { renderMetronomeClick } from './sounds/renderSound';
 

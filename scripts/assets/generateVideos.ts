@@ -1,4 +1,4 @@
-import { CLICK_TRACK_DURATION_MS } from '../../src/domain/calibration';
+import { CLICK_TRACK_DURATION_MS } from '../../src/domain/latency/calibration';
 import { CLICK_TRACK_PATH, renderClickTrack } from './clickTrack';
 import { encodeVideo } from './encodeVideo';
 import { FRAME_RATE_HZ, SAMPLE_SONG_DURATION_MS, SAMPLE_SONG_PATH } from './sampleSong/chart';

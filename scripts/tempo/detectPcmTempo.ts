@@ -1,8 +1,8 @@
 import type { TempoEstimate } from '../../src/domain/audio/audioAnalysis';
 import { runInTimeSlices, type SliceScheduler } from '../../src/domain/primitives/runInTimeSlices';
 import { estimateTempo } from '../../src/domain/tempo/estimateTempo';
-import { extractAudioFeatures } from '../../src/domain/tempo/extractAudioFeatures';
-import { ANALYSIS_SAMPLE_RATE_HZ } from '../../src/domain/tempo/sampleRate';
+import { extractAudioFeatures } from '../../src/domain/tempo/features/extractAudioFeatures';
+import { ANALYSIS_SAMPLE_RATE_HZ } from '../../src/domain/tempo/features/sampleRate';
 
 /** Its clock never advances, so a task runs in one slice. */
 const SINGLE_SLICE_SCHEDULER: SliceScheduler = {

@@ -5,7 +5,7 @@ import { resolve } from 'node:path';
 
 import type { TempoEstimate } from '../../src/domain/audio/audioAnalysis';
 import { readAudioStartMs } from '../../src/domain/audio/readAudioStartMs';
-import { ANALYSIS_SAMPLE_RATE_HZ } from '../../src/domain/tempo/sampleRate';
+import { ANALYSIS_SAMPLE_RATE_HZ } from '../../src/domain/tempo/features/sampleRate';
 import { decodeAudio } from './decodeAudio';
 import { detectPcmTempo } from './detectPcmTempo';
 

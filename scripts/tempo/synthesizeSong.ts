@@ -1,5 +1,5 @@
 import { getBeatTimeMs } from '../../src/domain/beatGrid';
-import { ANALYSIS_SAMPLE_RATE_HZ } from '../../src/domain/tempo/sampleRate';
+import { ANALYSIS_SAMPLE_RATE_HZ } from '../../src/domain/tempo/features/sampleRate';
 import { sampleSine } from '../assets/audio/signal';
 import { SeededRandom } from '../SeededRandom';
 

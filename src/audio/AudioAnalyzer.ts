@@ -11,8 +11,11 @@ import {
 import type { TimeRange } from '../domain/primitives/timeRange';
 import { alignBpm } from '../domain/tempo/alignBpm';
 import { estimateTempo } from '../domain/tempo/estimateTempo';
-import { extractAudioFeatures, type AudioFeatures } from '../domain/tempo/extractAudioFeatures';
-import { ANALYSIS_SAMPLE_RATE_HZ } from '../domain/tempo/sampleRate';
+import {
+  extractAudioFeatures,
+  type AudioFeatures,
+} from '../domain/tempo/features/extractAudioFeatures';
+import { ANALYSIS_SAMPLE_RATE_HZ } from '../domain/tempo/features/sampleRate';
 import type { Video } from '../domain/video';
 import type { Services } from '../services/Services';
 import type { Storage } from '../storage/Storage';

@@ -1,5 +1,5 @@
 import { synthesizeSong } from '../../scripts/tempo/synthesizeSong';
-import { ANALYSIS_SAMPLE_RATE_HZ } from '../../src/domain/tempo/sampleRate';
+import { ANALYSIS_SAMPLE_RATE_HZ } from '../../src/domain/tempo/features/sampleRate';
 import type { Video } from '../../src/domain/video';
 import { buildVideoFile } from '../fakes/FakeFile';
 import { insertVideo, type StorageFixture } from './storageFixtures';

@@ -1,5 +1,5 @@
 import { AudioMixer } from '../../src/audio/AudioMixer';
-import { CLICK_INTERVAL_MS } from '../../src/domain/calibration';
+import { CLICK_INTERVAL_MS } from '../../src/domain/latency/calibration';
 import { CalibrationSession } from '../../src/playback/calibration/CalibrationSession';
 import type { ClickSource } from '../../src/playback/calibration/ClickTrack';
 import type { FakeServices } from '../fakes/createFakeServices';

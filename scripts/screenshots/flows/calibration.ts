@@ -1,4 +1,4 @@
-import { CLICK_INTERVAL_MS } from '../../../src/domain/calibration';
+import { CLICK_INTERVAL_MS } from '../../../src/domain/latency/calibration';
 import type { Drivers } from '../../../test/support/browser/browserTest';
 import type { TimedTap } from '../../../test/support/browser/PadDriver';
 import { SeededRandom } from '../../SeededRandom';

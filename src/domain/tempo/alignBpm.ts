@@ -1,13 +1,13 @@
 import { getBeatIntervalMs, getGridOffsetVideoMs } from '../beatGrid';
 import type { SlicedTask } from '../primitives/runInTimeSlices';
 import type { TimeRange } from '../primitives/timeRange';
-import { estimateBpm } from './estimateBpm';
-import { isOctaveEquivalent } from './estimateCoarseTempo';
-import { findBeatPhase } from './findBeatPhase';
-import { fitBeatGrid } from './fitBeatGrid';
+import { estimateBpm } from './bpm/estimateBpm';
+import { isOctaveEquivalent } from './bpm/estimateCoarseTempo';
+import { refineBpm } from './bpm/refineBpm';
+import { getFeatureDurationMs, type RhythmFeatures } from './features/rhythmFeatures';
 import { isolateSong } from './isolateSong';
-import { refineBpm } from './refineBpm';
-import { getFeatureDurationMs, type RhythmFeatures } from './rhythmFeatures';
+import { findBeatPhase } from './phase/findBeatPhase';
+import { fitBeatGrid } from './phase/fitBeatGrid';
 
 /** Drift over the whole song. A grid that is centered on the song then stays within 10 ms. */
 const MAX_DRIFT_MS = 20;

@@ -1,10 +1,10 @@
 import type { TempoEstimate } from '../audio/audioAnalysis';
 import type { SlicedTask } from '../primitives/runInTimeSlices';
 import type { TimeRange } from '../primitives/timeRange';
-import { estimateBpm } from './estimateBpm';
-import { fitBeatGrid } from './fitBeatGrid';
+import { estimateBpm } from './bpm/estimateBpm';
+import type { RhythmFeatures } from './features/rhythmFeatures';
 import { isolateSong } from './isolateSong';
-import type { RhythmFeatures } from './rhythmFeatures';
+import { fitBeatGrid } from './phase/fitBeatGrid';
 
 /** Returns the beat grid of `range`, or of all the audio if it is null. Null without a beat. */
 export function* estimateTempo(

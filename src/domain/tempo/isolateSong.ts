@@ -1,8 +1,8 @@
 import type { SlicedTask } from '../primitives/runInTimeSlices';
 import type { TimeRange } from '../primitives/timeRange';
-import { sliceFeatures, type RhythmFeatures } from './rhythmFeatures';
-import { BAND_COUNT, FRAME_INTERVAL_MS } from './SpectrumAnalyzer';
-import { sumValues } from './sumValues';
+import { sliceFeatures, type RhythmFeatures } from './features/rhythmFeatures';
+import { BAND_COUNT, FRAME_INTERVAL_MS } from './features/SpectrumAnalyzer';
+import { sumValues } from './signal/sumValues';
 
 /** The longest run of sound in a recording. */
 export interface Song extends RhythmFeatures {

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePadGestures } from '../../components/pad/usePadGestures';
-import { CALIBRATION_TAP_COUNT } from '../../domain/calibration';
+import { CALIBRATION_TAP_COUNT } from '../../domain/latency/calibration';
 import { Text } from '../../ui/Text';
 import { COLORS, RADII, SPACING } from '../../ui/tokens';
 import { TapCountRing } from './TapCountRing';

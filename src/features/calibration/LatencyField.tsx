@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_LATENCY_MS, MIN_LATENCY_MS } from '../../domain/calibration';
+import { MAX_LATENCY_MS, MIN_LATENCY_MS } from '../../domain/latency/calibration';
 import { useFormatter } from '../../ui/formatting/useFormatter';
 import { Stepper } from '../../ui/inputs/Stepper';
 import { Card } from '../../ui/layout/Card';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { CALIBRATION_TAP_COUNT } from '../../domain/calibration';
+import { CALIBRATION_TAP_COUNT } from '../../domain/latency/calibration';
 import { useFormatter } from '../../ui/formatting/useFormatter';
 import { Text } from '../../ui/Text';
 import { COLORS } from '../../ui/tokens';

@@ -1,4 +1,4 @@
-import { CALIBRATION_TAP_COUNT } from '../../domain/calibration';
+import { CALIBRATION_TAP_COUNT } from '../../domain/latency/calibration';
 import type { CalibrationStatus } from '../../playback/calibration/CalibrationSession';
 import type { ClickSource } from '../../playback/calibration/ClickTrack';
 

@@ -6,7 +6,7 @@ import {
   estimateLatency,
   MIN_LATENCY_MS,
   type LatencyEstimate,
-} from '../../domain/calibration';
+} from '../../domain/latency/calibration';
 import type { ReadonlyStore } from '../ReadonlyStore';
 import { ClickTrack, type ClickSource, type ClickTrackDependencies } from './ClickTrack';
 

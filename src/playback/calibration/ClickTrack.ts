@@ -1,8 +1,8 @@
 import type { AudioMixer } from '../../audio/AudioMixer';
-import { CALIBRATION_GRID, CLICK_TRACK_DURATION_MS } from '../../domain/calibration';
+import { CALIBRATION_GRID, CLICK_TRACK_DURATION_MS } from '../../domain/latency/calibration';
 import type { Services } from '../../services/Services';
-import { MetronomeScheduler } from '../scheduling/MetronomeScheduler';
 import { PlaybackController } from '../PlaybackController';
+import { MetronomeScheduler } from '../scheduling/MetronomeScheduler';
 
 /** Replaces the user's volumes, either of which can be 0. */
 const CLICK_VOLUME = 80;

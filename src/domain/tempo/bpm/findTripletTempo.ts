@@ -1,6 +1,6 @@
-import { getBeatIntervalMs } from '../beatGrid';
-import type { SlicedTask } from '../primitives/runInTimeSlices';
-import { FRAME_INTERVAL_MS } from './SpectrumAnalyzer';
+import { getBeatIntervalMs } from '../../beatGrid';
+import type { SlicedTask } from '../../primitives/runInTimeSlices';
+import { FRAME_INTERVAL_MS } from '../features/SpectrumAnalyzer';
 
 interface TripletTempo {
   bpm: number;

@@ -1,5 +1,5 @@
-import type { SlicedTask } from '../primitives/runInTimeSlices';
-import { findPeakIndexes } from './findPeakIndexes';
+import type { SlicedTask } from '../../primitives/runInTimeSlices';
+import { findPeakIndexes } from '../signal/findPeakIndexes';
 import { convertSamplesToMs } from './sampleRate';
 import { ENERGY_TO_LEVEL_EXPONENT } from './SpectrumAnalyzer';
 

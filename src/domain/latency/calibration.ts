@@ -1,4 +1,4 @@
-import { getBeatIntervalMs, type BeatGrid } from './beatGrid';
+import { getBeatIntervalMs, type BeatGrid } from '../beatGrid';
 
 /** The clicks of assets/videos/calibration-clicks.mp4, which begin at beat 1. */
 export const CALIBRATION_GRID: BeatGrid = { bpm: 75, firstBeatMs: 0 };

@@ -1,8 +1,8 @@
-import { getBeatIntervalMs } from '../beatGrid';
-import { roundBpm } from '../bpm';
-import type { SlicedTask } from '../primitives/runInTimeSlices';
-import { foldOnsets } from './foldOnsets';
-import { getFeatureDurationMs, type RhythmFeatures } from './rhythmFeatures';
+import { getBeatIntervalMs } from '../../beatGrid';
+import { roundBpm } from '../../bpm';
+import type { SlicedTask } from '../../primitives/runInTimeSlices';
+import { foldOnsets } from '../features/foldOnsets';
+import { getFeatureDurationMs, type RhythmFeatures } from '../features/rhythmFeatures';
 
 /** The coarse tempo is off by less than this fraction. */
 const COARSE_ERROR_RATIO = 0.002;

@@ -1,11 +1,11 @@
-import type { TempoEstimate } from '../audio/audioAnalysis';
-import { getBeatIntervalMs, getBeatTimeMs, type BeatGrid } from '../beatGrid';
-import type { SlicedTask } from '../primitives/runInTimeSlices';
-import { hasConsistentParts } from './checkOtherParts';
+import type { TempoEstimate } from '../../audio/audioAnalysis';
+import { getBeatIntervalMs, getBeatTimeMs, type BeatGrid } from '../../beatGrid';
+import type { SlicedTask } from '../../primitives/runInTimeSlices';
+import { getFeatureDurationMs, type RhythmFeatures } from '../features/rhythmFeatures';
+import type { Song } from '../isolateSong';
 import { findBeatPhase } from './findBeatPhase';
-import type { Song } from './isolateSong';
+import { hasConsistentParts } from './hasConsistentParts';
 import { measureGridFit } from './measureGridFit';
-import { getFeatureDurationMs, type RhythmFeatures } from './rhythmFeatures';
 
 const MIN_OFF_BEAT_MARGIN = 0.3;
 /** Below this, attacks are too soft or too loosely played to position a grid within 10 ms. */

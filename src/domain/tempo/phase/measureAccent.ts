@@ -1,7 +1,11 @@
-import { getBeatIntervalMs, getBeatTimeMs, type BeatGrid } from '../beatGrid';
-import type { SlicedTask } from '../primitives/runInTimeSlices';
-import { interpolateValue } from './interpolateValue';
-import { getFeatureDurationMs, getFramePosition, type RhythmFeatures } from './rhythmFeatures';
+import { getBeatIntervalMs, getBeatTimeMs, type BeatGrid } from '../../beatGrid';
+import type { SlicedTask } from '../../primitives/runInTimeSlices';
+import {
+  getFeatureDurationMs,
+  getFramePosition,
+  type RhythmFeatures,
+} from '../features/rhythmFeatures';
+import { interpolateValue } from '../signal/interpolateValue';
 
 /** Returns the root mean square of the spectral flux on the beats of `grid`. */
 export function* measureAccent(features: RhythmFeatures, grid: BeatGrid): SlicedTask<number> {

@@ -1,12 +1,12 @@
-import { getBeatIntervalMs, type BeatGrid } from '../beatGrid';
-import type { SlicedTask } from '../primitives/runInTimeSlices';
+import { getBeatIntervalMs, type BeatGrid } from '../../beatGrid';
+import type { SlicedTask } from '../../primitives/runInTimeSlices';
+import { foldOnsets } from '../features/foldOnsets';
+import type { RhythmFeatures } from '../features/rhythmFeatures';
+import { findPeakIndexes } from '../signal/findPeakIndexes';
 import { correctSwingPhase } from './correctSwingPhase';
-import { findPeakIndexes } from './findPeakIndexes';
-import { foldOnsets } from './foldOnsets';
 import { getContrast } from './getContrast';
 import { measureAccent } from './measureAccent';
 import { measureSpectralChange } from './measureSpectralChange';
-import type { RhythmFeatures } from './rhythmFeatures';
 
 interface BeatPhase {
   /** Its first beat is the earliest one in the audio. */

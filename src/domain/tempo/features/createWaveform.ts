@@ -1,5 +1,5 @@
-import { MAX_WAVEFORM_PEAK, WAVEFORM_PEAK_INTERVAL_MS } from '../audio/audioAnalysis';
-import type { SlicedTask } from '../primitives/runInTimeSlices';
+import { MAX_WAVEFORM_PEAK, WAVEFORM_PEAK_INTERVAL_MS } from '../../audio/audioAnalysis';
+import type { SlicedTask } from '../../primitives/runInTimeSlices';
 import { BLOCK_INTERVAL_MS } from './detectOnsets';
 
 const VALUES_PER_STEP = 2048;

@@ -1,9 +1,9 @@
-import { getBeatIntervalMs, type BeatGrid } from '../beatGrid';
-import type { SlicedTask } from '../primitives/runInTimeSlices';
-import { findPeakIndexes } from './findPeakIndexes';
+import { getBeatIntervalMs, type BeatGrid } from '../../beatGrid';
+import type { SlicedTask } from '../../primitives/runInTimeSlices';
+import { getFramePosition, type RhythmFeatures } from '../features/rhythmFeatures';
+import { BAND_COUNT, FRAME_INTERVAL_MS } from '../features/SpectrumAnalyzer';
+import { findPeakIndexes } from '../signal/findPeakIndexes';
 import { getContrast } from './getContrast';
-import { getFramePosition, type RhythmFeatures } from './rhythmFeatures';
-import { BAND_COUNT, FRAME_INTERVAL_MS } from './SpectrumAnalyzer';
 
 const HALF_BEATS_PER_BAR = 8;
 /** A beat, half a bar and a bar. */

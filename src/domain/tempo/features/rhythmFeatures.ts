@@ -1,5 +1,5 @@
-import { clamp } from '../primitives/clamp';
-import type { TimeRange } from '../primitives/timeRange';
+import { clamp } from '../../primitives/clamp';
+import type { TimeRange } from '../../primitives/timeRange';
 import type { Onset } from './detectOnsets';
 import { BAND_COUNT, FRAME_INTERVAL_MS } from './SpectrumAnalyzer';
 

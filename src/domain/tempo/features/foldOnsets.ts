@@ -1,6 +1,6 @@
-import type { SlicedTask } from '../primitives/runInTimeSlices';
+import type { SlicedTask } from '../../primitives/runInTimeSlices';
+import { sumValues } from '../signal/sumValues';
 import type { RhythmFeatures } from './rhythmFeatures';
-import { sumValues } from './sumValues';
 
 const SMOOTHING_RADIUS_BINS = 5;
 const ONSETS_PER_STEP = 1024;

@@ -1,8 +1,8 @@
-import type { SlicedTask } from '../primitives/runInTimeSlices';
+import type { SlicedTask } from '../../primitives/runInTimeSlices';
+import type { RhythmFeatures } from '../features/rhythmFeatures';
 import { estimateCoarseTempo } from './estimateCoarseTempo';
 import { findTripletTempo } from './findTripletTempo';
 import { refineBpm } from './refineBpm';
-import type { RhythmFeatures } from './rhythmFeatures';
 
 interface BpmEstimate {
   bpm: number;

@@ -1,7 +1,7 @@
-import { getBeatIntervalMs, getGridOffsetVideoMs, type BeatGrid } from '../beatGrid';
-import type { SlicedTask } from '../primitives/runInTimeSlices';
-import { getFeatureDurationMs, type RhythmFeatures } from './rhythmFeatures';
-import { sumValues } from './sumValues';
+import { getBeatIntervalMs, getGridOffsetVideoMs, type BeatGrid } from '../../beatGrid';
+import type { SlicedTask } from '../../primitives/runInTimeSlices';
+import { getFeatureDurationMs, type RhythmFeatures } from '../features/rhythmFeatures';
+import { sumValues } from '../signal/sumValues';
 
 /** A fit is how much more often onsets fall on beats and off-beats than by chance (0). */
 interface GridFit {

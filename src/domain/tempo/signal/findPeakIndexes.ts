@@ -1,4 +1,4 @@
-import type { SlicedTask } from '../primitives/runInTimeSlices';
+import type { SlicedTask } from '../../primitives/runInTimeSlices';
 
 const VALUES_PER_STEP = 1024;
 

@@ -1,5 +1,5 @@
-import { SeededRandom } from '../../scripts/SeededRandom';
-import { estimateLatency, getOutputLatencyMs } from '../../src/domain/calibration';
+import { SeededRandom } from '../../../scripts/SeededRandom';
+import { estimateLatency, getOutputLatencyMs } from '../../../src/domain/latency/calibration';
 
 function buildTaps(getDelayMs) {
   return Array.from({ length: 32 }, (_, index) => (index + 3) * 800 + getDelayMs(index));

@@ -1,8 +1,8 @@
-import { getBeatIntervalMs } from '../beatGrid';
-import type { SlicedTask } from '../primitives/runInTimeSlices';
+import { getBeatIntervalMs } from '../../beatGrid';
+import type { SlicedTask } from '../../primitives/runInTimeSlices';
+import { FRAME_INTERVAL_MS } from '../features/SpectrumAnalyzer';
+import { interpolateValue } from '../signal/interpolateValue';
 import { autocorrelateFlux } from './autocorrelateFlux';
-import { interpolateValue } from './interpolateValue';
-import { FRAME_INTERVAL_MS } from './SpectrumAnalyzer';
 
 interface TempoCandidate {
   bpm: number;

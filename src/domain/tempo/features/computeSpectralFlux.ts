@@ -1,4 +1,4 @@
-import type { SlicedTask } from '../primitives/runInTimeSlices';
+import type { SlicedTask } from '../../primitives/runInTimeSlices';
 import { BAND_COUNT } from './SpectrumAnalyzer';
 
 /** Limits the gain of a nearly empty band, as a fraction of the mean level of all bands. */

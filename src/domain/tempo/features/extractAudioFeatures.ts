@@ -1,5 +1,5 @@
-import type { PcmAudio } from '../audio/pcmAudio';
-import type { SlicedTask } from '../primitives/runInTimeSlices';
+import type { PcmAudio } from '../../audio/pcmAudio';
+import type { SlicedTask } from '../../primitives/runInTimeSlices';
 import { computeSpectralFlux } from './computeSpectralFlux';
 import { createWaveform } from './createWaveform';
 import { BLOCK_SAMPLE_COUNT, detectOnsets } from './detectOnsets';

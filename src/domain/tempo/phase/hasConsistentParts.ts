@@ -1,9 +1,9 @@
-import { getGridOffsetVideoMs, type BeatGrid } from '../beatGrid';
-import type { SlicedTask } from '../primitives/runInTimeSlices';
-import { estimateCoarseTempo, isOctaveEquivalent } from './estimateCoarseTempo';
+import { getGridOffsetVideoMs, type BeatGrid } from '../../beatGrid';
+import type { SlicedTask } from '../../primitives/runInTimeSlices';
+import { estimateCoarseTempo, isOctaveEquivalent } from '../bpm/estimateCoarseTempo';
+import { getFeatureDurationMs } from '../features/rhythmFeatures';
+import type { Song } from '../isolateSong';
 import { findBeatPhase } from './findBeatPhase';
-import type { Song } from './isolateSong';
-import { getFeatureDurationMs } from './rhythmFeatures';
 
 /** A part at another tempo that is longer than this fraction of the song can be a second song. */
 const MAX_MENU_DURATION_RATIO = 0.7;

@@ -1,4 +1,4 @@
-import type { SlicedTask } from '../primitives/runInTimeSlices';
+import type { SlicedTask } from '../../primitives/runInTimeSlices';
 
 /** About 0.2 s on each side: short enough that loudness changes do not correlate. */
 const LOCAL_MEAN_RADIUS = 8;

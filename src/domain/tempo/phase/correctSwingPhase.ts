@@ -1,8 +1,8 @@
-import { getBeatIntervalMs, getBeatTimeMs, type BeatGrid } from '../beatGrid';
-import type { SlicedTask } from '../primitives/runInTimeSlices';
-import { foldOnsets } from './foldOnsets';
+import { getBeatIntervalMs, getBeatTimeMs, type BeatGrid } from '../../beatGrid';
+import type { SlicedTask } from '../../primitives/runInTimeSlices';
+import { foldOnsets } from '../features/foldOnsets';
+import type { RhythmFeatures } from '../features/rhythmFeatures';
 import { measureAccent } from './measureAccent';
-import type { RhythmFeatures } from './rhythmFeatures';
 
 const BIN_WIDTH_MS = 1;
 const MIN_SHORT_NOTE_BEATS = 0.29;
