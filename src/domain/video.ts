@@ -44,3 +44,8 @@ export const DEFAULT_PRACTICE_SETTINGS: PracticeSettings = {
   preRollS: 0,
   speedTrainer: DEFAULT_SPEED_TRAINER_SETTINGS,
 };
+
+/** Converts a fraction of the video's width between its mirrored and unmirrored position. */
+export function applyMirror(x: number, isMirrored: boolean): number {
+  return isMirrored ? 1 - x : x;
+}
