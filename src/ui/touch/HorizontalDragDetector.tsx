@@ -6,12 +6,11 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 
-interface HorizontalDragDetectorProps {
+export interface HorizontalDragDetectorProps {
   onDragStart?: () => void;
   /** The position is measured from the child's top left corner and can lie outside the child. */
   onDrag: (xPt: number, yPt: number) => void;
   onDragEnd?: (xPt: number, yPt: number) => void;
-  isDisabled?: boolean;
   children: ReactElement;
 }
 
@@ -23,7 +22,6 @@ export function HorizontalDragDetector({
   onDragStart,
   onDrag,
   onDragEnd,
-  isDisabled = false,
   children,
 }: HorizontalDragDetectorProps): ReactNode {
   function startDrag({ x, y }: { x: number; y: number }): void {
@@ -33,7 +31,6 @@ export function HorizontalDragDetector({
 
   const panGesture = usePanGesture({
     disableReanimated: true,
-    enabled: !isDisabled,
     activeOffsetX: [-ACTIVATION_DISTANCE_PT, ACTIVATION_DISTANCE_PT],
     failOffsetY: [-SCROLL_DISTANCE_PT, SCROLL_DISTANCE_PT],
     onActivate: startDrag,
@@ -42,7 +39,6 @@ export function HorizontalDragDetector({
   });
   const tapGesture = useTapGesture({
     disableReanimated: true,
-    enabled: !isDisabled,
     maxDistance: SCROLL_DISTANCE_PT,
     onActivate: startDrag,
     onDeactivate: ({ x, y }) => onDragEnd?.(x, y),

@@ -1,13 +1,13 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { ScrubDetector } from '../../../components/video/ScrubDetector';
 import { useVideoTime } from '../../../components/video/useVideoTime';
 import { getAdjustableProps } from '../../../ui/accessibility/getAdjustableProps';
 import { formatDuration } from '../../../ui/formatting/formatTime';
 import { useLayoutWidth } from '../../../ui/layout/useLayoutWidth';
 import { COLORS, RADII } from '../../../ui/tokens';
-import { HorizontalDragDetector } from '../../../ui/touch/HorizontalDragDetector';
 import { usePlayer, usePractice } from '../usePlayer';
 import { LoopMarkers, MARKER_LABEL_HEIGHT_PT } from './LoopMarkers';
 import { ScrubberTrack } from './ScrubberTrack';
@@ -19,35 +19,18 @@ export function Scrubber({ heightPt }: { heightPt: number }): ReactNode {
   const { session, playheadMs } = usePlayer();
   const { controller } = session;
   const durationMs = usePractice(({ video }) => video.durationMs);
-  const [widthPt, measureWidth] = useLayoutWidth();
+  const [widthPt, onLayout] = useLayoutWidth();
   const playheadStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (playheadMs.get() / durationMs) * widthPt }],
   }));
-
-  // A rotation during a drag unmounts the scrubber before the drag ends.
-  useEffect(() => () => controller.setScrubbing(false), [controller]);
 
   function seekToPosition(xPt: number): void {
     controller.seek((xPt / widthPt) * durationMs);
   }
 
-  function endDrag(xPt: number): void {
-    // A player in scrubbing mode can drop seeks, so the final one follows the end of that mode.
-    controller.setScrubbing(false);
-    seekToPosition(xPt);
-  }
-
   return (
-    <HorizontalDragDetector
-      onDragStart={() => controller.setScrubbing(true)}
-      onDrag={seekToPosition}
-      onDragEnd={endDrag}
-    >
-      <View
-        collapsable={false}
-        onLayout={measureWidth}
-        style={[styles.scrubber, { height: heightPt }]}
-      >
+    <ScrubDetector controller={controller} onDrag={seekToPosition} onDragEnd={seekToPosition}>
+      <View collapsable={false} onLayout={onLayout} style={[styles.scrubber, { height: heightPt }]}>
         {widthPt > 0 && (
           <>
             <ScrubberTrack widthPt={widthPt} heightPt={heightPt - MARKER_LABEL_HEIGHT_PT} />
@@ -57,7 +40,7 @@ export function Scrubber({ heightPt }: { heightPt: number }): ReactNode {
         <Animated.View style={[styles.playhead, playheadStyle]} />
         <AccessiblePosition durationMs={durationMs} />
       </View>
-    </HorizontalDragDetector>
+    </ScrubDetector>
   );
 }
 
