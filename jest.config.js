@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** Packages that ship untranspiled JSX, Flow or ES modules. */
 const TRANSFORMED_PACKAGE_PREFIXES = [
   'react-native',
@@ -43,6 +45,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // With a cold cache, the first screen test transforms every route.
   testTimeout: 180_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     { displayName: 'node', testMatch: ['<rootDir>/test/**/*.test.ts'], sandboxInjectedGlobals },
     createPlatformProject('ios'),

@@ -9,11 +9,12 @@ interface QueryStatusViewProps {
   subject: string;
 }
 
-/** Stands in for content whose queries are loading, or offers to repeat them after a failure. */
+/** Replaces content whose queries are loading, or offers to repeat them after a failure. */
 export function QueryStatusView({ queries, subject }: QueryStatusViewProps): ReactNode {
   const failedQueries = queries.filter((query) => query.isError);
-  if (failedQueries.length === 0)
+  if (failedQueries.length === 0) {
     return <StatusView status="loading" label={`Loading ${subject}`} />;
+  }
   return (
     <StatusView
       status="error"

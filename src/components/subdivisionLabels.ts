@@ -1,4 +1,4 @@
-import type { Subdivision } from '../domain/beatGrid';
+import { SUBDIVISIONS, type Subdivision } from '../domain/beatGrid';
 
 export const SUBDIVISION_LABELS: Record<Subdivision, string> = {
   1: 'Beat',
@@ -8,3 +8,11 @@ export const SUBDIVISION_LABELS: Record<Subdivision, string> = {
   6: '24ths',
   8: '32nds',
 };
+
+export const SUBDIVISION_SETTING_LABEL = 'Measure taps against';
+
+/** Null selects the automatic subdivision. */
+export const SUBDIVISION_OPTIONS = [
+  { value: null, label: 'Auto' },
+  ...SUBDIVISIONS.map((value) => ({ value, label: SUBDIVISION_LABELS[value] })),
+];

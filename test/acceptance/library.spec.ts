@@ -36,7 +36,7 @@ test('12. Deleting a video', async ({ page, app, player, observer }) => {
 
   await app.swipeRow(app.getButton(/^Practice run, 1:00, 2 takes/));
   await app.pressButton('Delete');
-  await app.getControl('dialog', 'Delete “Practice run”?').getByLabel('Delete').tap();
+  await app.confirmDeletion();
 
   await expect(app.getText('1. Record')).toBeVisible();
   await expect(app.getButton(/^Practice run/)).toHaveCount(0);

@@ -36,9 +36,9 @@ test('10. Deleting a custom sound', async ({ app, pad, observer }) => {
   const soundFile = expect.stringMatching(/^sounds\//);
   expect(await observer.listStoredFiles()).toContainEqual(soundFile);
 
-  await app.pressButton('Rename or delete Chime');
+  await app.pressButton('Options for Chime');
   await app.pressButton('Delete');
-  await app.pressButton('Delete sound');
+  await app.confirmDeletion();
 
   await expect.poll(() => observer.listStoredFiles()).not.toContainEqual(soundFile);
   await app.closeModal();

@@ -72,7 +72,7 @@ test('judges mirrored play against the notes of a deleted take', async ({ app, p
   await app.pressButton('Use as reference');
   await app.pressButton('Take options');
   await app.pressButton('Delete');
-  await app.closeModal('Delete take');
+  await app.confirmDeletion();
   await expect(app.getButton('Takes')).toBeVisible();
 
   await app.getControl('switch', 'Mirror').tap();

@@ -1,6 +1,7 @@
 import { SeededRandom } from '../../../scripts/SeededRandom';
 import { AudioAnalyzer } from '../../../src/audio/AudioAnalyzer';
 import { UNSET_TEMPO_SETTINGS } from '../../../src/domain/practice/tempoSettings';
+import { MS_PER_DAY } from '../../../src/domain/primitives/timeUnits';
 import { createReference } from '../../../src/domain/reference/createReference';
 import type { Video } from '../../../src/domain/video';
 import type { Services } from '../../../src/services/Services';
@@ -10,8 +11,6 @@ import { openStorage } from '../../../src/storage/openStorage';
 import type { Storage } from '../../../src/storage/Storage';
 import type { ExampleVideo } from './exampleVideos';
 import { simulateTake } from './simulateTake';
-
-const MS_PER_DAY = 86_400_000;
 
 async function importSampleSong(
   services: Services,
@@ -75,7 +74,7 @@ export async function seedLibrary(
 
   const random = new SeededRandom(1);
   const videos = await Promise.all(
-    examples.map((each) => importSampleSong(services, storage, each)),
+    examples.map((example) => importSampleSong(services, storage, example)),
   );
   await analyzeVideos(services, storage, videos);
 

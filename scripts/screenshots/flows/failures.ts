@@ -49,7 +49,7 @@ defineFlow({
     },
     'reference-file-missing': async ({ app }) => {
       await app.pressButton('Against reference');
-      return app.getText(/^The video won’t open/);
+      return app.getText(/You can still edit its notes/);
     },
   },
 });

@@ -28,7 +28,7 @@ defineFlow({
     'review-subdivision-menu': async ({ app }) => {
       await app.closeModal();
       await app.pressButton('Against 16ths');
-      return app.getControl('dialog', 'Measure against');
+      return app.getControl('dialog', 'Measure taps against');
     },
     'review-reference-source': async ({ app }) => {
       await app.closeModal();

@@ -30,7 +30,7 @@ defineFlow({
       await app.pressButton('Cancel');
       await app.swipeRow(app.getControl('radio', /^Opening holds/));
       await app.pressButton('Delete');
-      return app.getControl('dialog', 'Delete this section?');
+      return app.getControl('dialog', 'Delete “Opening holds”?');
     },
     'sections-speed-trainer': async ({ app }) => {
       await app.pressButton('Cancel');

@@ -30,7 +30,7 @@ defineFlow({
       return app.getControl('radio', /^Chime/);
     },
     'sounds-custom-menu': async ({ app }) => {
-      await app.pressButton('Rename or delete Chime');
+      await app.pressButton('Options for Chime');
       return app.getControl('dialog', 'Chime');
     },
     'sounds-rename': async ({ app }) => {
@@ -39,13 +39,13 @@ defineFlow({
     },
     'sounds-delete': async ({ app }) => {
       await app.pressButton('Cancel');
-      await app.pressButton('Rename or delete Chime');
+      await app.pressButton('Options for Chime');
       await app.pressButton('Delete');
       return app.getControl('dialog', 'Delete “Chime”?');
     },
     'sounds-long-name': async ({ app }) => {
       await app.pressButton('Cancel');
-      await app.pressButton('Rename or delete Chime');
+      await app.pressButton('Options for Chime');
       await app.pressButton('Rename');
       await app.submitText(
         'Critical hit 判定音 from the anniversary update, trimmed and normalized',

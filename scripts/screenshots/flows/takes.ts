@@ -20,7 +20,7 @@ defineFlow({
       await app.closeModal('Cancel');
       await app.swipeRow(app.getButton(/^Take 7/));
       await app.pressButton('Delete');
-      return app.getControl('dialog', 'Delete this take?');
+      return app.getControl('dialog', 'Delete “Take 7”?');
     },
     'takes-empty-section': async ({ app }) => {
       await app.closeModal('Cancel');

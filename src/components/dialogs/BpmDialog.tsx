@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 
 import { MAX_BPM, MIN_BPM, parseBpm } from '../../domain/bpm';
 import { useFormatter } from '../../ui/formatting/useFormatter';
+import type { ClosableModalProps } from '../../ui/modals/ModalLayer';
 import { TextInputDialog, type ParseResult } from '../../ui/modals/TextInputDialog';
 
-interface BpmDialogProps {
-  isVisible: boolean;
-  onClose: () => void;
+interface BpmDialogProps extends ClosableModalProps {
   title: string;
   message?: string;
   /** Null starts with an empty field. */

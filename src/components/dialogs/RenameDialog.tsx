@@ -10,7 +10,7 @@ import {
 
 interface RenameDialogProps extends Pick<
   TextInputDialogProps<string>,
-  'isVisible' | 'onClose' | 'title' | 'message' | 'onSubmit'
+  'isVisible' | 'onClose' | 'title' | 'onSubmit'
 > {
   initialName: string;
 }

@@ -39,11 +39,6 @@ export class NoteEffectPool {
     }
   };
 
-  readonly clear = (): void => {
-    this.refsByGestureId.clear();
-    for (const effectRef of Object.values(this.effectRefs).flat()) effectRef.current?.hide();
-  };
-
   private acquireEffect(type: NoteType): EffectRef {
     const refs = this.effectRefs[type];
     const nextIndex = this.nextIndexes[type];

@@ -10,7 +10,6 @@ import { NoteEffectPool } from './NoteEffectPool';
 
 export interface NoteEffectsHandle {
   showGesture(event: GestureEvent): void;
-  clear(): void;
 }
 
 /** Covers its parent and draws live or replayed gestures in the user's note styles. */

@@ -34,8 +34,12 @@ interface NoteEffectAnimation {
 }
 
 /** Under reduced motion the default would skip to the end, where an effect is invisible. */
-function animateToEnd(duration: number): number {
-  return withTiming(1, { duration, easing: Easing.linear, reduceMotion: ReduceMotion.Never });
+function animateToEnd(durationMs: number): number {
+  return withTiming(1, {
+    duration: durationMs,
+    easing: Easing.linear,
+    reduceMotion: ReduceMotion.Never,
+  });
 }
 
 /** Returns the shared values of one effect, and lets `ref` drive them without a render. */

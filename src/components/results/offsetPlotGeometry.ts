@@ -38,13 +38,11 @@ export function buildDotPaths(
   scale: PlotScale,
 ): Map<string, string> {
   const areaPerDot = (scale.widthPt * scale.heightPt * MAX_DOT_COVERAGE) / offsets.length;
-  const radius = roundPt(
+  const radiusPt = roundPt(
     clamp(Math.sqrt(areaPerDot / Math.PI), MIN_DOT_RADIUS_PT, MAX_DOT_RADIUS_PT),
   );
-  const tip = roundPt(radius * DIAMOND_RADIUS_RATIO);
-  // Both shapes wind clockwise, so that overlapping dots leave no hole.
-  const circle = `m-${radius} 0a${radius} ${radius} 0 1 1 ${2 * radius} 0a${radius} ${radius} 0 1 1 -${2 * radius} 0z`;
-  const diamond = `m-${tip} 0l${tip} -${tip} ${tip} ${tip} -${tip} ${tip}z`;
+  const circle = buildCircleCommands(radiusPt);
+  const diamond = buildDiamondCommands(roundPt(radiusPt * DIAMOND_RADIUS_RATIO));
 
   const commandsByColor = new Map<string, string[]>();
   for (const { type, videoTimeMs, offsetVideoMs } of offsets) {
@@ -66,11 +64,25 @@ export function buildMissPath({ judgements }: TakeAnalysis, scale: PlotScale): s
       verdicts.filter(({ isHit }) => !isHit).map(({ note }) => note.videoTimeMs),
     ),
   );
-  const size = CROSS_SIZE_PT;
-  const cross = `m-${size / 2} -${size / 2}l${size} ${size}m0 -${size}l-${size} ${size}`;
+  const cross = buildCrossCommands(CROSS_SIZE_PT);
   return [...missTimesMs]
     .map((timeMs) => buildMoveCommand(scale, timeMs, scale.limitMs) + cross)
     .join('');
+}
+
+// Each shape is centered on the current point. Both dots wind clockwise, so overlaps leave no hole.
+
+function buildCircleCommands(radiusPt: number): string {
+  const arc = `a${radiusPt} ${radiusPt} 0 1 1`;
+  return `m-${radiusPt} 0${arc} ${2 * radiusPt} 0${arc} -${2 * radiusPt} 0z`;
+}
+
+function buildDiamondCommands(radiusPt: number): string {
+  return `m-${radiusPt} 0l${radiusPt} -${radiusPt} ${radiusPt} ${radiusPt} -${radiusPt} ${radiusPt}z`;
+}
+
+function buildCrossCommands(sizePt: number): string {
+  return `m-${sizePt / 2} -${sizePt / 2}l${sizePt} ${sizePt}m0 -${sizePt}l-${sizePt} ${sizePt}`;
 }
 
 function buildMoveCommand(scale: PlotScale, videoTimeMs: number, offsetVideoMs: number): string {

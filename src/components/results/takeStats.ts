@@ -15,6 +15,10 @@ export interface TakeStat {
   color?: string;
 }
 
+export function getTapCountStat(tapCount: number, { formatNumber }: Formatter): TakeStat {
+  return { value: formatNumber(tapCount), label: tapCount === 1 ? 'Tap' : 'Taps' };
+}
+
 /** Returns the mean, mean absolute offset and standard deviation, in video time. */
 export function listOffsetStats(
   statistics: OffsetStatistics | null,

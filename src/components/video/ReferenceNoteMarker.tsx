@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import type { ReferenceNote } from '../../domain/reference/referenceChart';
+import { applyMirror } from '../../domain/video';
 import { COLORS } from '../../ui/tokens';
 import { useTheme } from '../../ui/useTheme';
 
@@ -11,18 +12,18 @@ const RING = { cx: SIZE_PT / 2, cy: SIZE_PT / 2, r: 17.5 };
 
 interface ReferenceNoteMarkerProps {
   note: ReferenceNote;
-  mirrored: boolean;
+  isMirrored: boolean;
   isSelected?: boolean;
 }
 
 /** A ring at a reference note's position. Its parent is the VideoViewport. */
 export function ReferenceNoteMarker({
   note,
-  mirrored,
+  isMirrored,
   isSelected = false,
 }: ReferenceNoteMarkerProps): ReactNode {
   const { accent, tint } = useTheme();
-  const x = mirrored ? 1 - note.x : note.x;
+  const x = applyMirror(note.x, isMirrored);
   return (
     <View
       aria-hidden

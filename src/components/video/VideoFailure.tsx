@@ -6,7 +6,7 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { COLORS, MAX_COMPACT_FONT_SCALE, SPACING } from '../../ui/tokens';
 
-/** Takes the place of a video that failed to load, on a screen that works without it. */
+/** Replaces a video that failed to load, on a screen that works without it. */
 export function VideoFailure({ message }: { message: string }): ReactNode {
   return (
     <View style={styles.failure}>
@@ -16,7 +16,7 @@ export function VideoFailure({ message }: { message: string }): ReactNode {
         align="center"
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
-        {message}
+        {`The video file is missing or can’t be played. ${message}`}
       </Text>
     </View>
   );

@@ -1,11 +1,13 @@
 import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutRectangle, type ViewStyle } from 'react-native';
 
+import { COLORS } from '../../ui/tokens';
+
 interface VideoViewportProps {
   VideoSurface: ComponentType;
   /** Width divided by height of the video as displayed. */
   aspectRatio: number;
-  mirrored: boolean;
+  isMirrored: boolean;
   /** Laid out in the displayed video rectangle, and never mirrored. */
   children?: ReactNode;
 }
@@ -20,7 +22,7 @@ function getFittedSize(bounds: LayoutRectangle | null, aspectRatio: number): Vie
 export function VideoViewport({
   VideoSurface,
   aspectRatio,
-  mirrored,
+  isMirrored,
   children,
 }: VideoViewportProps): ReactElement {
   const [bounds, setBounds] = useState<LayoutRectangle | null>(null);
@@ -28,7 +30,7 @@ export function VideoViewport({
   return (
     <View style={styles.viewport} onLayout={(event) => setBounds(event.nativeEvent.layout)}>
       <View style={getFittedSize(bounds, aspectRatio)}>
-        <View testID="video-surface" style={[styles.surface, mirrored && styles.mirrored]}>
+        <View testID="video-surface" style={[styles.surface, isMirrored && styles.mirrored]}>
           <VideoSurface />
         </View>
         {children}
@@ -43,7 +45,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    backgroundColor: 'black',
+    backgroundColor: COLORS.letterbox,
   },
   // Android's video view would consume touches and turn further fingers into cancels.
   surface: { position: 'absolute', inset: 0, pointerEvents: 'none' },

@@ -11,10 +11,10 @@ import { ProfileEditor } from './ProfileEditor';
 
 type Stage =
   | { name: 'intro' | 'measuring' }
-  | { name: 'editing'; route: AudioRoute; profile: LatencyProfile; isMeasured: boolean };
+  | { name: 'editing'; audioRoute: AudioRoute; profile: LatencyProfile; isMeasured: boolean };
 
 export function CalibrationScreen(): ReactNode {
-  const route = usePreferences(({ settings }) => settings.audioRoute);
+  const audioRoute = usePreferences(({ settings }) => settings.audioRoute);
   const [stage, setStage] = useState<Stage>({ name: 'intro' });
   const isLandscape = useIsLandscape();
 
@@ -23,20 +23,24 @@ export function CalibrationScreen(): ReactNode {
       {stage.name === 'intro' && (
         <CalibrationIntro
           onStart={() => setStage({ name: 'measuring' })}
-          onAdjust={(profile) => setStage({ name: 'editing', route, profile, isMeasured: false })}
+          onAdjust={(profile) =>
+            setStage({ name: 'editing', audioRoute, profile, isMeasured: false })
+          }
         />
       )}
       {stage.name === 'measuring' && (
-        // The key restarts from step 1 on a route change: both steps must measure the same route.
+        // The key restarts from step 1 for another audioRoute, which both steps must share.
         <CalibrationSteps
-          key={route}
-          route={route}
-          onComplete={(profile) => setStage({ name: 'editing', route, profile, isMeasured: true })}
+          key={audioRoute}
+          audioRoute={audioRoute}
+          onComplete={(profile) =>
+            setStage({ name: 'editing', audioRoute, profile, isMeasured: true })
+          }
         />
       )}
       {stage.name === 'editing' && (
         <ProfileEditor
-          route={stage.route}
+          audioRoute={stage.audioRoute}
           initialProfile={stage.profile}
           isMeasured={stage.isMeasured}
         />

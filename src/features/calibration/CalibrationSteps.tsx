@@ -4,11 +4,11 @@ import type { AudioRoute, LatencyProfile } from '../../domain/latency/latencyPro
 import { TapStep } from './TapStep';
 
 interface CalibrationStepsProps {
-  route: AudioRoute;
+  audioRoute: AudioRoute;
   onComplete: (profile: LatencyProfile) => void;
 }
 
-export function CalibrationSteps({ route, onComplete }: CalibrationStepsProps): ReactNode {
+export function CalibrationSteps({ audioRoute, onComplete }: CalibrationStepsProps): ReactNode {
   const [inputLatencyMs, setInputLatencyMs] = useState<number | null>(null);
 
   function completeStep(latencyMs: number): void {
@@ -16,5 +16,7 @@ export function CalibrationSteps({ route, onComplete }: CalibrationStepsProps): 
     else onComplete({ inputLatencyMs, outputLatencyMs: latencyMs });
   }
 
-  return <TapStep route={route} inputLatencyMs={inputLatencyMs} onComplete={completeStep} />;
+  return (
+    <TapStep audioRoute={audioRoute} inputLatencyMs={inputLatencyMs} onComplete={completeStep} />
+  );
 }

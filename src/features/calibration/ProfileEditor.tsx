@@ -10,22 +10,23 @@ import { useShowNotice } from '../../state/useNotice';
 import { usePreferenceActions, usePreferences } from '../../state/usePreferences';
 import { useRuntime } from '../../state/useRuntime';
 import { useFormatter } from '../../ui/formatting/useFormatter';
+import { Card } from '../../ui/layout/Card';
+import { ToggleRow } from '../../ui/lists/ToggleRow';
 import { SPACING } from '../../ui/tokens';
 import { useGoBack } from '../../ui/useGoBack';
 import { DiscardGuard } from './DiscardGuard';
 import { FormLayout } from './FormLayout';
 import { Instructions } from './Instructions';
 import { LatencyField } from './LatencyField';
-import { ToggleCard } from './ToggleCard';
 
 interface ProfileEditorProps {
-  route: AudioRoute;
+  audioRoute: AudioRoute;
   initialProfile: LatencyProfile;
   isMeasured: boolean;
 }
 
 export function ProfileEditor({
-  route,
+  audioRoute,
   initialProfile,
   isMeasured,
 }: ProfileEditorProps): ReactNode {
@@ -34,18 +35,18 @@ export function ProfileEditor({
   const { formatCount } = useFormatter();
   const showNotice = useShowNotice();
   const goBack = useEffectEvent(useGoBack());
-  const { data: uncalibratedTakeCount = 0 } = useUncalibratedTakeCountQuery(route);
+  const { data: uncalibratedTakeCount = 0 } = useUncalibratedTakeCountQuery(audioRoute);
   const isMuteEnabled = usePreferences(({ settings }) => settings.shouldMuteDelayedPadSounds);
   const [profile, setProfile] = useState(initialProfile);
   const [shouldCorrectTakes, setShouldCorrectTakes] = useState(isMeasured);
   const [shouldMute, setShouldMute] = useState(isMuteEnabled);
-  const routeLabel = AUDIO_ROUTE_LABELS[route];
+  const routeLabel = AUDIO_ROUTE_LABELS[audioRoute];
 
   const saveMutation = useMutation({
     mutationFn: async () => {
-      await setLatencyProfile(route, profile);
+      await setLatencyProfile(audioRoute, profile);
       if (shouldCorrectTakes && uncalibratedTakeCount > 0) {
-        await storage.takes.applyLatencyProfile(route, profile);
+        await storage.takes.applyLatencyProfile(audioRoute, profile);
       }
       updateSettings({ shouldMuteDelayedPadSounds: shouldMute });
     },
@@ -96,20 +97,24 @@ export function ProfileEditor({
             onChange={(outputLatencyMs) => setProfile({ ...profile, outputLatencyMs })}
           />
           {uncalibratedTakeCount > 0 && (
-            <ToggleCard
-              title={`Correct ${formatCount(uncalibratedTakeCount, 'earlier take')}`}
-              description={`Takes the tap delay off what you recorded on ${routeLabel} before calibrating.`}
-              isOn={shouldCorrectTakes}
-              onChange={setShouldCorrectTakes}
-            />
+            <Card isList>
+              <ToggleRow
+                title={`Correct ${formatCount(uncalibratedTakeCount, 'earlier take')}`}
+                subtitle={`Takes the tap delay off what you recorded on ${routeLabel} before calibrating.`}
+                isOn={shouldCorrectTakes}
+                onChange={setShouldCorrectTakes}
+              />
+            </Card>
           )}
           {hasHighOutputLatency(profile) && (
-            <ToggleCard
-              title="Mute live tap sounds"
-              description="They can’t be played early, so with this delay you’d hear them late."
-              isOn={shouldMute}
-              onChange={setShouldMute}
-            />
+            <Card isList>
+              <ToggleRow
+                title="Mute live tap sounds"
+                subtitle="They can’t be played early, so with this delay you’d hear them late."
+                isOn={shouldMute}
+                onChange={setShouldMute}
+              />
+            </Card>
           )}
         </View>
       </FormLayout>

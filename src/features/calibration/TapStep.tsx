@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AUDIO_ROUTE_ICONS, AUDIO_ROUTE_LABELS } from '../../components/audio/audioRouteAppearance';
-import { getOutputLatencyMs } from '../../domain/calibration';
+import { getOutputLatencyMs } from '../../domain/latency/calibration';
 import type { AudioRoute } from '../../domain/latency/latencyProfile';
 import { Button } from '../../ui/buttons/Button';
 import { Badge } from '../../ui/display/Badge';
@@ -21,7 +21,7 @@ import { TapStepLayout } from './TapStepLayout';
 import { useCalibrationSession } from './useCalibrationSession';
 
 interface TapStepProps {
-  route: AudioRoute;
+  audioRoute: AudioRoute;
   /** The result of step 1, which step 2 subtracts from its taps. Null in step 1. */
   inputLatencyMs: number | null;
   onComplete: (latencyMs: number) => void;
@@ -29,7 +29,7 @@ interface TapStepProps {
 
 const RESULT_LABELS = { video: 'Tap delay', metronome: 'Sound delay' };
 
-export function TapStep({ route, inputLatencyMs, onComplete }: TapStepProps): ReactNode {
+export function TapStep({ audioRoute, inputLatencyMs, onComplete }: TapStepProps): ReactNode {
   const source = inputLatencyMs === null ? 'video' : 'metronome';
   const session = useCalibrationSession(source);
   const { status, tapCount, estimate } = useStore(session.store);
@@ -53,8 +53,8 @@ export function TapStep({ route, inputLatencyMs, onComplete }: TapStepProps): Re
           <>
             <View style={styles.progressRow}>
               <Badge
-                icon={AUDIO_ROUTE_ICONS[route]}
-                label={AUDIO_ROUTE_LABELS[route]}
+                icon={AUDIO_ROUTE_ICONS[audioRoute]}
+                label={AUDIO_ROUTE_LABELS[audioRoute]}
                 variant="raised"
                 size="medium"
               />

@@ -37,11 +37,13 @@ export function LibraryScreen(): ReactNode {
   // An earlier search would hide the new video.
   if (importState.status === 'imported' && searchText !== '') setSearchText('');
 
+  const importFromPicker = (): void => void importFlow.importFromPicker();
+  const importSampleSong = (): void => void importFlow.importSampleSong();
   const openMoreApps = (): void => router.navigate('/more-apps');
-  const guideActions = useGuideActions(importFlow.importSampleSong, openMoreApps);
+  const guideActions = useGuideActions(importSampleSong, openMoreApps);
   // With large text, three fixed buttons would leave no room for the guide, so two scroll with it.
   const footerActions = [
-    { label: 'Import', icon: Plus, onPress: importFlow.importFromPicker },
+    { label: 'Import', icon: Plus, onPress: importFromPicker },
     ...(isEmpty && !hasLargeText ? guideActions : []),
   ];
 
@@ -88,7 +90,7 @@ export function LibraryScreen(): ReactNode {
       />
       <ImportFailureSheet
         failure={importState.status === 'failed' ? importState.failure : null}
-        onChooseVideo={importFlow.importFromPicker}
+        onChooseVideo={importFromPicker}
         onClose={importFlow.resetState}
       />
     </>

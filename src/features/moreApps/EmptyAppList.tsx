@@ -18,7 +18,7 @@ export function EmptyAppList(): ReactNode {
         icon={WifiOff}
         title="Not available offline"
         message="Links to other apps need a connection. Everything else works without one."
-        actions={[{ label: 'Try again', onPress: onlineQuery.refetch }]}
+        actions={[{ label: 'Try again', onPress: () => void onlineQuery.refetch() }]}
       />
     );
   }

@@ -29,7 +29,7 @@ export function PlayerScreen(): ReactNode {
           status="empty"
           icon={VideoOff}
           title="Video not found"
-          message="It is no longer in your Library."
+          message="It’s no longer in your library."
           actions={[{ label: 'Back to Library', onPress: goBack }]}
         />
       )}

@@ -16,7 +16,7 @@ const MISSING_FILE_TEXTS = {
 };
 const UNREADABLE_FILE_TEXTS = {
   title: 'This video won’t play',
-  message: 'Your takes are safe. Open it again, or import the recording again if it is damaged.',
+  message: 'Your takes are safe. Open it again, or import the recording again if it’s damaged.',
 };
 
 export function UnplayableVideo(): ReactNode {

@@ -31,7 +31,7 @@ export function VideoArea({ isFullScreen, onGesture }: VideoAreaProps): ReactNod
   return (
     <View style={[styles.area, { flexBasis: height * MIN_HEIGHT_FRACTION }]}>
       <View style={[styles.video, !isFullScreen && { maxHeight: width / aspectRatio }]}>
-        <VideoViewport VideoSurface={VideoSurface} aspectRatio={aspectRatio} mirrored={mirrored}>
+        <VideoViewport VideoSurface={VideoSurface} aspectRatio={aspectRatio} isMirrored={mirrored}>
           <TapPad onGesture={onGesture} />
           <OffsetLabels subscribeToOffsets={session.subscribeToLiveOffsets} />
           <TrainerResultLabel />

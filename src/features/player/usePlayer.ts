@@ -1,21 +1,18 @@
-import { createContext, type ComponentType } from 'react';
+import { createContext } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import type { PracticeSession } from '../../playback/PracticeSession';
 import type { RecordingState } from '../../playback/recording/RecordingState';
 import type { PracticeActions, PracticeData, PracticeStore } from '../../state/practiceStore';
 import { useRequiredContext } from '../../state/useRequiredContext';
+import type { PlayerSession } from './openPlayerSession';
 import { isRecordingActive } from './recording/isRecordingActive';
 
 export type PlayerSheetName = 'metronome' | 'sections' | 'volume' | 'menu';
 
 /** Constant for the life of the screen: components subscribe to the stores that they need. */
-export interface PlayerContextValue {
-  session: PracticeSession;
+interface PlayerContextValue extends Omit<PlayerSession, 'dispose'> {
   practiceStore: PracticeStore;
-  VideoSurface: ComponentType;
-  toggleRecording: () => void;
   playheadMs: SharedValue<number>;
   openSheet: (sheetName: PlayerSheetName) => void;
 }
@@ -38,7 +35,7 @@ export function useIsPlaying(): boolean {
   return useStore(usePlayer().session.controller.store, (state) => state.isPlaying);
 }
 
-export function useIsRecording(): boolean {
+export function useIsRecordingActive(): boolean {
   return useStore(usePlayer().session.recording.store, isRecordingActive);
 }
 

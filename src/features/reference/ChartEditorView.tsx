@@ -32,7 +32,7 @@ export function ChartEditorView({ video, editor, onOpenTakes }: ChartEditorViewP
     <Card>
       <NoteTimeline
         editor={editor}
-        mirrored={video.mirrored}
+        isMirrored={video.mirrored}
         heightPt={height * TIMELINE_HEIGHT_FRACTION}
       />
     </Card>
@@ -50,7 +50,7 @@ export function ChartEditorView({ video, editor, onOpenTakes }: ChartEditorViewP
         style={isLandscape && styles.sideColumn}
         contentContainerStyle={[styles.controls, !isLandscape && styles.portraitControls]}
       >
-        <NoteStepper editor={editor} mirrored={video.mirrored} />
+        <NoteStepper editor={editor} isMirrored={video.mirrored} />
         {!isLandscape && timeline}
         <ChartActions editor={editor} onOpenTakes={onOpenTakes} />
       </ScrollView>

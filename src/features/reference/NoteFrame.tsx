@@ -31,7 +31,7 @@ export function NoteFrame({ video, editor: { chart, noteIndex } }: NoteFrameProp
 
   if (playback.status === 'loading') return <StatusView status="loading" label="Loading video" />;
   if (playback.status === 'failed') {
-    return <VideoFailure message="The video won’t open. You can still edit its notes." />;
+    return <VideoFailure message="You can still edit its notes." />;
   }
 
   const chordNotes = listNotesInRange(chart, {
@@ -42,13 +42,13 @@ export function NoteFrame({ video, editor: { chart, noteIndex } }: NoteFrameProp
     <VideoViewport
       VideoSurface={playback.VideoSurface}
       aspectRatio={video.widthPx / video.heightPx}
-      mirrored={video.mirrored}
+      isMirrored={video.mirrored}
     >
       {chordNotes.map((note, index) => (
         <ReferenceNoteMarker
           key={index}
           note={note}
-          mirrored={video.mirrored}
+          isMirrored={video.mirrored}
           isSelected={note === selectedNote}
         />
       ))}

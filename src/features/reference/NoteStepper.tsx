@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { NOTE_TYPE_LABELS } from '../../components/noteTypeLabels';
 import { getSide } from '../../domain/analysis/offsetStatistics';
+import { applyMirror } from '../../domain/video';
 import { useLiveRegion } from '../../ui/accessibility/useLiveRegion';
 import { StepButton } from '../../ui/buttons/StepButton';
 import { useFormatter } from '../../ui/formatting/useFormatter';
@@ -17,18 +18,18 @@ import type { ChartEditor } from './useChartEditor';
 
 interface NoteStepperProps {
   editor: ChartEditor;
-  mirrored: boolean;
+  isMirrored: boolean;
 }
 
 export function NoteStepper({
   editor: { chart, noteIndex, selectNote },
-  mirrored,
+  isMirrored,
 }: NoteStepperProps): ReactNode {
   const { formatNumber, formatVideoTime } = useFormatter();
   const hasLargeText = useHasLargeText();
   const noteCount = chart.notes.length;
   const { type, videoTimeMs, x } = chart.notes[noteIndex];
-  const side = getSide(mirrored ? 1 - x : x);
+  const side = getSide(applyMirror(x, isMirrored));
   const title = `Note ${formatNumber(noteIndex + 1)} of ${formatNumber(noteCount)}`;
   const description = `${NOTE_TYPE_LABELS[type]} on the ${side} at ${formatVideoTime(videoTimeMs)}`;
   const liveRegionProps = useLiveRegion(`${title}, ${description}`);

@@ -6,11 +6,12 @@ import { NOTE_TYPES } from '../../domain/pad/noteStyle';
 import { listNotesInRange } from '../../domain/reference/chartLookups';
 import type { ReferenceNote } from '../../domain/reference/referenceChart';
 import { findNearestNoteIndex, getTimelinePage } from '../../domain/reference/referenceTimeline';
+import { applyMirror } from '../../domain/video';
 import { usePreferences } from '../../state/usePreferences';
+import { AxisLabel } from '../../ui/display/AxisLabel';
 import { formatDuration, formatTimeRange } from '../../ui/formatting/formatTime';
 import { useFormatter } from '../../ui/formatting/useFormatter';
 import { useLayoutWidth } from '../../ui/layout/useLayoutWidth';
-import { Text } from '../../ui/Text';
 import { COLORS, SPACING } from '../../ui/tokens';
 import { HorizontalDragDetector } from '../../ui/touch/HorizontalDragDetector';
 import { useTheme } from '../../ui/useTheme';
@@ -22,20 +23,20 @@ const INSET_PT = SELECTION_RADIUS_PT + 2;
 
 interface NoteTimelineProps {
   editor: ChartEditor;
-  mirrored: boolean;
+  isMirrored: boolean;
   heightPt: number;
 }
 
 /** Plots the notes around the selected one: time runs across, and screen position runs down. */
 export function NoteTimeline({
   editor: { chart, noteIndex, selectNote },
-  mirrored,
+  isMirrored,
   heightPt,
 }: NoteTimelineProps): ReactNode {
   const { accent } = useTheme();
   const { formatCount } = useFormatter();
   const noteStyles = usePreferences((preferences) => preferences.noteStyles);
-  const [widthPt, measureWidth] = useLayoutWidth();
+  const [widthPt, onLayout] = useLayoutWidth();
 
   const selectedNote = chart.notes[noteIndex];
   const page = getTimelinePage(chart, selectedNote.videoTimeMs);
@@ -44,7 +45,7 @@ export function NoteTimeline({
   const getXPt = (note: ReferenceNote): number =>
     INSET_PT + (note.videoTimeMs - page.startMs) * scalePtPerMs;
   const getYPt = ({ x }: ReferenceNote): number =>
-    INSET_PT + (mirrored ? 1 - x : x) * (heightPt - 2 * INSET_PT);
+    INSET_PT + applyMirror(x, isMirrored) * (heightPt - 2 * INSET_PT);
 
   /** Round caps turn a short segment into a dot, and a hold's segment into a bar. */
   function buildSegment(note: ReferenceNote): string {
@@ -69,7 +70,7 @@ export function NoteTimeline({
       </View>
       <View style={styles.plotColumn}>
         <HorizontalDragDetector onDrag={selectNoteAt}>
-          <View onLayout={measureWidth} style={styles.plot}>
+          <View onLayout={onLayout} style={styles.plot}>
             <Svg width="100%" height={heightPt}>
               <Line
                 x1={getXPt(selectedNote)}
@@ -108,14 +109,6 @@ export function NoteTimeline({
         </View>
       </View>
     </View>
-  );
-}
-
-function AxisLabel({ text }: { text: string }): ReactNode {
-  return (
-    <Text variant="caption" color={COLORS.textTertiary} isCompact>
-      {text}
-    </Text>
   );
 }
 

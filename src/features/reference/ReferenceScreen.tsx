@@ -24,7 +24,7 @@ export function ReferenceScreen(): ReactNode {
         <StatusView
           status="error"
           title="Video not found"
-          message="It is no longer in your Library. Go back and choose another."
+          message="It’s no longer in your library. Go back and choose another."
         />
       ) : (
         <QueryStatusView queries={[practiceQuery, chartQuery]} subject="the notes" />

@@ -1,15 +1,15 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TakeDialogs, type TakeAction } from '../../components/dialogs/TakeDialogs';
+import type { ItemAction } from '../../components/dialogs/ItemDialogs';
+import { ItemMenu } from '../../components/dialogs/ItemMenu';
+import { TakeDialogs } from '../../components/dialogs/TakeDialogs';
+import type { Take } from '../../domain/take';
 import { Button } from '../../ui/buttons/Button';
 import { IconButton } from '../../ui/buttons/IconButton';
 import { ScreenHeader } from '../../ui/layout/ScreenHeader';
-import { MenuSheet } from '../../ui/modals/MenuSheet';
 import { SPACING } from '../../ui/tokens';
 import { useGoBack } from '../../ui/useGoBack';
 import { useReview } from './useReview';
@@ -24,7 +24,7 @@ export function ReviewHeader({ isOverVideo, accessory }: ReviewHeaderProps): Rea
   const { take } = useReview().detail;
   const goBack = useGoBack();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const [action, setAction] = useState<TakeAction | null>(null);
+  const [action, setAction] = useState<ItemAction<Take> | null>(null);
 
   const menuButton = (
     <IconButton
@@ -54,19 +54,11 @@ export function ReviewHeader({ isOverVideo, accessory }: ReviewHeaderProps): Rea
           {menuButton}
         </ScreenHeader>
       )}
-      <MenuSheet
+      <ItemMenu
         isVisible={isMenuVisible}
-        onClose={() => setIsMenuVisible(false)}
         title={take.name}
-        items={[
-          { title: 'Rename', icon: Pencil, onPress: () => setAction({ type: 'rename', take }) },
-          {
-            title: 'Delete',
-            icon: Trash,
-            isDestructive: true,
-            onPress: () => setAction({ type: 'delete', take }),
-          },
-        ]}
+        onSelect={(type) => setAction({ type, item: take })}
+        onClose={() => setIsMenuVisible(false)}
       />
       <TakeDialogs action={action} onClose={() => setAction(null)} onDeleted={goBack} />
     </>

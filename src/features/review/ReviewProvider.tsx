@@ -25,7 +25,7 @@ export function ReviewProvider({
 
   const takeAnalysis = useTakeAnalysis(detail, chart);
   const findings = useMemo(() => listFindings(takeAnalysis), [takeAnalysis]);
-  const analysis = useMemo(
+  const filteredAnalysis = useMemo(
     () => filterAnalysisByPass(takeAnalysis, selectedPassIndex),
     [takeAnalysis, selectedPassIndex],
   );
@@ -45,7 +45,7 @@ export function ReviewProvider({
         ...inputs,
         replayer,
         takeAnalysis,
-        analysis,
+        filteredAnalysis,
         findings,
         tappedPassIndexes,
         selectedPassIndex,

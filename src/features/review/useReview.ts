@@ -23,7 +23,7 @@ interface Review extends ReviewInputs {
   /** Covers every pass. */
   takeAnalysis: TakeAnalysis;
   /** Covers the selected pass, or every pass while `selectedPassIndex` is null. */
-  analysis: TakeAnalysis;
+  filteredAnalysis: TakeAnalysis;
   findings: Finding[];
   /** Omits the passes without an event, such as the one in which Stop was pressed. */
   tappedPassIndexes: number[];

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { DividedList } from '../../ui/lists/DividedList';
 import { ListRow } from '../../ui/lists/ListRow';
+import type { ClosableModalProps } from '../../ui/modals/ModalLayer';
 import { Sheet } from '../../ui/modals/Sheet';
 import { useDismissalAction } from '../../ui/modals/useDismissalAction';
 import { LicenseSheet } from './licenses/LicenseSheet';
@@ -25,12 +26,7 @@ const THIRD_PARTY_CREDITS = [
   },
 ];
 
-interface CreditsSheetProps {
-  isVisible: boolean;
-  onClose: () => void;
-}
-
-export function CreditsSheet({ isVisible, onClose }: CreditsSheetProps): ReactNode {
+export function CreditsSheet({ isVisible, onClose }: ClosableModalProps): ReactNode {
   const router = useRouter();
   const { deferAction, runDeferredAction } = useDismissalAction();
   const [selectedWorkName, setSelectedWorkName] = useState<string | null>(null);

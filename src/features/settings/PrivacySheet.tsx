@@ -6,12 +6,12 @@ import { usePreferenceActions } from '../../state/usePreferences';
 import { Divider } from '../../ui/lists/Divider';
 import { ListRow } from '../../ui/lists/ListRow';
 import { SectionLabel } from '../../ui/lists/SectionLabel';
-import type { ModalProps } from '../../ui/modals/ModalLayer';
+import type { ClosableModalProps } from '../../ui/modals/ModalLayer';
 import { Sheet } from '../../ui/modals/Sheet';
 import { Text } from '../../ui/Text';
 import { COLORS } from '../../ui/tokens';
 
-export function PrivacySheet(modalProps: ModalProps): ReactNode {
+export function PrivacySheet(modalProps: ClosableModalProps): ReactNode {
   const consent = useAdConsent();
   const { updateSettings } = usePreferenceActions();
 

@@ -35,7 +35,7 @@ function animateDurationDemo(animMs: number): number {
 /** The Player's pad, over a still sample of `noteStyle` that hides while the pad is in use. */
 export function PreviewPad({ noteStyle }: { noteStyle: NoteStyle }): ReactNode {
   const isMuted = usePreferences(shouldMutePadSounds);
-  const fingerCountRef = useRef(0);
+  const touchCountRef = useRef(0);
   const sampleOpacity = useSharedValue(1);
   const sampleStyle = useAnimatedStyle(() => ({ opacity: sampleOpacity.get() }));
 
@@ -50,11 +50,9 @@ export function PreviewPad({ noteStyle }: { noteStyle: NoteStyle }): ReactNode {
   }, [noteStyle, sampleOpacity]);
 
   function updateSampleOpacity({ phase }: GestureEvent): void {
-    if (phase === 'start') fingerCountRef.current += 1;
-    if (phase === 'end') fingerCountRef.current -= 1;
-    sampleOpacity.set(
-      fingerCountRef.current > 0 ? 0 : withDelay(MAX_NOTE_ANIM_MS, animateFadeIn()),
-    );
+    if (phase === 'start') touchCountRef.current += 1;
+    if (phase === 'end') touchCountRef.current -= 1;
+    sampleOpacity.set(touchCountRef.current > 0 ? 0 : withDelay(MAX_NOTE_ANIM_MS, animateFadeIn()));
   }
 
   return (

@@ -3,7 +3,8 @@ import ChartScatter from 'lucide-react-native/icons/chart-scatter';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { TakeDialogs, type TakeAction } from '../../components/dialogs/TakeDialogs';
+import type { ItemAction } from '../../components/dialogs/ItemDialogs';
+import { TakeDialogs } from '../../components/dialogs/TakeDialogs';
 import {
   getBestFullComboSpeedPct,
   getOffsetTrendRealMs,
@@ -29,7 +30,7 @@ interface TakeListProps {
 export function TakeList({ takes, sections, chart, onOpenPlayer }: TakeListProps): ReactNode {
   const scrollEndStyle = useScrollEndStyle();
   const [sectionId, setSectionId] = useState<string | null>(null);
-  const [action, setAction] = useState<TakeAction | null>(null);
+  const [action, setAction] = useState<ItemAction<Take> | null>(null);
   const section = sections.find(({ id }) => id === sectionId) ?? null;
   const filteredTakes = useMemo(
     () => (section === null ? takes : listSectionTakes(takes, section)),
@@ -55,7 +56,7 @@ export function TakeList({ takes, sections, chart, onOpenPlayer }: TakeListProps
               ? 'Press Record and tap along. Each take shows how early or late you were.'
               : 'Loop it in the Player, press Record and tap along.'
           }
-          actions={[{ label: 'Back to the Player', onPress: onOpenPlayer }]}
+          actions={[{ label: 'Back to Player', onPress: onOpenPlayer }]}
         />
       ) : (
         <FlashList

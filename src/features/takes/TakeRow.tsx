@@ -4,7 +4,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { TakeAction } from '../../components/dialogs/TakeDialogs';
+import type { ItemAction } from '../../components/dialogs/ItemDialogs';
 import { getLoopRange } from '../../domain/practice/loop';
 import { listSourcePassIndexes } from '../../domain/reference/chartLookups';
 import type { ReferenceChart } from '../../domain/reference/referenceChart';
@@ -25,7 +25,7 @@ import { TakeRowStrip } from './TakeRowStrip';
 interface TakeRowProps {
   take: Take;
   chart: ReferenceChart;
-  onAction: (action: TakeAction) => void;
+  onAction: (action: ItemAction<Take>) => void;
 }
 
 function getTakeBadge(take: Take, chart: ReferenceChart, formatter: Formatter): BadgeProps | null {
@@ -58,8 +58,8 @@ export function TakeRow({ take, chart, onAction }: TakeRowProps): ReactNode {
     <View style={styles.row}>
       <SwipeableRow
         itemId={take.id}
-        onRename={() => onAction({ type: 'rename', take })}
-        onDelete={() => onAction({ type: 'delete', take })}
+        onRename={() => onAction({ type: 'rename', item: take })}
+        onDelete={() => onAction({ type: 'delete', item: take })}
       >
         {(rowActionProps) => (
           <Pressable

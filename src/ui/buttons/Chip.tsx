@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Badge, type BadgeProps } from '../display/Badge';
 import { Pressable, type PressableProps } from '../touch/Pressable';
 
-interface ChipProps extends BadgeProps, Omit<PressableProps, 'children'> {
+interface ChipProps extends Omit<BadgeProps, 'size'>, Omit<PressableProps, 'children'> {
   /** When defined, the chip is one option of a group and has the radio role. */
   isSelected?: boolean;
 }
@@ -15,7 +15,6 @@ export function Chip({
   detail,
   icon,
   variant = 'raised',
-  size,
   isSelected,
   style,
   ...props
@@ -32,7 +31,6 @@ export function Chip({
         label={label}
         detail={detail}
         icon={icon}
-        size={size}
         variant={isSelected ? 'selected' : variant}
       />
     </Pressable>

@@ -13,9 +13,9 @@ export interface BadgeProps {
   detail?: string;
   icon?: LucideIcon;
   /** `selected` is tinted and outlined, so that it differs by more than its color. */
-  variant?: 'raised' | 'surface' | 'tinted' | 'selected';
-  /** 24, 32 or 44 pt high. */
-  size?: 'small' | 'medium' | 'large';
+  variant?: 'raised' | 'tinted' | 'selected';
+  /** 24 or 32 pt high. */
+  size?: 'small' | 'medium';
 }
 
 /** A static pill. `Chip` is the pressable one. */
@@ -35,7 +35,7 @@ export function Badge({
       style={[
         styles.badge,
         styles[size],
-        { backgroundColor: isTinted ? tint : COLORS[variant] },
+        { backgroundColor: isTinted ? tint : COLORS.raised },
         variant === 'selected' && [styles.outline, { outlineColor: accent }],
       ]}
     >
@@ -67,7 +67,6 @@ const styles = StyleSheet.create({
   },
   small: { minHeight: 24, paddingHorizontal: SPACING.sm, gap: SPACING.xs },
   medium: { minHeight: 32, paddingHorizontal: SPACING.md },
-  large: { minHeight: 44, paddingHorizontal: SPACING.md },
   outline: { outlineStyle: 'solid', outlineWidth: 1.5, outlineOffset: -1.5 },
   label: { flexShrink: 1 },
 });

@@ -11,7 +11,7 @@ type StatusViewProps =
   | ({ status: 'empty' } & MessageProps)
   | ({ status: 'error'; icon?: MessageProps['icon'] } & Omit<MessageProps, 'icon'>);
 
-/** Fills the place of content that is loading, empty or unavailable. */
+/** Replaces content that is loading, empty or unavailable. */
 export function StatusView(props: StatusViewProps): ReactNode {
   const { accent } = useTheme();
 

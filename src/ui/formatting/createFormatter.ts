@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '../../domain/primitives/timeUnits';
 import { formatDuration, formatSecondFraction } from './formatTime';
 import { getOffsetWord } from './getOffsetWord';
 
@@ -25,24 +26,21 @@ export interface Formatter {
   formatVideoTime: (videoTimeMs: number, fractionDigitCount?: 2 | 3) => string;
   /** `340 MB`, `1.2 GB`. */
   formatBytes: (sizeBytes: number) => string;
-  /** `Jan 4`, or `Jan 4, 2025` when it is a year or more from `nowMs`. */
-  formatDate: (unixTimeMs: number, nowMs: number) => string;
-  /** `today`, `yesterday`, `Jan 4`. */
-  formatRelativeDate: (unixTimeMs: number, nowMs: number) => string;
+  /** `today`, `yesterday`, `Jan 4`, or `Jan 4, 2025` after a year. */
+  formatRelativeDate: (unixTimeMs: number, nowUnixTimeMs: number) => string;
   /** `Today, 9:14 PM`, `Yesterday`, `Jan 4`. */
-  formatRelativeDateTime: (unixTimeMs: number, nowMs: number) => string;
+  formatRelativeDateTime: (unixTimeMs: number, nowUnixTimeMs: number) => string;
 }
 
 const MINUS_SIGN = '−';
-const MS_PER_DAY = 86_400_000;
 const DAYS_PER_YEAR = 365;
 const BYTES_PER_MB = 1e6;
 const BYTES_PER_GB = 1e9;
 
 /** Counts local midnights. Rounding absorbs the 23- and 25-hour days of daylight saving. */
-function countDaysSince(unixTimeMs: number, nowMs: number): number {
+function countDaysSince(unixTimeMs: number, nowUnixTimeMs: number): number {
   const getMidnightMs = (timeMs: number): number => new Date(timeMs).setHours(0, 0, 0, 0);
-  return Math.round((getMidnightMs(nowMs) - getMidnightMs(unixTimeMs)) / MS_PER_DAY);
+  return Math.round((getMidnightMs(nowUnixTimeMs) - getMidnightMs(unixTimeMs)) / MS_PER_DAY);
 }
 
 /** Uses only NumberFormat and DateTimeFormat: Hermes lacks RelativeTimeFormat and PluralRules. */
@@ -66,15 +64,14 @@ export function createFormatter(locale: string): Formatter {
     return `${sign}${formatNumber(Math.round(Math.abs(valueMs)))} ms`;
   }
 
-  function formatDate(unixTimeMs: number, nowMs: number): string {
-    const isRecent = Math.abs(countDaysSince(unixTimeMs, nowMs)) < DAYS_PER_YEAR;
+  function formatDate(unixTimeMs: number, nowUnixTimeMs: number): string {
+    const isRecent = Math.abs(countDaysSince(unixTimeMs, nowUnixTimeMs)) < DAYS_PER_YEAR;
     return (isRecent ? dayFormat : fullDateFormat).format(unixTimeMs);
   }
 
   return {
     formatNumber,
     formatMs,
-    formatDate,
     formatCount: (count, singular, plural = `${singular}s`) =>
       `${formatNumber(count)} ${count === 1 ? singular : plural}`,
     formatPercent: (valuePct) => percentFormat.format(valuePct / 100),
@@ -98,15 +95,15 @@ export function createFormatter(locale: string): Formatter {
       const size = sizeBytes / (isGigabytes ? BYTES_PER_GB : BYTES_PER_MB);
       return `${formatNumber(Number(size.toFixed(size < 10 ? 1 : 0)))} ${isGigabytes ? 'GB' : 'MB'}`;
     },
-    formatRelativeDate: (unixTimeMs, nowMs) => {
-      const dayCount = countDaysSince(unixTimeMs, nowMs);
+    formatRelativeDate: (unixTimeMs, nowUnixTimeMs) => {
+      const dayCount = countDaysSince(unixTimeMs, nowUnixTimeMs);
       if (dayCount === 0) return 'today';
-      return dayCount === 1 ? 'yesterday' : formatDate(unixTimeMs, nowMs);
+      return dayCount === 1 ? 'yesterday' : formatDate(unixTimeMs, nowUnixTimeMs);
     },
-    formatRelativeDateTime: (unixTimeMs, nowMs) => {
-      const dayCount = countDaysSince(unixTimeMs, nowMs);
+    formatRelativeDateTime: (unixTimeMs, nowUnixTimeMs) => {
+      const dayCount = countDaysSince(unixTimeMs, nowUnixTimeMs);
       if (dayCount === 0) return `Today, ${timeFormat.format(unixTimeMs)}`;
-      return dayCount === 1 ? 'Yesterday' : formatDate(unixTimeMs, nowMs);
+      return dayCount === 1 ? 'Yesterday' : formatDate(unixTimeMs, nowUnixTimeMs);
     },
   };
 }

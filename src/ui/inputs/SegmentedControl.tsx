@@ -20,7 +20,6 @@ interface SegmentedControlProps<Value> {
   /** `inset` is darker, for use on a sheet or card. */
   variant?: 'surface' | 'inset';
   optionRole?: 'radio' | 'tab';
-  isDisabled?: boolean;
 }
 
 export function SegmentedControl<Value>({
@@ -30,7 +29,6 @@ export function SegmentedControl<Value>({
   onChange,
   variant = 'surface',
   optionRole = 'radio',
-  isDisabled,
 }: SegmentedControlProps<Value>): ReactNode {
   const isTabList = optionRole === 'tab';
   return (
@@ -47,7 +45,6 @@ export function SegmentedControl<Value>({
             role={optionRole}
             aria-label={option.label}
             {...(isTabList ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
-            isDisabled={isDisabled}
             onPress={() => onChange(option.value)}
             style={styles.target}
           >

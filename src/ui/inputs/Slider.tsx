@@ -37,7 +37,7 @@ export function Slider({
 }: SliderProps): ReactNode {
   const services = useServices();
   const { accent } = useTheme();
-  const [widthPt, measureWidth] = useLayoutWidth();
+  const [widthPt, onLayout] = useLayoutWidth();
   const range = max - min;
   const positionPct = ((value - min) / range) * 100;
 
@@ -72,7 +72,7 @@ export function Slider({
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={value}
-        onLayout={measureWidth}
+        onLayout={onLayout}
         style={styles.target}
       >
         <View style={styles.track}>

@@ -15,7 +15,6 @@ interface ListRowProps extends Omit<PressableProps, 'children' | 'style'> {
   subtitle?: string;
   value?: string;
   icon?: LucideIcon;
-  isIconFilled?: boolean;
   isDestructive?: boolean;
   hasChevron?: boolean;
   /** When defined, the row is one option of a group and shows a check mark while selected. */
@@ -29,7 +28,6 @@ export function ListRow({
   subtitle,
   value,
   icon,
-  isIconFilled,
   isDestructive = false,
   hasChevron = false,
   isSelected,
@@ -45,7 +43,7 @@ export function ListRow({
   );
   const content = (
     <>
-      {icon && <Icon icon={icon} color={color} isFilled={isIconFilled} />}
+      {icon && <Icon icon={icon} color={color} />}
       <View style={styles.texts}>
         <Text
           variant="row"

@@ -26,7 +26,7 @@ const ACCESSIBILITY_ACTIONS = [
 ];
 
 /** Emits when a row opens, so that the previously open row closes. */
-const rowOpenings = new Emitter();
+const rowOpenEmitter = new Emitter();
 
 /** Reveals Rename and Delete on a left swipe or a long press. */
 export function SwipeableRow({
@@ -43,8 +43,8 @@ export function SwipeableRow({
 
   useEffect(() => {
     if (!isOpen) return undefined;
-    rowOpenings.emit();
-    return rowOpenings.subscribe(() => swipeableRef.current?.close());
+    rowOpenEmitter.emit();
+    return rowOpenEmitter.subscribe(() => swipeableRef.current?.close());
   }, [isOpen]);
 
   useLayoutEffect(() => {

@@ -3,24 +3,21 @@ import type { ReactNode } from 'react';
 
 import { DividedList } from '../lists/DividedList';
 import { ListRow } from '../lists/ListRow';
+import type { ClosableModalProps } from './ModalLayer';
 import { Sheet } from './Sheet';
 import { useDismissalAction } from './useDismissalAction';
 
 interface MenuItem {
   title: string;
-  subtitle?: string;
   value?: string;
   icon?: LucideIcon;
   isSelected?: boolean;
   isDestructive?: boolean;
-  isDisabled?: boolean;
   /** Runs once the sheet is gone, so it can open a system picker. */
   onPress: () => void;
 }
 
-interface MenuSheetProps {
-  isVisible: boolean;
-  onClose: () => void;
+interface MenuSheetProps extends ClosableModalProps {
   title: string;
   items: readonly MenuItem[];
 }

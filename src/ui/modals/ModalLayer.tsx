@@ -21,6 +21,8 @@ export interface ModalProps {
   onDismissed?: () => void;
 }
 
+export type ClosableModalProps = Required<Pick<ModalProps, 'isVisible' | 'onClose'>>;
+
 interface ModalLayerProps extends ModalProps {
   /** Animated to 1 as the modal opens and to 0 as it closes. */
   progress: SharedValue<number>;

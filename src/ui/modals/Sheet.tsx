@@ -59,8 +59,10 @@ function SheetPanel({
       dragPt.set(Math.max(isSideSheet ? event.translationX : event.translationY, 0));
     },
     onDeactivate: (event) => {
-      const velocity = isSideSheet ? event.velocityX : event.velocityY;
-      if (dragPt.get() > CLOSE_DISTANCE_PT || velocity > CLOSE_VELOCITY_PT_PER_S) onClose?.();
+      const velocityPtPerS = isSideSheet ? event.velocityX : event.velocityY;
+      if (dragPt.get() > CLOSE_DISTANCE_PT || velocityPtPerS > CLOSE_VELOCITY_PT_PER_S) {
+        onClose?.();
+      }
       dragPt.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
     },
   });

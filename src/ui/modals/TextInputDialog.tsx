@@ -5,12 +5,11 @@ import type { KeyboardTypeOptions } from 'react-native';
 import type { ButtonProps } from '../buttons/Button';
 import { TextField } from '../inputs/TextField';
 import { Dialog } from './Dialog';
+import type { ClosableModalProps } from './ModalLayer';
 
 export type ParseResult<Value> = { value: Value } | { errorMessage: string };
 
-export interface TextInputDialogProps<Value> {
-  isVisible: boolean;
-  onClose: () => void;
+export interface TextInputDialogProps<Value> extends ClosableModalProps {
   title: string;
   message?: string;
   label: string;
@@ -50,17 +49,17 @@ export function TextInputDialog<Value>({
     onClose();
   }
 
-  const submission = useMutation({
+  const submitMutation = useMutation({
     mutationFn: async (value: Value) => onSubmit(value),
     onSuccess: closeDialog,
     onError: () => setErrorMessage(SAVE_ERROR_MESSAGE),
   });
 
   function submitText(): void {
-    if (submission.isPending) return;
+    if (submitMutation.isPending) return;
     const result = parseText(text);
     if ('errorMessage' in result) setErrorMessage(result.errorMessage);
-    else submission.mutate(result.value);
+    else submitMutation.mutate(result.value);
   }
 
   function requestClose(): void {
@@ -70,7 +69,7 @@ export function TextInputDialog<Value>({
 
   const editActions: ButtonProps[] = [
     { label: 'Cancel', variant: 'secondary', onPress: closeDialog },
-    { label: 'Save', variant: 'primary', isBusy: submission.isPending, onPress: submitText },
+    { label: 'Save', variant: 'primary', isBusy: submitMutation.isPending, onPress: submitText },
   ];
   const discardActions: ButtonProps[] = [
     { label: 'Discard', variant: 'secondary', onPress: closeDialog },

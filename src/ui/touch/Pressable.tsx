@@ -22,8 +22,7 @@ export interface PressableProps extends Omit<
 > {
   onPress?: () => void;
   isDisabled?: boolean;
-  /** Null gives no haptic feedback. */
-  haptic?: HapticType | null;
+  haptic?: HapticType;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -39,16 +38,16 @@ export function Pressable({
   const services = useServices();
   const hasOtherTouch = use(MultiTouchContext);
 
-  function press(): void {
+  function pressWithHaptic(): void {
     if (onPress === undefined) return;
-    if (haptic !== null) services.playHaptic(haptic);
+    services.playHaptic(haptic);
     onPress();
   }
 
   const targetProps: PressTargetProps = {
     role: 'button',
     disabled: isDisabled,
-    onPress: press,
+    onPress: pressWithHaptic,
     style: ({ pressed }) => [
       styles.target,
       style,

@@ -10,7 +10,7 @@ test.each([
   'fits its children to a video of aspect ratio $aspectRatio',
   async ({ aspectRatio, expected }) => {
     await render(
-      <VideoViewport VideoSurface={() => null} aspectRatio={aspectRatio} mirrored>
+      <VideoViewport VideoSurface={() => null} aspectRatio={aspectRatio} isMirrored>
         <Text>Overlay</Text>
       </VideoViewport>,
     );

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { finishModalDismissal } from '../../support/screens/finishModalDismissal';
+import { allowConsoleMessages } from '../../support/screens/consoleGuard';
 import { tapPad } from '../../support/screens/padTouches';
-import { pressControl } from '../../support/screens/pressControl';
 import { createPlatformServices, renderApp } from '../../support/screens/renderApp';
+import { closeModal, pressControl } from '../../support/screens/userActions';
 import { insertTake, insertVideo, openTestStorage } from '../../support/storageFixtures';
 
 const THIRD_CLICK_MS = 2400;
@@ -134,7 +134,7 @@ test('keeps the values for a retry after a failed save', async () => {
   const { services, readStoredState } = await renderCalibration();
   await pressControl('Adjust by hand');
   await pressControl('Increase Sound delay');
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  allowConsoleMessages(/Injected failure/);
   services.failures.failOnce(/insert into "latency_profiles"/);
   await pressControl('Save');
 
@@ -171,8 +171,7 @@ test('keeps an unsaved measurement when the user stays', async () => {
   await completeBothSteps(services);
   await pressControl('Back');
 
-  await pressControl('Stay');
-  await finishModalDismissal(services);
+  await closeModal(services, 'Stay');
 
   expect(screen.getByText('170 ms')).toBeOnTheScreen();
 });
@@ -183,8 +182,7 @@ test('discards an unsaved adjustment when the user leaves', async () => {
   await pressControl('Increase Tap delay');
   await pressControl('Back');
 
-  await pressControl('Leave');
-  await finishModalDismissal(services);
+  await closeModal(services, 'Leave');
 
   expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   expect((await readStoredState()).latencyProfiles.speaker).toBeNull();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '../../support/screens/pressControl';
 import { createPlatformServices, renderApp } from '../../support/screens/renderApp';
+import { pressControl } from '../../support/screens/userActions';
 
 const PROMOTED_APPS = [
   { name: 'Example App', description: 'A test entry', url: 'https://example.com/app' },

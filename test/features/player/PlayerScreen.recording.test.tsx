@@ -1,11 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { allowConsoleMessages } from '../../support/screens/consoleGuard';
 import { sendPadTouch, tapPad } from '../../support/screens/padTouches';
-import { pressControl } from '../../support/screens/pressControl';
 import { advanceTime, flushUpdates } from '../../support/screens/renderApp';
 import { renderPlayer } from '../../support/screens/renderPlayer';
 import { LANDSCAPE_SIZE } from '../../support/screens/setWindowSize';
+import { closeModal, pressControl } from '../../support/screens/userActions';
 
 const EVENT_INSERT_PATTERN = /insert into "tap_events"/;
 
@@ -85,8 +86,7 @@ describe('stopping', () => {
     const { services } = await renderRecordingPlayer();
     await pressControl('Stop recording');
 
-    await pressControl('Again');
-    await advanceTime(services, 250);
+    await closeModal(services, 'Again');
 
     expect(screen.getByRole('button', { name: 'Cancel recording' })).toBeOnTheScreen();
   });
@@ -138,7 +138,7 @@ describe('a failed save', () => {
   test('is reported while the recording continues', async () => {
     const { services } = await renderRecordingPlayer();
     services.failures.failOnce(EVENT_INSERT_PATTERN);
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    allowConsoleMessages(/Injected failure/);
 
     await advanceTime(services, 5000);
 
@@ -160,8 +160,7 @@ describe('a failed save', () => {
     services.failures.failAlways(EVENT_INSERT_PATTERN);
     await pressControl('Stop recording');
 
-    await pressControl('Don’t save');
-    await advanceTime(services, 250);
+    await closeModal(services, 'Don’t save');
 
     expect(screen.getByRole('heading', { name: 'Give up on this take?' })).toBeOnTheScreen();
   });

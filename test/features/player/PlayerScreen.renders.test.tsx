@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { tapPad } from '../../support/screens/padTouches';
-import { pressControl } from '../../support/screens/pressControl';
 import { flushUpdates } from '../../support/screens/renderApp';
 import { createPlayerFixture, openPlayer } from '../../support/screens/renderPlayer';
 import { LANDSCAPE_SIZE, PORTRAIT_SIZE } from '../../support/screens/setWindowSize';
+import { pressControl } from '../../support/screens/userActions';
 
 const LOOP = { loopStartS: 10, loopEndS: 15, loopEnabled: true };
 

@@ -1,10 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { incrementSlider } from '../../support/screens/incrementSlider';
-import { pressControl } from '../../support/screens/pressControl';
 import { advanceTime } from '../../support/screens/renderApp';
 import { createPlayerFixture, openPlayer, renderPlayer } from '../../support/screens/renderPlayer';
 import { LANDSCAPE_SIZE, PORTRAIT_SIZE, setWindowSize } from '../../support/screens/setWindowSize';
+import { closeModal, incrementSlider, pressControl } from '../../support/screens/userActions';
 import { insertTake, readStoredVideo } from '../../support/storageFixtures';
 
 const LOOP = { loopStartS: 10, loopEndS: 15, loopEnabled: true };
@@ -215,8 +214,7 @@ describe('full-screen layout', () => {
     const { services } = await renderPlayer({}, LANDSCAPE_SIZE);
 
     await pressControl('More');
-    await pressControl('Volume');
-    await advanceTime(services, 250);
+    await closeModal(services, 'Volume');
 
     expect(screen.getByRole('heading', { name: 'Volume' })).toBeOnTheScreen();
   });
@@ -260,81 +258,5 @@ describe('tips', () => {
     await openPlayer(fixture);
 
     expect(screen.queryByRole('note')).toBeNull();
-  });
-});
-
-describe('lifecycle', () => {
-  test('stores when the video was opened', async () => {
-    const { services } = await renderPlayer();
-
-    expect(await readStoredVideo(services)).toMatchObject({
-      lastOpenedAt: services.hostClock.getUnixTimeMs(),
-    });
-  });
-
-  test('keeps the screen awake', async () => {
-    const { services } = await renderPlayer();
-
-    expect(services.system.keepAwakeCount).toBe(1);
-  });
-
-  test('pauses under another screen', async () => {
-    const { nativePlayer } = await renderPlayer();
-    await pressControl('Play');
-
-    await pressControl('Sounds & Visuals');
-
-    expect(nativePlayer.isPlaying).toBe(false);
-  });
-
-  test('releases everything on leaving', async () => {
-    const { services, nativePlayer } = await renderPlayer({ bpm: 120, isMetronomeEnabled: true });
-    await pressControl('Play');
-    await advanceTime(services, 1000);
-
-    await pressControl('Back');
-
-    expect(nativePlayer.isReleased).toBe(true);
-    expect(services.hostClock.pendingTimerCount).toBe(0);
-    expect(services.system.keepAwakeCount).toBe(0);
-  });
-
-  test.each([
-    { delayMs: 150, hasLeft: false },
-    { delayMs: 300, hasLeft: true },
-  ])(
-    'Back $delayMs ms after Pause leaves the full screen: $hasLeft',
-    async ({ delayMs, hasLeft }) => {
-      const { services, nativePlayer } = await renderPlayer({}, LANDSCAPE_SIZE);
-      await pressControl('Play');
-      await pressControl('Pause');
-      await advanceTime(services, delayMs);
-
-      await pressControl('Back');
-
-      expect(nativePlayer.isReleased).toBe(hasLeft);
-    },
-  );
-
-  test('reaches the takes of a video whose file is missing', async () => {
-    const fixture = await createPlayerFixture();
-    const { fileStore } = fixture.services;
-    await insertTake(fixture);
-    await fileStore.deleteFile(fileStore.getUri(fixture.video.fileUri));
-    await openPlayer(fixture);
-    expect(screen.getByRole('heading', { name: 'The video file is missing' })).toBeOnTheScreen();
-
-    await pressControl('Open Takes');
-
-    expect(screen.getByRole('heading', { name: 'Takes' })).toBeOnTheScreen();
-  });
-
-  test('explains a video that fails during playback', async () => {
-    const { services, nativePlayer } = await renderPlayer();
-
-    await act(() => nativePlayer.simulateFailure());
-    await advanceTime(services, 100);
-
-    expect(screen.getByRole('heading', { name: 'This video won’t play' })).toBeOnTheScreen();
   });
 });

@@ -1,9 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { ANIMATION_DURATION_MS } from '../../../src/ui/tokens';
-import { incrementSlider } from '../../support/screens/incrementSlider';
-import { pressControl } from '../../support/screens/pressControl';
-import { advanceTime, createPlatformServices, renderApp } from '../../support/screens/renderApp';
+import { createPlatformServices, renderApp } from '../../support/screens/renderApp';
+import { closeModal, incrementSlider, pressControl } from '../../support/screens/userActions';
 import { openTestStorage, readStoredPreferences } from '../../support/storageFixtures';
 
 async function renderSettings() {
@@ -131,8 +129,7 @@ describe('Sound credits', () => {
   test('leads to the license of any other library', async () => {
     const services = await renderSettings();
     await pressControl('Sound credits');
-    await pressControl(/^All licenses/);
-    await advanceTime(services, ANIMATION_DURATION_MS);
+    await closeModal(services, /^All licenses/);
 
     await pressControl('AndroidX Media3, Apache-2.0');
 

@@ -1,9 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { VIDEO_ID } from '../../support/buildVideo';
-import { finishModalDismissal } from '../../support/screens/finishModalDismissal';
-import { pressControl } from '../../support/screens/pressControl';
-import { createPlatformServices, flushUpdates, renderApp } from '../../support/screens/renderApp';
+import { createPlatformServices, renderApp } from '../../support/screens/renderApp';
+import {
+  closeModal,
+  pressControl,
+  runAccessibilityAction,
+} from '../../support/screens/userActions';
 import {
   insertSection,
   insertTake,
@@ -39,13 +42,6 @@ async function renderTakes(takes, chart) {
   const { services } = await createTakesFixture(takes, chart);
   await renderApp(services, `/videos/${VIDEO_ID}/takes`);
   return services;
-}
-
-async function runRowAction(actionName) {
-  await fireEvent(screen.getByRole('button', { name: /^Take 1/ }), 'accessibilityAction', {
-    nativeEvent: { actionName },
-  });
-  await flushUpdates();
 }
 
 test('explains how to record when there is no take', async () => {
@@ -138,7 +134,7 @@ test('replays the take that is opened', async () => {
 test('renames a take', async () => {
   await renderTakes([{}]);
 
-  await runRowAction('rename');
+  await runAccessibilityAction(/^Take 1/, 'rename');
   await fireEvent.changeText(screen.getByLabelText('Name'), 'It’s 100% / 🎵');
   await pressControl('Save');
 
@@ -148,9 +144,8 @@ test('renames a take', async () => {
 test('deletes a take after confirmation', async () => {
   const services = await renderTakes([{}]);
 
-  await runRowAction('delete');
-  await pressControl('Delete take');
-  await finishModalDismissal(services);
+  await runAccessibilityAction(/^Take 1/, 'delete');
+  await closeModal(services, 'Delete');
 
   expect(screen.getByText('No takes yet')).toBeOnTheScreen();
 });

@@ -46,6 +46,12 @@ export class AppDriver {
     await this.pressButton('Save');
   }
 
+  confirmDeletion(): Promise<void> {
+    return this.getControl('dialog', /^Delete/)
+      .getByRole('button', { name: 'Delete' })
+      .tap();
+  }
+
   /** Presses a button that closes every open sheet and dialog, and waits until they are gone. */
   async closeModal(buttonName: Name = 'Close sheet'): Promise<void> {
     await this.pressButton(buttonName);

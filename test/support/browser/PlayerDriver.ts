@@ -91,7 +91,7 @@ export class PlayerDriver {
   }
 
   /** Plays `taps` in a recording's first pass, and resolves once the second is playing. */
-  async playPass(taps: readonly TimedTap[]): Promise<void> {
+  private async playPass(taps: readonly TimedTap[]): Promise<void> {
     await this.pad.playTaps(taps);
     await this.app.page.waitForFunction(() =>
       window.videoSamples.some(

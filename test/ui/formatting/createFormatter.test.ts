@@ -60,7 +60,7 @@ test.each([
   ['222,22 BPM', german.formatBpm(222.22)],
   ['1:14,35', german.formatVideoTime(74_350)],
   ['75\u00A0%', german.formatPercent(75)],
-  ['29. Dez.', german.formatDate(new Date(2026, 11, 29).getTime(), NOW_MS)],
+  ['29. Dez.', german.formatRelativeDate(new Date(2026, 11, 29).getTime(), NOW_MS)],
 ])('follows the German locale in "%s"', (expected, actual) => {
   expect(actual).toBe(expected);
 });

@@ -12,7 +12,8 @@ import { Dialog } from '../../../src/ui/modals/Dialog';
 import { NoticeHost } from '../../../src/ui/modals/NoticeHost';
 import { Sheet } from '../../../src/ui/modals/Sheet';
 import { ANIMATION_DURATION_MS } from '../../../src/ui/tokens';
-import { createPlatformServices, flushUpdates } from '../../support/screens/renderApp';
+import { createPlatformServices } from '../../support/screens/renderApp';
+import { pressControl } from '../../support/screens/userActions';
 
 const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 const INCLUDING_HIDDEN = { includeHiddenElements: true };
@@ -123,15 +124,10 @@ describe('RenameDialog', () => {
     return { onSubmit, onClose };
   }
 
-  async function pressSave() {
-    await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-    await flushUpdates();
-  }
-
   test('submits the trimmed name', async () => {
     const { onSubmit } = await renderTypedName('  100% "clean" 🎵 ');
 
-    await pressSave();
+    await pressControl('Save');
 
     expect(onSubmit).toHaveBeenCalledWith('100% "clean" 🎵');
   });
@@ -142,7 +138,7 @@ describe('RenameDialog', () => {
   ])('rejects a name with "%s"', async (expectedMessage, text) => {
     await renderTypedName(text);
 
-    await pressSave();
+    await pressControl('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   });
@@ -150,7 +146,7 @@ describe('RenameDialog', () => {
   test('announces an error only on iOS, which has no live regions', async () => {
     await renderTypedName('');
 
-    await pressSave();
+    await pressControl('Save');
 
     expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual(
       Platform.select({ ios: [['Type a name.']], android: [] }),
@@ -168,7 +164,7 @@ describe('RenameDialog', () => {
   test('keeps the text when the save fails', async () => {
     await renderTypedName('Chorus', jest.fn().mockRejectedValue(new Error('disk full')));
 
-    await pressSave();
+    await pressControl('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/wasn’t saved/);
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Chorus');

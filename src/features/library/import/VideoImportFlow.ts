@@ -1,4 +1,5 @@
-import { Emitter } from '../../../domain/primitives/Emitter';
+import { createStore } from 'zustand/vanilla';
+
 import type { Services } from '../../../services/Services';
 import type { VideoPickResult } from '../../../services/VideoPicker';
 import type { VideoRejection, VideoSource } from '../../../storage/import/checkVideoSource';
@@ -32,8 +33,7 @@ function getFinalState(outcome: ImportOutcome): ImportState {
 
 /** Runs one import at a time, from the picker to its result. Its promises never reject. */
 export class VideoImportFlow {
-  private readonly changes = new Emitter();
-  private state = IDLE_STATE;
+  readonly store = createStore<ImportState>(() => IDLE_STATE);
   /** Belongs to the import in progress. */
   private abortController: AbortController | null = null;
 
@@ -41,10 +41,6 @@ export class VideoImportFlow {
     private readonly services: Services,
     private readonly storage: Storage,
   ) {}
-
-  readonly subscribe = this.changes.subscribe;
-
-  readonly getState = (): ImportState => this.state;
 
   readonly importFromPicker = (): Promise<void> =>
     this.runImport(async (signal) => {
@@ -78,7 +74,7 @@ export class VideoImportFlow {
   private async runImport(
     getOutcome: (signal: AbortSignal) => Promise<ImportOutcome>,
   ): Promise<void> {
-    if (this.abortController !== null || this.state.status !== 'idle') return;
+    if (this.abortController !== null || this.store.getState().status !== 'idle') return;
     this.abortController = new AbortController();
     const { signal } = this.abortController;
     const outcome = await getOutcome(signal).catch((error: unknown): ImportFailure => {
@@ -109,7 +105,6 @@ export class VideoImportFlow {
   }
 
   private setState(state: ImportState): void {
-    this.state = state;
-    this.changes.emit();
+    this.store.setState(state, true);
   }
 }

@@ -6,11 +6,10 @@ import Timer from 'lucide-react-native/icons/timer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { MAX_VIDEO_DURATION_MS, MIN_VIDEO_DURATION_MS } from '../../../domain/limits';
+import { MS_PER_HOUR } from '../../../domain/primitives/timeUnits';
 import type { MessageProps } from '../../../ui/display/Message';
 import type { Formatter } from '../../../ui/formatting/createFormatter';
 import type { ImportFailure } from './VideoImportFlow';
-
-const MS_PER_HOUR = 3_600_000;
 
 export function describeImportFailure(
   failure: ImportFailure,
@@ -22,7 +21,7 @@ export function describeImportFailure(
         icon: Lock,
         title: 'No access to your videos',
         message:
-          'To import a recording, the app needs to open your photo library. Allow access in Settings. Access to selected videos is enough.',
+          'To import a recording, the app needs to open your photo library. Allow access in your phone’s Settings. Access to selected videos is enough.',
       };
     case 'unreadable':
       return {
@@ -47,14 +46,14 @@ export function describeImportFailure(
       return {
         icon: HardDrive,
         title: 'Not enough space',
-        message: `This video needs ${formatBytes(failure.requiredBytes)} and your phone has ${formatBytes(failure.freeBytes)} free. Nothing was imported. Free some space, then try again.`,
+        message: `This video needs ${formatBytes(failure.requiredBytes)} and your phone has ${formatBytes(failure.freeBytes)} free. Nothing was imported. Free up some space, then try again.`,
       };
     case 'pickerOutOfSpace':
       return {
         icon: HardDrive,
         title: 'Not enough space',
         message:
-          'Your phone ran out of space while copying this video. Free some up, then try again.',
+          'Your phone ran out of space while copying this video. Free up some space, then try again.',
       };
     case 'storageError':
       return {

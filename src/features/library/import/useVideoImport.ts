@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { useRuntime } from '../../../state/useRuntime';
 import { useServices } from '../../../state/useServices';
@@ -12,7 +13,7 @@ export function useVideoImport(
   const services = useServices();
   const { storage } = useRuntime();
   const [flow] = useState(() => new VideoImportFlow(services, storage));
-  const state = useSyncExternalStore(flow.subscribe, flow.getState);
+  const state = useStore(flow.store);
   const hasOpenModal = useModalPresenter().presentedId !== null;
   const reportImport = useEffectEvent(onImported);
 

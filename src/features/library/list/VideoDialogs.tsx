@@ -1,49 +1,29 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { RenameDialog } from '../../../components/dialogs/RenameDialog';
+import { ItemDialogs, type ItemDialogsProps } from '../../../components/dialogs/ItemDialogs';
 import { useRuntime } from '../../../state/useRuntime';
 import type { VideoListItem } from '../../../storage/repositories/VideoRepository';
 import { useFormatter } from '../../../ui/formatting/useFormatter';
-import { ConfirmDialog } from '../../../ui/modals/ConfirmDialog';
 
-export interface VideoDialogState {
-  video: VideoListItem;
-  /** Null keeps `video` while its dialog animates out. */
-  openDialog: 'rename' | 'delete' | null;
-}
+type VideoDialogsProps = Pick<ItemDialogsProps<VideoListItem>, 'action' | 'onClose'>;
 
-export function VideoDialogs({
-  video,
-  openDialog,
-  onClose,
-}: VideoDialogState & { onClose: () => void }): ReactNode {
-  const { storage } = useRuntime();
+export function VideoDialogs(props: VideoDialogsProps): ReactNode {
+  const { videos } = useRuntime().storage;
   const { formatCount } = useFormatter();
-  const { mutate: deleteVideo } = useMutation({ mutationFn: storage.videos.deleteVideo });
-  const deletedItems =
-    video.takeCount === 0
-      ? 'the video'
-      : `the video and its ${formatCount(video.takeCount, 'take')}`;
+
+  function describeDeletion({ takeCount }: VideoListItem): string {
+    const takesText = takeCount === 0 ? '' : ` and its ${formatCount(takeCount, 'take')}`;
+    return `This removes the video${takesText} from the app, and can’t be undone. Your photo library isn’t changed.`;
+  }
 
   return (
-    <>
-      <RenameDialog
-        isVisible={openDialog === 'rename'}
-        title="Rename video"
-        initialName={video.title}
-        onSubmit={(title) => storage.videos.updateVideo(video.id, { title })}
-        onClose={onClose}
-      />
-      <ConfirmDialog
-        isVisible={openDialog === 'delete'}
-        title={`Delete “${video.title}”?`}
-        message={`This removes ${deletedItems} from the app and can’t be undone. Your photo library isn’t changed.`}
-        confirmLabel="Delete"
-        isDestructive
-        onConfirm={() => deleteVideo(video.id)}
-        onClose={onClose}
-      />
-    </>
+    <ItemDialogs
+      {...props}
+      renameTitle="Rename video"
+      getName={(video) => video.title}
+      describeDeletion={describeDeletion}
+      onRename={(video, title) => videos.updateVideo(video.id, { title })}
+      onDelete={(video) => videos.deleteVideo(video.id)}
+    />
   );
 }

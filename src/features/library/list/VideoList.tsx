@@ -5,6 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { ItemAction } from '../../../components/dialogs/ItemDialogs';
 import { filterVideos, sortVideos } from '../../../domain/library/videoList';
 import { usePreferences } from '../../../state/usePreferences';
 import { useRuntime } from '../../../state/useRuntime';
@@ -14,7 +15,7 @@ import { Message } from '../../../ui/display/Message';
 import { Card } from '../../../ui/layout/Card';
 import { ListRow } from '../../../ui/lists/ListRow';
 import { GUTTER_PT, SPACING } from '../../../ui/tokens';
-import { VideoDialogs, type VideoDialogState } from './VideoDialogs';
+import { VideoDialogs } from './VideoDialogs';
 import { VideoRow } from './VideoRow';
 
 interface VideoListProps {
@@ -33,7 +34,7 @@ export function VideoList({
   const { storage } = useRuntime();
   const { locale } = useServices().deviceInfo;
   const sortOrder = usePreferences(({ settings }) => settings.librarySortOrder);
-  const [dialogState, setDialogState] = useState<VideoDialogState | null>(null);
+  const [action, setAction] = useState<ItemAction<VideoListItem> | null>(null);
   const { data: idsWithoutFile = [] } = useQuery({
     queryKey: ['videoIdsWithoutFile'],
     queryFn: storage.videos.listVideoIdsWithoutFile,
@@ -66,8 +67,8 @@ export function VideoList({
             video={video}
             isFileMissing={idsWithoutFile.includes(video.id)}
             onOpen={() => onOpenVideo(video.id)}
-            onRename={() => setDialogState({ video, openDialog: 'rename' })}
-            onDelete={() => setDialogState({ video, openDialog: 'delete' })}
+            onRename={() => setAction({ type: 'rename', item: video })}
+            onDelete={() => setAction({ type: 'delete', item: video })}
           />
         )}
         ListEmptyComponent={
@@ -85,12 +86,7 @@ export function VideoList({
           )
         }
       />
-      {dialogState !== null && (
-        <VideoDialogs
-          {...dialogState}
-          onClose={() => setDialogState({ ...dialogState, openDialog: null })}
-        />
-      )}
+      <VideoDialogs action={action} onClose={() => setAction(null)} />
     </>
   );
 }

@@ -10,7 +10,7 @@ interface LiveMeterProps {
   isCovered?: boolean;
 }
 
-/** Shows the early/late meter only when it is of use, because over the video it hides notes. */
+/** Shows the early/late meter only when it has offsets to show, because over the video it hides notes. */
 export function LiveMeter({ isOverVideo, isCovered = false }: LiveMeterProps): ReactNode {
   const { getRecentLiveOffsets, subscribeToLiveOffsets } = usePlayer().session;
   const isPlaying = useIsPlaying();
@@ -21,10 +21,10 @@ export function LiveMeter({ isOverVideo, isCovered = false }: LiveMeterProps): R
 
   useEffect(() => subscribeToLiveOffsets(() => setHasOffset(true)), [subscribeToLiveOffsets]);
 
-  const isUseful = isOverVideo
+  const isRelevant = isOverVideo
     ? isPlaying && (hasOffset || (hasBpm && isRecording))
     : hasOffset || hasBpm;
-  const isVisible = isUseful && !isCovered;
+  const isVisible = isRelevant && !isCovered;
 
   // The meter stays mounted while hidden, so that it receives the first tap.
   return (

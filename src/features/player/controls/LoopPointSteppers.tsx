@@ -5,7 +5,7 @@ import { getMaxLoopPointS, type LoopPointName } from '../../../domain/practice/l
 import { formatDuration } from '../../../ui/formatting/formatTime';
 import { Stepper } from '../../../ui/inputs/Stepper';
 import { SPACING } from '../../../ui/tokens';
-import { useIsRecording, usePractice } from '../usePlayer';
+import { useIsRecordingActive, usePractice } from '../usePlayer';
 import { useLoopActions } from './useLoopActions';
 
 export function LoopPointSteppers({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
@@ -25,7 +25,7 @@ interface LoopPointStepperProps {
 
 function LoopPointStepper({ pointName, label, letter }: LoopPointStepperProps): ReactNode {
   const { setPoint, setPointAtPlayhead } = useLoopActions();
-  const isRecording = useIsRecording();
+  const isRecordingActive = useIsRecordingActive();
   const timeS = usePractice(({ video }) => video[pointName]);
   const maxTimeS = usePractice(({ video }) => getMaxLoopPointS(video.durationMs));
 
@@ -37,7 +37,7 @@ function LoopPointStepper({ pointName, label, letter }: LoopPointStepperProps): 
       valueAction={{ label: `Set ${letter}`, onPress: () => setPointAtPlayhead(pointName) }}
       isAtMin={timeS === null || timeS === 0}
       isAtMax={timeS === null || timeS === maxTimeS}
-      isDisabled={isRecording}
+      isDisabled={isRecordingActive}
       onStep={(direction) => setPoint(pointName, (timeS ?? 0) + direction)}
       style={styles.stepper}
     />

@@ -2,17 +2,17 @@ import type { ReactNode } from 'react';
 
 import { MirrorButton } from '../../../components/video/MirrorButton';
 import type { IconButtonProps } from '../../../ui/buttons/IconButton';
-import { useIsRecording, usePractice, usePracticeActions } from '../usePlayer';
+import { useIsRecordingActive, usePractice, usePracticeActions } from '../usePlayer';
 
 export function MirrorControl({ variant }: Pick<IconButtonProps, 'variant'>): ReactNode {
   const { updateVideo } = usePracticeActions();
   const mirrored = usePractice(({ video }) => video.mirrored);
-  const isRecording = useIsRecording();
+  const isRecordingActive = useIsRecordingActive();
   return (
     <MirrorButton
       isOn={mirrored}
       onChange={(isOn) => updateVideo({ mirrored: isOn })}
-      isDisabled={isRecording}
+      isDisabled={isRecordingActive}
       variant={variant}
     />
   );

@@ -7,8 +7,8 @@ import { ON_TIME_WINDOW_MS } from '../../../domain/analysis/eventOffset';
 import { clamp } from '../../../domain/primitives/clamp';
 import { getMean } from '../../../domain/primitives/statistics';
 import type { LiveOffset } from '../../../playback/feedback/LiveOffsetMeter';
+import { AxisLabel } from '../../../ui/display/AxisLabel';
 import { useFormatter } from '../../../ui/formatting/useFormatter';
-import { Text } from '../../../ui/Text';
 import { COLORS, MIN_TOUCH_TARGET_PT, OVER_VIDEO_STYLE, RADII, SPACING } from '../../../ui/tokens';
 import { useRecentOffsets, type SubscribeToOffsets } from './useRecentOffsets';
 
@@ -20,7 +20,7 @@ const TRACK_HEIGHT_PT = 4;
 interface OffsetMeterProps {
   initialOffsets: readonly LiveOffset[];
   subscribeToOffsets: SubscribeToOffsets;
-  isOverVideo?: boolean;
+  isOverVideo: boolean;
 }
 
 /** `age` is the number of taps since this one. */
@@ -53,7 +53,7 @@ const TrackGradient = memo(function TrackGradient(): ReactNode {
 export function OffsetMeter({
   initialOffsets,
   subscribeToOffsets,
-  isOverVideo = false,
+  isOverVideo,
 }: OffsetMeterProps): ReactNode {
   const { formatOffset } = useFormatter();
   const offsets = useRecentOffsets(subscribeToOffsets, TICK_COUNT, initialOffsets);
@@ -66,9 +66,7 @@ export function OffsetMeter({
       aria-label={`Timing meter: ${meanRealMs === null ? 'No taps yet' : formatOffset(meanRealMs)}`}
       style={[styles.meter, isOverVideo && styles.overVideo]}
     >
-      <Text variant="caption" color={COLORS.early} isCompact>
-        Early
-      </Text>
+      <AxisLabel text="Early" color={COLORS.early} />
       <View style={styles.track}>
         <TrackGradient />
         <View style={[styles.tick, styles.centerLine]} />
@@ -79,9 +77,7 @@ export function OffsetMeter({
           />
         ))}
       </View>
-      <Text variant="caption" color={COLORS.late} isCompact>
-        Late
-      </Text>
+      <AxisLabel text="Late" color={COLORS.late} />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import {
   getJudgementTitle,
+  getTapCountStat,
   listJudgementStats,
   listOffsetStats,
   PARTLY_JUDGED_MESSAGE,
@@ -34,10 +35,7 @@ export function describeTakeResult(
 ): TakeResultDescription {
   const { basis, bestJudgement, judgements } = analysis;
   if (bestJudgement === null) {
-    const tapCountStat = {
-      value: formatter.formatNumber(eventCount),
-      label: eventCount === 1 ? 'Tap' : 'Taps',
-    };
+    const tapCountStat = getTapCountStat(eventCount, formatter);
     return {
       title: 'Take saved',
       stats: [...listOffsetStats(analysis.statistics, formatter).slice(0, 2), tapCountStat],

@@ -19,7 +19,7 @@ const BAR_WIDTH_PT = 2;
 const BAR_PITCH_PT = 3.5;
 const PAGE_BEAT_COUNT = 4;
 const MARGIN_BEATS = 0.65;
-const PAGE_TURN_RESOLUTION_MS = 100;
+const PAGE_RESOLUTION_MS = 100;
 /** Sets the scale while there is no grid to draw. */
 const FALLBACK_GRID: BeatGrid = { bpm: 120, firstBeatMs: 0 };
 
@@ -29,7 +29,7 @@ export function BeatWaveform({ grid }: { grid: BeatGrid | null }): ReactNode {
   const { formatVideoTime } = useFormatter();
   const { session, playheadMs } = usePlayer();
   const { data: analysis } = useAudioAnalysisQuery(usePractice(({ video }) => video.id));
-  const videoTimeMs = useVideoTime(session.controller, PAGE_TURN_RESOLUTION_MS);
+  const videoTimeMs = useVideoTime(session.controller, PAGE_RESOLUTION_MS);
   const [widthPt, onLayout] = useLayoutWidth();
 
   const scaleGrid = grid ?? FALLBACK_GRID;

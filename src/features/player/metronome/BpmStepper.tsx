@@ -8,6 +8,7 @@ import { BpmDialog } from '../../../components/dialogs/BpmDialog';
 import { MAX_BPM, MIN_BPM, roundBpm } from '../../../domain/bpm';
 import { clamp } from '../../../domain/primitives/clamp';
 import { usePreferences } from '../../../state/usePreferences';
+import type { StepDirection } from '../../../ui/accessibility/getAdjustableProps';
 import { StepButton } from '../../../ui/buttons/StepButton';
 import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { Icon } from '../../../ui/Icon';
@@ -31,7 +32,7 @@ export function BpmStepper({ bpm, onChange }: BpmStepperProps): ReactNode {
   const [isTyping, setIsTyping] = useState(false);
   const valueText = bpm === null ? 'BPM' : formatNumber(bpm);
 
-  function stepBpm(direction: number): void {
+  function stepBpm(direction: StepDirection): void {
     onChange(bpm === null ? defaultBpm : clamp(roundBpm(bpm + direction), MIN_BPM, MAX_BPM));
   }
 
@@ -72,7 +73,7 @@ export function BpmStepper({ bpm, onChange }: BpmStepperProps): ReactNode {
       <BpmDialog
         isVisible={isTyping}
         onClose={() => setIsTyping(false)}
-        title="Song tempo"
+        title="Song BPM"
         bpm={bpm}
         onSubmit={onChange}
       />

@@ -9,7 +9,7 @@ import { Chip } from '../../../ui/buttons/Chip';
 import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { ListRow } from '../../../ui/lists/ListRow';
 import { usePractice } from '../usePlayer';
-import { listGovernedTakes } from './gridOwner';
+import { listApplicableTakes } from './gridOwner';
 
 /** Stays when the takes are up to date, so that an edit does not move the controls above it. */
 export function EarlierTakesRow(): ReactNode {
@@ -20,8 +20,8 @@ export function EarlierTakesRow(): ReactNode {
 
   const { bpm, firstBeatMs } = selectTempoSettings(practiceData);
   const { subdivision } = practiceData.video;
-  const governedTakes = listGovernedTakes(practiceData, takes);
-  const outdatedTakeIds = governedTakes
+  const applicableTakes = listApplicableTakes(practiceData, takes);
+  const outdatedTakeIds = applicableTakes
     .filter(
       (take) =>
         take.bpm !== bpm || take.firstBeatMs !== firstBeatMs || take.subdivision !== subdivision,
@@ -31,12 +31,12 @@ export function EarlierTakesRow(): ReactNode {
     mutationFn: () => storage.takes.applyGrid(outdatedTakeIds, { bpm, firstBeatMs, subdivision }),
   });
 
-  if (governedTakes.length === 0) return null;
+  if (applicableTakes.length === 0) return null;
   if (bpm === null || outdatedTakeIds.length === 0) {
     return (
       <ListRow
         icon={ChartScatter}
-        title={formatCount(governedTakes.length, 'earlier take')}
+        title={formatCount(applicableTakes.length, 'earlier take')}
         subtitle={
           bpm === null ? 'Can be measured once there is a BPM' : 'Measured against this beat'
         }

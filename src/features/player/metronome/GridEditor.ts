@@ -38,7 +38,7 @@ function createDetectedTempo({ bpm, firstBeatMs }: BeatGrid): TempoSettings {
 }
 
 /**
- * Edits the beat grid in force. Every edit replaces the activity, and a detection or alignment
+ * Edits the active beat grid. Every edit replaces the activity, and a detection or alignment
  * whose activity has been replaced drops its result, so it never overwrites a later edit.
  */
 export class GridEditor {
@@ -110,7 +110,7 @@ export class GridEditor {
     this.updateTempo(this.getOwner(), createDetectedTempo(estimate));
   }
 
-  /** Puts `estimate` in force, as not lined up, until the audition is accepted or rejected. */
+  /** Applies `estimate`, with `isGridAligned` false, until the audition is accepted or rejected. */
   startAudition(estimate: BeatGrid): void {
     const owner = this.getOwner();
     const { bpm, firstBeatMs, gridSource, isGridAligned } = owner;
@@ -142,7 +142,7 @@ export class GridEditor {
     }
   }
 
-  /** Drops a pending result, an offer or the way back from an audition. */
+  /** Drops a pending result, an offer or an audition's `previousTempo`. */
   cancelActivity(): void {
     this.setActivity(this.getOwner(), IDLE_ACTIVITY);
   }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { PlayButton } from '../../../components/video/PlayButton';
 import { Toggle } from '../../../ui/inputs/Toggle';
+import type { ClosableModalProps } from '../../../ui/modals/ModalLayer';
 import { Sheet } from '../../../ui/modals/Sheet';
 import { useMetronomeControls } from '../controls/useMetronomeControls';
 import { usePlayer } from '../usePlayer';
@@ -11,11 +12,6 @@ import { SectionGridRows } from './SectionGridRows';
 import { SubdivisionControl } from './SubdivisionControl';
 import { TempoControls } from './TempoControls';
 import { useGridEditor } from './useGridEditor';
-
-interface MetronomeSheetProps {
-  isVisible: boolean;
-  onClose: () => void;
-}
 
 /** The sheet covers the Player's own Play button, and a grid is checked by ear. */
 function HeaderControls(): ReactNode {
@@ -29,7 +25,7 @@ function HeaderControls(): ReactNode {
   );
 }
 
-export function MetronomeSheet({ isVisible, onClose }: MetronomeSheetProps): ReactNode {
+export function MetronomeSheet({ isVisible, onClose }: ClosableModalProps): ReactNode {
   // The editor outlives the sheet's content, so a detection finishes after the sheet has closed.
   const editor = useGridEditor();
 

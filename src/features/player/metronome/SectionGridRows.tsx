@@ -10,7 +10,7 @@ import { ListRow } from '../../../ui/lists/ListRow';
 import { usePractice, usePracticeActions } from '../usePlayer';
 import type { GridEditor } from './GridEditor';
 
-/** Shows the selected section, and a section around the loop whose grid is in force. */
+/** Shows the selected section, and a section around the loop whose grid is active. */
 export function SectionGridRows({ editor }: { editor: GridEditor }): ReactNode {
   const { updateSectionTempo, updateVideo } = usePracticeActions();
   const defaultBpm = usePreferences(({ settings }) => settings.defaultBpm);
@@ -19,7 +19,7 @@ export function SectionGridRows({ editor }: { editor: GridEditor }): ReactNode {
   const owner = usePractice(selectTempoSettings);
 
   function addOwnGrid(section: LoopSection): void {
-    // A section's grid is in force only while it loops.
+    // A section's grid is active only while it loops.
     updateVideo({ loopEnabled: true });
     updateSectionTempo(section.id, {
       bpm: owner.bpm ?? defaultBpm,

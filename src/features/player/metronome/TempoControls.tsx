@@ -16,7 +16,7 @@ import { GridStatusLine } from './GridStatusLine';
 import { useGridActivity } from './useGridActivity';
 import { useTapTempo } from './useTapTempo';
 
-const OCTAVE_STEPS = [
+const BPM_RATIO_STEPS = [
   { ratio: 1 / 2, text: '÷2', label: 'Halve BPM' },
   { ratio: 2, text: '×2', label: 'Double BPM' },
 ];
@@ -35,7 +35,7 @@ export function TempoControls({ editor }: { editor: GridEditor }): ReactNode {
       <BpmStepper bpm={owner.bpm} onChange={(bpm) => editor.setBpm(bpm)} />
       <GridStatusLine tempo={owner} status={isTapping ? 'tapping' : activity.status} />
       <View style={styles.chips}>
-        {OCTAVE_STEPS.map(({ ratio, text, label }) => {
+        {BPM_RATIO_STEPS.map(({ ratio, text, label }) => {
           const bpm = roundBpm((owner.bpm ?? 0) * ratio);
           return (
             <Chip

@@ -53,7 +53,7 @@ export function BottomBar({ widthClass, onCollapse }: BottomBarProps): ReactNode
     return (
       <View style={styles.bar}>
         <View>
-          <View style={[row, styles.spread]}>
+          <View style={[row, styles.spaceBetween]}>
             {timeReadout}
             {collapseButton}
           </View>
@@ -101,6 +101,6 @@ const styles = StyleSheet.create({
   },
   raised: { backgroundColor: COLORS.raised },
   fill: { flex: 1 },
-  spread: { justifyContent: 'space-between' },
+  spaceBetween: { justifyContent: 'space-between' },
   steppers: { flex: 1, maxWidth: 320 },
 });

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER_PT, SPACING } from '../../../ui/tokens';
 import { PracticeTip } from '../tips/PracticeTip';
 import { useIsTipVisible } from '../tips/useIsTipVisible';
-import { useIsPlaying, useIsRecording, useRecordingState } from '../usePlayer';
+import { useIsPlaying, useIsRecordingActive, useRecordingState } from '../usePlayer';
 import { BottomBar } from './BottomBar';
 import { CollapsedBottomBar } from './CollapsedBottomBar';
 import { getOverlayWidthClass } from './getOverlayWidthClass';
@@ -21,7 +21,7 @@ export function OverlayControls(): ReactNode {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isPlaying = useIsPlaying();
-  const isRecording = useIsRecording();
+  const isRecordingActive = useIsRecordingActive();
   const isTipVisible = useIsTipVisible();
   const { status } = useRecordingState();
   const goBack = useGuardedGoBack();
@@ -38,7 +38,7 @@ export function OverlayControls(): ReactNode {
 
   // Otherwise the paused controls would flash between Stop and the result card.
   if (status === 'saving' || status === 'saved') return null;
-  if (isPlaying || isRecording) {
+  if (isPlaying || isRecordingActive) {
     return (
       <View style={[styles.overlay, padding]}>
         <ProgressLine />

@@ -8,15 +8,11 @@ import type { ReactNode } from 'react';
 
 import { findSelectedSection } from '../../../domain/practice/loopSection';
 import { MenuSheet } from '../../../ui/modals/MenuSheet';
+import type { ClosableModalProps } from '../../../ui/modals/ModalLayer';
 import { usePlayer, usePractice } from '../usePlayer';
 
-interface PlayerMenuProps {
-  isVisible: boolean;
-  onClose: () => void;
-}
-
 /** The controls for which the full-screen layout has no room. */
-export function PlayerMenu({ isVisible, onClose }: PlayerMenuProps): ReactNode {
+export function PlayerMenu({ isVisible, onClose }: ClosableModalProps): ReactNode {
   const router = useRouter();
   const { session, openSheet } = usePlayer();
   const { video, sections } = usePractice((data) => data);

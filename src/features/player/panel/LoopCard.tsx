@@ -11,14 +11,14 @@ import { Toggle } from '../../../ui/inputs/Toggle';
 import { SPACING } from '../../../ui/tokens';
 import { LoopPointSteppers } from '../controls/LoopPointSteppers';
 import { useLoopActions } from '../controls/useLoopActions';
-import { useIsRecording, usePlayer, usePractice } from '../usePlayer';
+import { useIsRecordingActive, usePlayer, usePractice } from '../usePlayer';
 import { ControlCard } from './ControlCard';
 
 export function LoopCard(): ReactNode {
   const { openSheet } = usePlayer();
   const { formatSeconds } = useFormatter();
   const { setEnabled } = useLoopActions();
-  const isRecording = useIsRecording();
+  const isRecordingActive = useIsRecordingActive();
   const { video, sections } = usePractice((data) => data);
   const range = getLoopRange(video);
   const section = findSelectedSection(sections, video);
@@ -34,14 +34,14 @@ export function LoopCard(): ReactNode {
             icon={Bookmark}
             label={section?.name ?? 'Sections'}
             aria-label={section ? `Sections, ${section.name}` : 'Sections'}
-            isDisabled={isRecording}
+            isDisabled={isRecordingActive}
             onPress={() => openSheet('sections')}
             style={styles.chip}
           />
           <Toggle
             label="Loop"
             isOn={video.loopEnabled}
-            isDisabled={isRecording}
+            isDisabled={isRecordingActive}
             onChange={setEnabled}
           />
         </View>

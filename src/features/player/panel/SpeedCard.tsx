@@ -7,12 +7,12 @@ import { IconBadge } from '../../../ui/display/IconBadge';
 import { Icon } from '../../../ui/Icon';
 import { Pressable } from '../../../ui/touch/Pressable';
 import { SpeedControl } from '../controls/SpeedControl';
-import { useIsRecording, usePlayer, usePractice } from '../usePlayer';
+import { useIsRecordingActive, usePlayer, usePractice } from '../usePlayer';
 import { ControlCard } from './ControlCard';
 
 export function SpeedCard(): ReactNode {
   const { openSheet } = usePlayer();
-  const isRecording = useIsRecording();
+  const isRecordingActive = useIsRecordingActive();
   const isTrainerEnabled = usePractice(({ video }) => video.speedTrainer.isEnabled);
 
   return (
@@ -22,7 +22,7 @@ export function SpeedCard(): ReactNode {
       accessory={
         <Pressable
           aria-label={`Speed trainer, ${isTrainerEnabled ? 'on' : 'off'}`}
-          isDisabled={isRecording}
+          isDisabled={isRecordingActive}
           onPress={() => openSheet('sections')}
           style={styles.trainerButton}
         >

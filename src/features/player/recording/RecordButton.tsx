@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS, MIN_TOUCH_TARGET_PT, RADII } from '../../../ui/tokens';
 import { Pressable } from '../../../ui/touch/Pressable';
-import { useIsRecording } from '../usePlayer';
+import { useIsRecordingActive } from '../usePlayer';
 import { useRecordButtonProps } from './useRecordButtonProps';
 
 const SYMBOL_SIZE_FRACTION = 0.46;
 
 export function RecordButton({ sizePt = MIN_TOUCH_TARGET_PT }: { sizePt?: number }): ReactNode {
   const buttonProps = useRecordButtonProps();
-  const isRecording = useIsRecording();
+  const isRecordingActive = useIsRecordingActive();
   const symbolSizePt = Math.round(sizePt * SYMBOL_SIZE_FRACTION);
 
   return (
@@ -19,7 +19,7 @@ export function RecordButton({ sizePt = MIN_TOUCH_TARGET_PT }: { sizePt?: number
         style={[
           styles.symbol,
           { width: symbolSizePt, height: symbolSizePt },
-          isRecording && styles.stopSymbol,
+          isRecordingActive && styles.stopSymbol,
         ]}
       />
     </Pressable>

@@ -16,7 +16,7 @@ export function SaveFailureSheet({ isVisible }: { isVisible: boolean }): ReactNo
         isVisible={isVisible && !isConfirming}
         icon={HardDrive}
         title="Your take isn’t saved yet"
-        message="Every tap is still here. If your phone is full, free some space, then retry."
+        message="Every tap is still here. If your phone is full, free up some space, then retry."
         actions={[
           { label: 'Retry', onPress: () => recording.retrySave() },
           { label: 'Don’t save', onPress: () => setIsConfirming(true) },

@@ -1,8 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState, type ReactNode } from 'react';
 
-import { RenameDialog } from '../../../components/dialogs/RenameDialog';
+import { ItemDialogs, type ItemAction } from '../../../components/dialogs/ItemDialogs';
 import { findSelectedSection, type LoopSection } from '../../../domain/practice/loopSection';
 import { useTakeListQuery } from '../../../state/queries';
 import { useRuntime } from '../../../state/useRuntime';
@@ -10,7 +9,6 @@ import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { DividedList } from '../../../ui/lists/DividedList';
 import { ListRow } from '../../../ui/lists/ListRow';
 import { SwipeableRow } from '../../../ui/lists/SwipeableRow';
-import { ConfirmDialog } from '../../../ui/modals/ConfirmDialog';
 import { usePlayer, usePractice, usePracticeActions } from '../usePlayer';
 import { describeSection } from './describeSection';
 
@@ -23,11 +21,7 @@ export function SectionList(): ReactNode {
   const selectedSection = usePractice((data) => findSelectedSection(data.sections, data.video));
   const speedTrainer = usePractice((data) => data.video.speedTrainer);
   const { data: takes } = useTakeListQuery(usePractice((data) => data.video.id));
-  const [sectionToRename, setSectionToRename] = useState<LoopSection | null>(null);
-  const [sectionToDelete, setSectionToDelete] = useState<LoopSection | null>(null);
-  const { mutate: deleteSection } = useMutation({
-    mutationFn: (sectionId: string) => storage.sections.deleteSection(sectionId),
-  });
+  const [action, setAction] = useState<ItemAction<LoopSection> | null>(null);
 
   function selectSection(section: LoopSection): void {
     updateVideo({ loopStartS: section.loopStartS, loopEndS: section.loopEndS, loopEnabled: true });
@@ -53,8 +47,8 @@ export function SectionList(): ReactNode {
             key={section.id}
             itemId={section.id}
             isCompact
-            onRename={() => setSectionToRename(section)}
-            onDelete={() => setSectionToDelete(section)}
+            onRename={() => setAction({ type: 'rename', item: section })}
+            onDelete={() => setAction({ type: 'delete', item: section })}
           >
             {(rowActionProps) => (
               <ListRow
@@ -69,23 +63,14 @@ export function SectionList(): ReactNode {
           </SwipeableRow>
         ))}
       </DividedList>
-      <RenameDialog
-        isVisible={sectionToRename !== null}
-        onClose={() => setSectionToRename(null)}
-        title="Rename section"
-        initialName={sectionToRename?.name ?? ''}
-        onSubmit={(name) =>
-          sectionToRename && storage.sections.updateSection(sectionToRename.id, { name })
-        }
-      />
-      <ConfirmDialog
-        isVisible={sectionToDelete !== null}
-        onClose={() => setSectionToDelete(null)}
-        title="Delete this section?"
-        message={`“${sectionToDelete?.name}” will be removed. Its takes and reference notes are kept.`}
-        confirmLabel="Delete"
-        isDestructive
-        onConfirm={() => sectionToDelete && deleteSection(sectionToDelete.id)}
+      <ItemDialogs
+        action={action}
+        renameTitle="Rename section"
+        getName={({ name }) => name}
+        describeDeletion={() => 'Its takes and reference notes are kept.'}
+        onRename={({ id }, name) => storage.sections.updateSection(id, { name })}
+        onDelete={({ id }) => storage.sections.deleteSection(id)}
+        onClose={() => setAction(null)}
       />
     </>
   );

@@ -1,17 +1,13 @@
 import type { ReactNode } from 'react';
 
+import type { ClosableModalProps } from '../../../ui/modals/ModalLayer';
 import { Sheet } from '../../../ui/modals/Sheet';
 import { PreRollControl } from './PreRollControl';
 import { SaveSectionButton } from './SaveSectionButton';
 import { SectionList } from './SectionList';
 import { SpeedTrainerControls } from './SpeedTrainerControls';
 
-interface SectionsSheetProps {
-  isVisible: boolean;
-  onClose: () => void;
-}
-
-export function SectionsSheet({ isVisible, onClose }: SectionsSheetProps): ReactNode {
+export function SectionsSheet({ isVisible, onClose }: ClosableModalProps): ReactNode {
   return (
     <Sheet
       isVisible={isVisible}

@@ -13,8 +13,7 @@ import { EMPTY_REFERENCE_CHART } from '../../../domain/reference/referenceChart'
 import { useReferenceChartQuery } from '../../../state/queries';
 import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { Stepper } from '../../../ui/inputs/Stepper';
-import { Toggle } from '../../../ui/inputs/Toggle';
-import { ListRow } from '../../../ui/lists/ListRow';
+import { ToggleRow } from '../../../ui/lists/ToggleRow';
 import { Text } from '../../../ui/Text';
 import { COLORS, SPACING } from '../../../ui/tokens';
 import { usePractice, usePracticeActions } from '../usePlayer';
@@ -49,20 +48,16 @@ export function SpeedTrainerControls(): ReactNode {
 
   return (
     <View style={styles.container}>
-      <ListRow
+      <ToggleRow
         icon={TrendingUp}
         title="Speed trainer"
         subtitle={
           isLoopMissing ? 'Needs a loop from A to B' : `${stepText} faster after ${passCountText}`
         }
-        trailing={
-          <Toggle
-            label="Speed trainer"
-            isOn={isEnabled}
-            isDisabled={isLoopMissing && !isEnabled}
-            onChange={setEnabled}
-          />
-        }
+
+        isOn={isEnabled}
+        isDisabled={isLoopMissing && !isEnabled}
+        onChange={setEnabled}
       />
       {isEnabled && (
         <View style={styles.settings}>

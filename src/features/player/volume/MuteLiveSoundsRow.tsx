@@ -3,11 +3,8 @@ import type { ReactNode } from 'react';
 import { hasHighOutputLatency } from '../../../domain/latency/padSoundMuting';
 import { selectActiveLatencyProfile } from '../../../domain/settings';
 import { usePreferenceActions, usePreferences } from '../../../state/usePreferences';
-import { Toggle } from '../../../ui/inputs/Toggle';
 import { Divider } from '../../../ui/lists/Divider';
-import { ListRow } from '../../../ui/lists/ListRow';
-
-const LABEL = 'Mute live tap sounds';
+import { ToggleRow } from '../../../ui/lists/ToggleRow';
 
 /** Continues a list. It is empty unless the active profile's output latency is high. */
 export function MuteLiveSoundsRow(): ReactNode {
@@ -19,16 +16,12 @@ export function MuteLiveSoundsRow(): ReactNode {
   return (
     <>
       <Divider />
-      <ListRow
-        title={LABEL}
+      <ToggleRow
+        title="Mute live tap sounds"
         subtitle="You hear them late on this output, which can pull you off the beat."
-        trailing={
-          <Toggle
-            label={LABEL}
-            isOn={isMuteEnabled}
-            onChange={(isOn) => updateSettings({ shouldMuteDelayedPadSounds: isOn })}
-          />
-        }
+
+        isOn={isMuteEnabled}
+        onChange={(isOn) => updateSettings({ shouldMuteDelayedPadSounds: isOn })}
       />
     </>
   );

@@ -2,18 +2,14 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { Chip } from '../../../ui/buttons/Chip';
+import type { ClosableModalProps } from '../../../ui/modals/ModalLayer';
 import { Sheet } from '../../../ui/modals/Sheet';
 import { useDismissalAction } from '../../../ui/modals/useDismissalAction';
 import { LatencyProfileList } from './LatencyProfileList';
 import { MuteLiveSoundsRow } from './MuteLiveSoundsRow';
 import { VolumeList } from './VolumeList';
 
-interface VolumeSheetProps {
-  isVisible: boolean;
-  onClose: () => void;
-}
-
-export function VolumeSheet({ isVisible, onClose }: VolumeSheetProps): ReactNode {
+export function VolumeSheet({ isVisible, onClose }: ClosableModalProps): ReactNode {
   const router = useRouter();
   const { deferAction, runDeferredAction } = useDismissalAction();
   const [isChoosingProfile, setIsChoosingProfile] = useState(false);

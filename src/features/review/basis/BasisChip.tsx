@@ -18,7 +18,7 @@ export function BasisChip({
   onOpenSubdivisionMenu: () => void;
 }): ReactNode {
   const {
-    analysis: { basis },
+    filteredAnalysis: { basis },
     openReferenceEditor,
   } = useReview();
 

@@ -50,7 +50,7 @@ export function GridCallout(): ReactNode {
           onPress={() => gridMutation.mutate(currentGrid)}
         />
       ) : (
-        <Chip label="Open the Player" variant="tinted" onPress={openPlayer} />
+        <Chip label="Open Player" variant="tinted" onPress={openPlayer} />
       )}
     </Callout>
   );

@@ -1,20 +1,23 @@
 import type { ReactNode } from 'react';
 
-import { SUBDIVISION_LABELS } from '../../../components/subdivisionLabels';
-import { SUBDIVISIONS } from '../../../domain/beatGrid';
+import {
+  SUBDIVISION_OPTIONS,
+  SUBDIVISION_SETTING_LABEL,
+} from '../../../components/subdivisionLabels';
 import { MenuSheet } from '../../../ui/modals/MenuSheet';
+import type { ClosableModalProps } from '../../../ui/modals/ModalLayer';
 import { useReview } from '../useReview';
 import { useTakeGridMutation } from './useTakeGridMutation';
 
-export function SubdivisionMenu(props: { isVisible: boolean; onClose: () => void }): ReactNode {
+export function SubdivisionMenu(props: ClosableModalProps): ReactNode {
   const { take } = useReview().detail;
   const gridMutation = useTakeGridMutation();
   return (
     <MenuSheet
       {...props}
-      title="Measure against"
-      items={[null, ...SUBDIVISIONS].map((subdivision) => ({
-        title: subdivision === null ? 'Automatic' : SUBDIVISION_LABELS[subdivision],
+      title={SUBDIVISION_SETTING_LABEL}
+      items={SUBDIVISION_OPTIONS.map(({ value: subdivision, label }) => ({
+        title: label,
         isSelected: subdivision === take.subdivision,
         onPress: () => gridMutation.mutate({ subdivision }),
       }))}

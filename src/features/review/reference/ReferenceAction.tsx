@@ -57,7 +57,7 @@ export function ReferenceAction(): ReactNode {
         }
       />
       <Text variant="small" color={COLORS.textTertiary} align="center">
-        {`${sourceText} becomes the chart for hits, misses and combos.`}
+        {`${sourceText} becomes the reference for hits, misses and combos.`}
       </Text>
       <ConfirmDialog
         isVisible={isConfirming}

@@ -5,10 +5,9 @@ import { HIT_WINDOWS_REAL_MS } from '../../../domain/settings';
 import { usePreferenceActions, usePreferences } from '../../../state/usePreferences';
 import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { SegmentedControl } from '../../../ui/inputs/SegmentedControl';
-import { Toggle } from '../../../ui/inputs/Toggle';
 import { Card } from '../../../ui/layout/Card';
-import { ListRow } from '../../../ui/lists/ListRow';
 import { SectionLabel } from '../../../ui/lists/SectionLabel';
+import { ToggleRow } from '../../../ui/lists/ToggleRow';
 import { useReview } from '../useReview';
 
 export function ReferenceSettings(): ReactNode {
@@ -29,12 +28,11 @@ export function ReferenceSettings(): ReactNode {
         />
       </View>
       <Card isList>
-        <ListRow
+        <ToggleRow
           title="Show notes"
           subtitle="Dashed rings over the replay"
-          trailing={
-            <Toggle label="Show notes" isOn={isOverlayVisible} onChange={setIsOverlayVisible} />
-          }
+          isOn={isOverlayVisible}
+          onChange={setIsOverlayVisible}
         />
       </Card>
     </>

@@ -19,7 +19,7 @@ export function ReferenceSourceCallout(): ReactNode {
   return (
     <Callout
       title={`${subject} is the reference`}
-      message="Every other run of this part gets hits, misses and combos against its notes."
+      message="Every other pass of this part gets hits, misses and combos against its notes."
     >
       <Chip label="Practice it" variant="tinted" onPress={openPlayer} />
       <Chip icon={Star} label="Check notes" onPress={openReferenceEditor} />

@@ -19,6 +19,6 @@ export function ReferenceOverlay(): ReactNode {
   });
   // Index keys reuse the mounted views for later notes.
   return notes.map((note, index) => (
-    <ReferenceNoteMarker key={index} note={note} mirrored={isMirrored} />
+    <ReferenceNoteMarker key={index} note={note} isMirrored={isMirrored} />
   ));
 }

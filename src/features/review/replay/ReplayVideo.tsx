@@ -20,7 +20,7 @@ export function ReplayVideo({ hasTime }: { hasTime: boolean }): ReactNode {
     practice: { video },
     playback: { controller, VideoSurface },
     replayer,
-    analysis,
+    filteredAnalysis,
     isMirrored,
     isOverlayVisible,
   } = useReview();
@@ -38,9 +38,7 @@ export function ReplayVideo({ hasTime }: { hasTime: boolean }): ReactNode {
   useEffect(() => (isPlaying ? services.keepScreenAwake() : undefined), [isPlaying, services]);
 
   if (status === 'failed') {
-    return (
-      <VideoFailure message="The video file is missing or can’t be played. Your results are still here." />
-    );
+    return <VideoFailure message="Your results are still here." />;
   }
   const hasPassNumber = detail.passes.length > 1;
   return (
@@ -48,9 +46,9 @@ export function ReplayVideo({ hasTime }: { hasTime: boolean }): ReactNode {
       <VideoViewport
         VideoSurface={VideoSurface}
         aspectRatio={video.widthPx / video.heightPx}
-        mirrored={isMirrored}
+        isMirrored={isMirrored}
       >
-        {isOverlayVisible && analysis.basis.kind === 'reference' && <ReferenceOverlay />}
+        {isOverlayVisible && filteredAnalysis.basis.kind === 'reference' && <ReferenceOverlay />}
         <NoteEffects ref={effectsRef} />
       </VideoViewport>
       {(hasTime || hasPassNumber) && (

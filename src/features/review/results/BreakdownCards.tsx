@@ -17,7 +17,7 @@ import { useReview } from '../useReview';
 import { Histogram } from './Histogram';
 
 export function BreakdownCards(): ReactNode {
-  const { offsets } = useReview().analysis;
+  const { offsets } = useReview().filteredAnalysis;
   const { histogram, bySide, byNoteType } = useMemo(() => getOffsetBreakdown(offsets), [offsets]);
   if (offsets.length === 0) return null;
 

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { getOffsetColor } from '../../../components/results/getOffsetColor';
 import { ON_TIME_WINDOW_MS } from '../../../domain/analysis/eventOffset';
 import type { HistogramBin } from '../../../domain/analysis/offsetStatistics';
+import { AxisLabel } from '../../../ui/display/AxisLabel';
 import { useFormatter } from '../../../ui/formatting/useFormatter';
-import { Text } from '../../../ui/Text';
 import { COLORS } from '../../../ui/tokens';
 
 const HEIGHT_PT = 40;
@@ -32,12 +32,8 @@ export function Histogram({ bins }: { bins: readonly HistogramBin[] }): ReactNod
         })}
       </View>
       <View style={styles.axis}>
-        <Text variant="caption" color={COLORS.early} isCompact>
-          Early
-        </Text>
-        <Text variant="caption" color={COLORS.late} isCompact>
-          Late
-        </Text>
+        <AxisLabel text="Early" color={COLORS.early} />
+        <AxisLabel text="Late" color={COLORS.late} />
       </View>
     </View>
   );

@@ -20,7 +20,9 @@ export function PassFilter(): ReactNode {
     if (listSourcePassIndexes(chart, detail.take.id).includes(passIndex)) {
       return { icon: Star, text: 'reference' };
     }
-    const judgement = takeAnalysis.judgements.find((each) => each.passIndex === passIndex);
+    const judgement = takeAnalysis.judgements.find(
+      (candidate) => candidate.passIndex === passIndex,
+    );
     return judgement?.isFullCombo ? { icon: Trophy, text: 'full combo' } : null;
   }
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   getJudgementTitle,
+  getTapCountStat,
   listJudgementStats,
   listOffsetStats,
   PARTLY_JUDGED_MESSAGE,
@@ -26,7 +27,7 @@ import { PassFilter } from './PassFilter';
 export function SummaryCard({ children }: PropsWithChildren): ReactNode {
   const {
     tappedPassIndexes,
-    analysis: { bestJudgement, statistics },
+    filteredAnalysis: { bestJudgement, statistics },
   } = useReview();
   const offsetFigures =
     statistics === null ? <TapCount /> : <OffsetFigures statistics={statistics} />;
@@ -42,7 +43,7 @@ export function SummaryCard({ children }: PropsWithChildren): ReactNode {
 
 function JudgementFigures({ judgement }: { judgement: PassJudgement }): ReactNode {
   const {
-    analysis: { basis },
+    filteredAnalysis: { basis },
     tappedPassIndexes,
     selectedPassIndex,
   } = useReview();
@@ -88,15 +89,17 @@ function OffsetFigures({ statistics }: { statistics: OffsetStatistics }): ReactN
 }
 
 function TapCount(): ReactNode {
-  const { detail, selectedPassIndex, analysis } = useReview();
-  const { formatNumber } = useFormatter();
+  const { detail, selectedPassIndex, filteredAnalysis } = useReview();
+  const formatter = useFormatter();
   const tapCount = detail.events.filter(
     ({ passIndex }) => selectedPassIndex === null || passIndex === selectedPassIndex,
   ).length;
   return (
     <View style={styles.group}>
-      <Stats stats={[{ value: formatNumber(tapCount), label: tapCount === 1 ? 'Tap' : 'Taps' }]} />
-      {analysis.basis.kind === 'grid' && tapCount > 0 && <Caption text={UNTIMED_TAPS_MESSAGE} />}
+      <Stats stats={[getTapCountStat(tapCount, formatter)]} />
+      {filteredAnalysis.basis.kind === 'grid' && tapCount > 0 && (
+        <Caption text={UNTIMED_TAPS_MESSAGE} />
+      )}
     </View>
   );
 }

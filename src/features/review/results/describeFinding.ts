@@ -1,6 +1,7 @@
 import type { Finding } from '../../../domain/analysis/findings';
 import { getSide } from '../../../domain/analysis/offsetStatistics';
 import type { TimeRange } from '../../../domain/primitives/timeRange';
+import { applyMirror } from '../../../domain/video';
 import type { Formatter } from '../../../ui/formatting/createFormatter';
 import { formatTimeRange } from '../../../ui/formatting/formatTime';
 
@@ -16,7 +17,7 @@ export function describeFinding(
 
   if (finding.kind === 'missedNote') {
     const { note, missCount, nearbyNoteCount } = finding;
-    const side = getSide(isMirrored ? 1 - note.x : note.x);
+    const side = getSide(applyMirror(note.x, isMirrored));
     const nearbyText =
       nearbyNoteCount > 0 ? `, plus ${formatCount(nearbyNoteCount, 'note')} nearby` : '';
     return {

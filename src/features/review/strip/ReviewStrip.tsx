@@ -6,13 +6,13 @@ import { shallow } from 'zustand/shallow';
 import { describeOffsets } from '../../../components/results/describeOffsets';
 import { OffsetPlot } from '../../../components/results/OffsetPlot';
 import { usePlotScale } from '../../../components/results/usePlotScale';
+import { ScrubDetector } from '../../../components/video/ScrubDetector';
 import {
   getAdjustableProps,
   type StepDirection,
 } from '../../../ui/accessibility/getAdjustableProps';
 import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { SPACING } from '../../../ui/tokens';
-import { HorizontalDragDetector } from '../../../ui/touch/HorizontalDragDetector';
 import { useReview } from '../useReview';
 import { StripAxis } from './StripAxis';
 import { StripBands } from './StripBands';
@@ -24,16 +24,19 @@ import { StripSelection } from './StripSelection';
 export function ReviewStrip({ heightPt }: { heightPt: number }): ReactNode {
   const {
     tappedPassIndexes,
-    analysis,
+    filteredAnalysis,
     findings,
     playback: { controller },
     replayer,
     selectionStore,
   } = useReview();
   const formatter = useFormatter();
-  const [scale, onLayout] = usePlotScale(analysis, heightPt);
-  const points = useMemo(() => listStripPoints(analysis), [analysis]);
-  const summary = useMemo(() => describeOffsets(analysis, formatter), [analysis, formatter]);
+  const [scale, onLayout] = usePlotScale(filteredAnalysis, heightPt);
+  const points = useMemo(() => listStripPoints(filteredAnalysis), [filteredAnalysis]);
+  const summary = useMemo(
+    () => describeOffsets(filteredAnalysis, formatter),
+    [filteredAnalysis, formatter],
+  );
   const { point: lastSelectedPoint } = useStore(selectionStore);
   // The pass filter can remove the selected point.
   const selectedIndex = points.findIndex(
@@ -64,10 +67,9 @@ export function ReviewStrip({ heightPt }: { heightPt: number }): ReactNode {
   return (
     <View style={[styles.strip, { height: heightPt }]}>
       <StripAxis limitMs={scale.limitMs} />
-      <HorizontalDragDetector
-        onDragStart={() => controller.setScrubbing(true)}
+      <ScrubDetector
+        controller={controller}
         onDrag={(xPt, yPt) => selectPoint(findNearestPoint(points, scale, { xPt, yPt }))}
-        onDragEnd={() => controller.setScrubbing(false)}
       >
         <View
           {...getAdjustableProps({ label: summary, valueText, onStep: stepSelection })}
@@ -79,14 +81,14 @@ export function ReviewStrip({ heightPt }: { heightPt: number }): ReactNode {
             ranges={findings.filter(({ kind }) => kind === 'offsetRange').map(({ range }) => range)}
           />
           <View style={StyleSheet.absoluteFill}>
-            <OffsetPlot analysis={analysis} scale={scale} />
+            <OffsetPlot analysis={filteredAnalysis} scale={scale} />
           </View>
           <StripPlayhead controller={controller} scale={scale} />
           {selectedPoint && (
             <StripSelection point={selectedPoint} scale={scale} label={valueText} />
           )}
         </View>
-      </HorizontalDragDetector>
+      </ScrubDetector>
     </View>
   );
 }

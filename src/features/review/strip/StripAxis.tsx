@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AxisLabel } from '../../../ui/display/AxisLabel';
 import { useFormatter } from '../../../ui/formatting/useFormatter';
-import { Text } from '../../../ui/Text';
 import { COLORS } from '../../../ui/tokens';
 
 export function StripAxis({ limitMs }: { limitMs: number }): ReactNode {
@@ -19,20 +19,6 @@ export function StripAxis({ limitMs }: { limitMs: number }): ReactNode {
         <AxisLabel text="Late" color={COLORS.late} />
       </View>
     </View>
-  );
-}
-
-function AxisLabel({
-  text,
-  color = COLORS.textTertiary,
-}: {
-  text: string;
-  color?: string;
-}): ReactNode {
-  return (
-    <Text variant="caption" color={color} isCompact>
-      {text}
-    </Text>
   );
 }
 

@@ -1,13 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 
-import { RenameDialog } from '../../../components/dialogs/RenameDialog';
+import { ItemDialogs, type ItemAction } from '../../../components/dialogs/ItemDialogs';
+import { ItemMenu } from '../../../components/dialogs/ItemMenu';
 import type { CustomSound } from '../../../domain/pad/customSound';
 import { useRuntime } from '../../../state/useRuntime';
-import { ConfirmDialog } from '../../../ui/modals/ConfirmDialog';
-import { MenuSheet } from '../../../ui/modals/MenuSheet';
 
 interface CustomSoundMenuProps {
   /** Null hides the menu. */
@@ -17,41 +13,24 @@ interface CustomSoundMenuProps {
 
 export function CustomSoundMenu({ sound, onClose }: CustomSoundMenuProps): ReactNode {
   const { customSounds } = useRuntime().storage;
-  const [soundToRename, setSoundToRename] = useState<CustomSound | null>(null);
-  const [soundToDelete, setSoundToDelete] = useState<CustomSound | null>(null);
-  const deletion = useMutation({ mutationFn: (id: string) => customSounds.deleteSound(id) });
+  const [action, setAction] = useState<ItemAction<CustomSound> | null>(null);
 
   return (
     <>
-      <MenuSheet
+      <ItemMenu
         isVisible={sound !== null}
         title={sound?.name ?? ''}
-        items={[
-          { title: 'Rename', icon: Pencil, onPress: () => setSoundToRename(sound) },
-          {
-            title: 'Delete',
-            icon: Trash,
-            isDestructive: true,
-            onPress: () => setSoundToDelete(sound),
-          },
-        ]}
+        onSelect={(type) => sound && setAction({ type, item: sound })}
         onClose={onClose}
       />
-      <RenameDialog
-        isVisible={soundToRename !== null}
-        title="Rename sound"
-        initialName={soundToRename?.name ?? ''}
-        onSubmit={(name) => soundToRename && customSounds.renameSound(soundToRename.id, name)}
-        onClose={() => setSoundToRename(null)}
-      />
-      <ConfirmDialog
-        isVisible={soundToDelete !== null}
-        isDestructive
-        title={`Delete “${soundToDelete?.name}”?`}
-        message="Notes that use it go back to their default sound."
-        confirmLabel="Delete sound"
-        onConfirm={() => soundToDelete && deletion.mutate(soundToDelete.id)}
-        onClose={() => setSoundToDelete(null)}
+      <ItemDialogs
+        action={action}
+        renameTitle="Rename sound"
+        getName={({ name }) => name}
+        describeDeletion={() => 'Notes that use it go back to their default sound.'}
+        onRename={({ id }, name) => customSounds.renameSound(id, name)}
+        onDelete={({ id }) => customSounds.deleteSound(id)}
+        onClose={() => setAction(null)}
       />
     </>
   );

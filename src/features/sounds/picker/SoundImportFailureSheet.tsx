@@ -7,13 +7,14 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
 
 import { MAX_SOUND_SOURCE_DURATION_MS } from '../../../domain/limits';
+import { MS_PER_MINUTE } from '../../../domain/primitives/timeUnits';
 import { useOpenSystemSettings } from '../../../state/useOpenSystemSettings';
 import type { MessageProps } from '../../../ui/display/Message';
 import { MessageSheet } from '../../../ui/modals/MessageSheet';
 import { useDismissalAction } from '../../../ui/modals/useDismissalAction';
 import type { SoundImportFailure } from './useSoundImport';
 
-const MAX_SOURCE_DURATION_MINUTES = MAX_SOUND_SOURCE_DURATION_MS / 60_000;
+const MAX_SOURCE_DURATION_MINUTES = MAX_SOUND_SOURCE_DURATION_MS / MS_PER_MINUTE;
 
 const FAILURE_MESSAGES: Record<SoundImportFailure, MessageProps> = {
   denied: {
@@ -74,7 +75,7 @@ export function SoundImportFailureSheet({
       actions={[
         { label: 'Choose a file', onPress: pickFile },
         ...(failure === 'denied' ? [{ label: 'Open Settings', onPress: openSystemSettings }] : []),
-        { label: 'Not now', onPress: onClose },
+        { label: 'Close', onPress: onClose },
       ]}
       onClose={onClose}
       onDismissed={runDeferredAction}

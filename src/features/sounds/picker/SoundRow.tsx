@@ -54,7 +54,7 @@ export function SoundRow({
           {onOpenMenu && (
             <IconButton
               icon={Ellipsis}
-              label={`Rename or delete ${sound.name}`}
+              label={`Options for ${sound.name}`}
               variant="plain"
               onPress={onOpenMenu}
             />

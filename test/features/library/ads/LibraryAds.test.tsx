@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '../../../support/screens/pressControl';
 import { advanceTime, createPlatformServices, renderApp } from '../../../support/screens/renderApp';
+import { pressControl } from '../../../support/screens/userActions';
 
 async function renderLibrary({ regionCode = 'US', loadResult = 'loaded' } = {}) {
   const services = createPlatformServices();

@@ -53,5 +53,5 @@ test('keeps the state of a new import when a canceled one ends', async () => {
   resolvePicker({ status: 'picked', video: services.videoPicker.createPickedVideo() });
   await canceledImport;
 
-  expect(flow.getState()).toEqual({ status: 'imported', videoId: 'id-1' });
+  expect(flow.store.getState()).toEqual({ status: 'imported', videoId: 'id-1' });
 });

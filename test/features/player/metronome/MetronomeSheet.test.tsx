@@ -7,13 +7,13 @@ import {
   synthesizeTempoChange,
 } from '../../../support/audioFixtures';
 import { VIDEO_ID } from '../../../support/buildVideo';
-import { pressControl } from '../../../support/screens/pressControl';
 import {
   advanceTime,
   createPlatformServices,
   flushUpdates,
 } from '../../../support/screens/renderApp';
 import { openPlayer } from '../../../support/screens/renderPlayer';
+import { pressControl } from '../../../support/screens/userActions';
 import {
   insertSection,
   insertTake,
@@ -225,21 +225,18 @@ describe('sections', () => {
   test.each([
     ['video', false, { outdated: 140, withoutBpm: 140, inSection: 120 }],
     ['section', true, { outdated: 120, withoutBpm: null, inSection: 126 }],
-  ])(
-    'applies the grid of the %s only to the takes that it governs',
-    async (_, loopEnabled, expectedBpms) => {
-      await insertVideo(fixture, { ...DETECTED_TEMPO, ...SECTION_LOOP, loopEnabled });
-      await insertSection(fixture, { ...SECTION_LOOP, bpm: 126 });
-      await insertTake(fixture, { take: { id: 'outdated', bpm: 120 } });
-      await insertTake(fixture, { take: { id: 'withoutBpm', bpm: null } });
-      await insertTake(fixture, { take: { id: 'inSection', bpm: 120, ...SECTION_LOOP } });
-      await openSheet();
+  ])('applies the grid of the %s only to its own takes', async (_, loopEnabled, expectedBpms) => {
+    await insertVideo(fixture, { ...DETECTED_TEMPO, ...SECTION_LOOP, loopEnabled });
+    await insertSection(fixture, { ...SECTION_LOOP, bpm: 126 });
+    await insertTake(fixture, { take: { id: 'outdated', bpm: 120 } });
+    await insertTake(fixture, { take: { id: 'withoutBpm', bpm: null } });
+    await insertTake(fixture, { take: { id: 'inSection', bpm: 120, ...SECTION_LOOP } });
+    await openSheet();
 
-      await pressControl('Apply to earlier takes');
+    await pressControl('Apply to earlier takes');
 
-      const { takes } = await readStoredData();
-      expect(Object.fromEntries(takes.map(({ id, bpm }) => [id, bpm]))).toEqual(expectedBpms);
-      expect(screen.getByText('Measured against this beat')).toBeOnTheScreen();
-    },
-  );
+    const { takes } = await readStoredData();
+    expect(Object.fromEntries(takes.map(({ id, bpm }) => [id, bpm]))).toEqual(expectedBpms);
+    expect(screen.getByText('Measured against this beat')).toBeOnTheScreen();
+  });
 });

@@ -1,10 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { ANIMATION_DURATION_MS } from '../../../../src/ui/tokens';
-import { incrementSlider } from '../../../support/screens/incrementSlider';
-import { pressControl } from '../../../support/screens/pressControl';
-import { advanceTime } from '../../../support/screens/renderApp';
 import { createPlayerFixture, openPlayer } from '../../../support/screens/renderPlayer';
+import { closeModal, incrementSlider, pressControl } from '../../../support/screens/userActions';
 import { readStoredPreferences } from '../../../support/storageFixtures';
 
 async function openVolumeSheet(audioRoute = 'speaker', profile = null) {
@@ -56,8 +53,7 @@ test('opens calibration once the sheet has closed', async () => {
   const services = await openVolumeSheet();
   await pressControl(/^Listening on/);
 
-  await pressControl('Calibrate timing');
-  await advanceTime(services, ANIMATION_DURATION_MS);
+  await closeModal(services, 'Calibrate timing');
 
   expect(screen.getByRole('heading', { name: 'Calibrate timing' })).toBeOnTheScreen();
 });

@@ -1,18 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { VIDEO_ID } from '../../../support/buildVideo';
-import { tapPad } from '../../../support/screens/padTouches';
-import { pressControl } from '../../../support/screens/pressControl';
-import { advanceTime } from '../../../support/screens/renderApp';
-import {
-  createPlayerFixture,
-  openPlayer,
-  renderPlayer,
-} from '../../../support/screens/renderPlayer';
-import { LANDSCAPE_SIZE, setWindowSize } from '../../../support/screens/setWindowSize';
-import { buildReferenceChart } from '../../../support/takeBuilders';
+import { VIDEO_ID } from '../../support/buildVideo';
+import { tapPad } from '../../support/screens/padTouches';
+import { advanceTime } from '../../support/screens/renderApp';
+import { createPlayerFixture, openPlayer, renderPlayer } from '../../support/screens/renderPlayer';
+import { LANDSCAPE_SIZE, setWindowSize } from '../../support/screens/setWindowSize';
+import { closeModal, pressControl } from '../../support/screens/userActions';
+import { buildReferenceChart } from '../../support/takeBuilders';
 
-const MODAL_TRANSITION_MS = 250;
 const PAD_CENTER = { pageX: 195 };
 
 /** Starts a recording, waits out its countdown, then taps once at `videoTimeMs`. */
@@ -27,11 +22,6 @@ async function saveTake(services, videoTimeMs = 6000) {
   await recordTapAt(services, videoTimeMs);
   await advanceTime(services, 500);
   await pressControl('Stop recording');
-}
-
-async function pressCardButton(services, name) {
-  await pressControl(name);
-  await advanceTime(services, MODAL_TRANSITION_MS);
 }
 
 async function saveFullCombo() {
@@ -78,7 +68,7 @@ test('marks a first full combo as the best', async () => {
 test('records again 5% faster after a full combo', async () => {
   const { services } = await saveFullCombo();
 
-  await pressCardButton(services, 'Again at 105%');
+  await closeModal(services, 'Again at 105%');
 
   expect(screen.getByText(/^Recording from .* at 105%$/)).toBeOnTheScreen();
 });
@@ -90,7 +80,7 @@ test.each([
   const { services } = await renderPlayer({ bpm: 120 });
   await saveTake(services);
 
-  await pressCardButton(services, name);
+  await closeModal(services, name);
 
   expect(screen).toHavePathname(pathname);
 });
@@ -98,7 +88,7 @@ test.each([
 test('does not offer calibration after the second take', async () => {
   const { services } = await renderPlayer({ bpm: 120 });
   await saveTake(services);
-  await pressCardButton(services, 'Close result');
+  await closeModal(services, 'Close result');
   await advanceTime(services, 1000);
 
   await saveTake(services, 12_000);
