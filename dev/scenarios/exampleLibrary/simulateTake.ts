@@ -10,8 +10,8 @@ const STREAM_RANGE: TimeRange = {
   startMs: STREAM_LOOP.loopStartS * 1000,
   endMs: STREAM_LOOP.loopEndS * 1000,
 };
-const RUSHED_RANGE: TimeRange = { startMs: 26_000, endMs: 28_000 };
-const RUSH_REAL_MS = 24;
+const EARLY_RANGE: TimeRange = { startMs: 26_000, endMs: 28_000 };
+const EARLY_OFFSET_REAL_MS = 24;
 const MISSED_NOTE_TIME_MS = 24_450;
 
 export interface TakePlan {
@@ -21,7 +21,7 @@ export interface TakePlan {
   deviationRealMs: number;
   /** Replaces the song's BPM. */
   bpm?: number | null;
-  /** Rushes one range and misses one note in every pass, so that the Review has findings. */
+  /** Plays one range early and misses one note in every pass, to give the Review findings. */
   hasMistakes?: boolean;
 }
 
@@ -35,8 +35,8 @@ function simulatePass(plan: TakePlan, passIndex: number, random: SeededRandom): 
   return SAMPLE_SONG_NOTES.filter(({ videoTimeMs }) => containsTime(STREAM_RANGE, videoTimeMs))
     .filter(({ videoTimeMs }) => !plan.hasMistakes || videoTimeMs !== MISSED_NOTE_TIME_MS)
     .map(({ type, videoTimeMs, durationMs, x, y }) => {
-      const isRushed = plan.hasMistakes && containsTime(RUSHED_RANGE, videoTimeMs);
-      const biasRealMs = plan.biasRealMs - (isRushed ? RUSH_REAL_MS : 0);
+      const isEarly = plan.hasMistakes && containsTime(EARLY_RANGE, videoTimeMs);
+      const biasRealMs = plan.biasRealMs - (isEarly ? EARLY_OFFSET_REAL_MS : 0);
       const offsetRealMs = random.sampleNormal(biasRealMs, plan.deviationRealMs);
       return buildTapEvent({
         passIndex,
