@@ -5,7 +5,12 @@ import { Platform } from 'react-native';
 import { VIDEO_ID } from '../../support/buildVideo';
 import { sendPadTouch } from '../../support/screens/padTouches';
 import { advanceTime, flushUpdates, renderApp } from '../../support/screens/renderApp';
-import { createPlayerFixture, openPlayer, renderPlayer } from '../../support/screens/renderPlayer';
+import {
+  createPlayerFixture,
+  openPlayer,
+  renderPlayer,
+  renderPlayerFromLibrary,
+} from '../../support/screens/renderPlayer';
 import { LANDSCAPE_SIZE, setWindowSize } from '../../support/screens/setWindowSize';
 import { pressControl } from '../../support/screens/userActions';
 import { insertTake, readStoredVideo } from '../../support/storageFixtures';
@@ -89,7 +94,10 @@ test('pauses under another screen', async () => {
 });
 
 test('releases everything on leaving', async () => {
-  const { services, nativePlayer } = await renderPlayer({ bpm: 120, isMetronomeEnabled: true });
+  const { services, nativePlayer } = await renderPlayerFromLibrary({
+    bpm: 120,
+    isMetronomeEnabled: true,
+  });
   await pressControl('Play');
   await advanceTime(services, 1000);
 
@@ -106,7 +114,7 @@ test.each([
 ])(
   'Back $delayMs ms after Pause leaves the full screen: $hasLeft',
   async ({ delayMs, hasLeft }) => {
-    const { services, nativePlayer } = await renderPlayer({}, LANDSCAPE_SIZE);
+    const { services, nativePlayer } = await renderPlayerFromLibrary({}, LANDSCAPE_SIZE);
     await pressControl('Play');
     await pressControl('Pause');
     await advanceTime(services, delayMs);

@@ -4,7 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { allowConsoleMessages } from '../../support/screens/consoleGuard';
 import { sendPadTouch, tapPad } from '../../support/screens/padTouches';
 import { advanceTime, flushUpdates } from '../../support/screens/renderApp';
-import { renderPlayer } from '../../support/screens/renderPlayer';
+import { renderPlayer, renderPlayerFromLibrary } from '../../support/screens/renderPlayer';
 import { LANDSCAPE_SIZE } from '../../support/screens/setWindowSize';
 import { closeModal, pressControl } from '../../support/screens/userActions';
 
@@ -12,7 +12,7 @@ const EVENT_INSERT_PATTERN = /insert into "tap_events"/;
 
 /** Leaves the Player recording a take that has one tap. */
 async function renderRecordingPlayer(windowSize?) {
-  const fixture = await renderPlayer({ bpm: 120 }, windowSize);
+  const fixture = await renderPlayerFromLibrary({ bpm: 120 }, windowSize);
   await pressControl('Play');
   await pressControl('Record');
   await advanceTime(fixture.services, 1000);

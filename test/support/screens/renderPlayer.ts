@@ -12,16 +12,26 @@ export async function createPlayerFixture(video: Partial<Video> = {}) {
   return { ...fixture, video: await insertVideo(fixture, video) };
 }
 
-/** Opens the Player from the Library, so that Back has a screen to return to. */
 export async function openPlayer({ services }: StorageFixture, windowSize = PORTRAIT_SIZE) {
   setWindowSize(windowSize);
-  await renderApp(services);
-  await act(() => router.push(`/videos/${VIDEO_ID}`));
-  await flushUpdates();
+  await renderApp(services, `/videos/${VIDEO_ID}`);
 }
 
 export async function renderPlayer(video: Partial<Video> = {}, windowSize = PORTRAIT_SIZE) {
   const fixture = await createPlayerFixture(video);
   await openPlayer(fixture, windowSize);
   return { ...fixture, nativePlayer: fixture.services.nativePlayers[0] };
+}
+
+/** Slower than `renderPlayer`, but gives Back a screen to return to. */
+export async function renderPlayerFromLibrary(
+  video: Partial<Video> = {},
+  windowSize = PORTRAIT_SIZE,
+) {
+  const { services } = await createPlayerFixture(video);
+  setWindowSize(windowSize);
+  await renderApp(services);
+  await act(() => router.push(`/videos/${VIDEO_ID}`));
+  await flushUpdates();
+  return { services, nativePlayer: services.nativePlayers[0] };
 }
