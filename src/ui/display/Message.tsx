@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ButtonProps } from '../buttons/Button';
 import { ButtonGroup } from '../buttons/ButtonGroup';
+import { useHasLargeText } from '../layout/useHasLargeText';
 import { Text } from '../Text';
 import { COLORS, SPACING } from '../tokens';
 import { IconBadge } from './IconBadge';
@@ -15,12 +16,13 @@ export interface MessageProps {
   actions?: readonly ButtonProps[];
 }
 
-/** What happened and what to do next. */
+/** What happened and what to do next. Large text omits the icon to leave room for the actions. */
 export function Message({ icon, title, message, actions = [] }: MessageProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.message}>
       <View style={styles.texts}>
-        <IconBadge icon={icon} sizePt={60} />
+        {!hasLargeText && <IconBadge icon={icon} sizePt={60} />}
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +14,7 @@ interface DialogProps extends ModalProps {
   message?: string;
   /** Buttons in a row below the content. */
   actions?: readonly ButtonProps[];
+  /** At the default text size. It scales with the text. */
   maxWidthPt?: number;
   children?: ReactNode;
 }
@@ -29,19 +30,26 @@ export function Dialog({
   ...modalProps
 }: DialogProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const progress = useSharedValue(0);
   const enterStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ scale: CLOSED_SCALE + (1 - CLOSED_SCALE) * progress.get() }],
   }));
+  const insetStyle = {
+    marginTop: insets.top,
+    marginRight: insets.right,
+    marginBottom: insets.bottom,
+    marginLeft: insets.left,
+  };
 
   return (
     <ModalLayer {...modalProps} progress={progress}>
-      <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+      <View style={[styles.frame, insetStyle]}>
         <Animated.View
           role="dialog"
           aria-label={title}
-          style={[styles.panel, { maxWidth: maxWidthPt }, enterStyle]}
+          style={[styles.panel, { maxWidth: maxWidthPt * fontScale }, enterStyle]}
         >
           <ScrollView
             alwaysBounceVertical={false}
