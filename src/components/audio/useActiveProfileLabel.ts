@@ -9,6 +9,8 @@ export function useActiveProfileLabel(): string {
   const audioRoute = usePreferences(({ settings }) => settings.audioRoute);
   const profile = usePreferences(selectActiveLatencyProfile);
   const latencyText =
-    profile === null ? 'not set' : formatMs(profile.inputLatencyMs + profile.outputLatencyMs);
+    profile === null
+      ? 'not calibrated'
+      : formatMs(profile.inputLatencyMs + profile.outputLatencyMs);
   return `${AUDIO_ROUTE_LABELS[audioRoute]}, ${latencyText}`;
 }

@@ -42,7 +42,7 @@ export function ReviewHeader({ isOverVideo, accessory }: ReviewHeaderProps): Rea
             variant="overVideo"
             icon={ChevronLeft}
             label={take.name}
-            aria-label="Back"
+            aria-label={`Back from ${take.name}`}
             onPress={goBack}
             style={styles.backButton}
           />

@@ -54,8 +54,8 @@ function StepProgress({ step, title, sizeBytes }: VideoImportProgress): ReactNod
             {STEP_LABELS[step]} · {formatBytes(sizeBytes)}
           </Text>
         </View>
-        <Text variant="heading" isCompact>
-          {stepNumber} of {VIDEO_IMPORT_STEPS.length}
+        <Text variant="small" weight="semibold" isCompact>
+          Step {stepNumber} of {VIDEO_IMPORT_STEPS.length}
         </Text>
       </View>
       <ProgressBar label="Import progress" fraction={fraction} />

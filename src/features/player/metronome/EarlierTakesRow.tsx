@@ -38,7 +38,7 @@ export function EarlierTakesRow(): ReactNode {
         icon={ChartScatter}
         title={formatCount(applicableTakes.length, 'earlier take')}
         subtitle={
-          bpm === null ? 'Can be measured once there is a BPM' : 'Measured against this beat'
+          bpm === null ? 'Can be measured once there is a BPM' : 'Measured with these settings'
         }
       />
     );
@@ -47,7 +47,7 @@ export function EarlierTakesRow(): ReactNode {
     <ListRow
       icon={ChartScatter}
       title={formatCount(outdatedTakeIds.length, 'earlier take')}
-      subtitle="Not measured against this beat"
+      subtitle="Not measured with these settings"
       trailing={
         <Chip
           label="Apply"

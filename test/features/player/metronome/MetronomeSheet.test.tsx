@@ -237,6 +237,6 @@ describe('sections', () => {
 
     const { takes } = await readStoredData();
     expect(Object.fromEntries(takes.map(({ id, bpm }) => [id, bpm]))).toEqual(expectedBpms);
-    expect(screen.getByText('Measured against this beat')).toBeOnTheScreen();
+    expect(screen.getByText('Measured with these settings')).toBeOnTheScreen();
   });
 });

@@ -41,7 +41,7 @@ test.each([
 
 test('switches the latency profile', async () => {
   await openVolumeSheet('bluetooth', { inputLatencyMs: 18, outputLatencyMs: 150 });
-  await pressControl('Listening on, Speaker, not set');
+  await pressControl('Listening on, Speaker, not calibrated');
 
   await pressControl(/^Bluetooth/, 'radio');
   await pressControl('Done');
