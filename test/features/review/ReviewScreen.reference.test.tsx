@@ -33,6 +33,21 @@ test('judges the other passes of the reference take', async () => {
   expect(screen.getByLabelText('Notes hit: 1 / 2')).toBeOnTheScreen();
 });
 
+test('distinguishes the offsets of all passes from the judgement of the best', async () => {
+  await renderReview({ notes: [1000, 1500], passTimesMs: [[1000], [970, 1510]] });
+
+  expect(screen.getByText('Best: pass 2')).toBeOnTheScreen();
+  expect(screen.getByText('All passes together')).toBeOnTheScreen();
+});
+
+test('explains a pass in which no tap matches a note', async () => {
+  await renderReview({ notes: [1000, 1500], passTimesMs: [[970, 1510], [3000]] });
+
+  await pressControl('Pass 2', 'radio');
+
+  expect(screen.getByText(/^No tap was matched to a reference note/)).toBeOnTheScreen();
+});
+
 test('offers calibration for misses that are all late', async () => {
   await renderReview({ notes: [900, 1440] });
 

@@ -83,7 +83,9 @@ function listGridCaptions({ basis, offsets }: TakeAnalysis, isGridAligned: boole
       'Your taps don’t follow this BPM closely enough to measure. Check the BPM, or try a slower speed.',
     ];
   }
-  return isGridAligned ? [] : ['Measured from the metronome, which isn’t lined up with the song.'];
+  if (!isGridAligned) return ['Measured from the metronome, which isn’t lined up with the song.'];
+  // A short take falls back to the beat, where accurate taps between beats have large offsets.
+  return basis.subdivision === 1 ? ['Measured from the nearest whole beat.'] : [];
 }
 
 function listPassCaptions(

@@ -70,16 +70,24 @@ function JudgementFigures({ judgement }: { judgement: PassJudgement }): ReactNod
 }
 
 function OffsetFigures({ statistics }: { statistics: OffsetStatistics }): ReactNode {
-  const { detail, selectedPassIndex } = useReview();
+  const {
+    detail,
+    filteredAnalysis: { offsets, bestJudgement },
+  } = useReview();
   const formatter = useFormatter();
+  const measuredPassIndexes = new Set(offsets.map(({ passIndex }) => passIndex));
   const speedsPct = detail.passes
-    .filter(({ passIndex }) => selectedPassIndex === null || passIndex === selectedPassIndex)
+    .filter(({ passIndex }) => measuredPassIndexes.has(passIndex))
     .map(({ speedPct }) => speedPct);
   const speedBoundsPct = [...new Set([Math.min(...speedsPct), Math.max(...speedsPct)])];
   const speedText = speedBoundsPct.map(formatter.formatPercent).join('–');
   const realMeanText = formatter.formatOffset(statistics.real.meanMs).toLowerCase();
   return (
     <View style={styles.group}>
+      {/* The judgement above these figures describes only the best pass. */}
+      {bestJudgement !== null && measuredPassIndexes.size > 1 && (
+        <Caption text="All passes together" />
+      )}
       <Stats stats={listOffsetStats(statistics, formatter)} />
       {speedsPct.some((speedPct) => speedPct !== NORMAL_SPEED_PCT) && (
         <Caption text={`Played at ${speedText}: ${realMeanText} in real time`} />
@@ -99,6 +107,9 @@ function TapCount(): ReactNode {
       <Stats stats={[getTapCountStat(tapCount, formatter)]} />
       {filteredAnalysis.basis.kind === 'grid' && tapCount > 0 && (
         <Caption text={UNTIMED_TAPS_MESSAGE} />
+      )}
+      {filteredAnalysis.basis.kind === 'reference' && tapCount > 0 && (
+        <Caption text={`No tap was matched to a reference note. ${UNTIMED_TAPS_MESSAGE}`} />
       )}
     </View>
   );
