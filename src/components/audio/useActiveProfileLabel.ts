@@ -3,7 +3,7 @@ import { usePreferences } from '../../state/usePreferences';
 import { useFormatter } from '../../ui/formatting/useFormatter';
 import { AUDIO_ROUTE_LABELS } from './audioRouteAppearance';
 
-/** Returns the active route with the sum of its two latencies, such as `Bluetooth, 168 ms`. */
+/** Returns the active route with the sum of its two latencies. */
 export function useActiveProfileLabel(): string {
   const { formatMs } = useFormatter();
   const audioRoute = usePreferences(({ settings }) => settings.audioRoute);
@@ -11,6 +11,6 @@ export function useActiveProfileLabel(): string {
   const latencyText =
     profile === null
       ? 'not calibrated'
-      : formatMs(profile.inputLatencyMs + profile.outputLatencyMs);
+      : `${formatMs(profile.inputLatencyMs + profile.outputLatencyMs)} total delay`;
   return `${AUDIO_ROUTE_LABELS[audioRoute]}, ${latencyText}`;
 }

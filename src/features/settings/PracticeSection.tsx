@@ -32,7 +32,7 @@ export function PracticeSection(): ReactNode {
         <ListRow
           icon={Headphones}
           title="Calibrate timing"
-          value={profileLabel}
+          subtitle={profileLabel}
           hasChevron
           onPress={() => router.navigate('/calibration')}
         />

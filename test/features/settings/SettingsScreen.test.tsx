@@ -75,7 +75,7 @@ test('shows the total latency of the active profile', async () => {
   await renderApp(services, '/settings');
 
   expect(
-    screen.getByRole('button', { name: 'Calibrate timing, Speaker, 24 ms' }),
+    screen.getByRole('button', { name: 'Calibrate timing, Speaker, 24 ms total delay' }),
   ).toBeOnTheScreen();
 });
 

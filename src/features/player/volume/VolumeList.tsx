@@ -22,7 +22,7 @@ export function VolumeList({ onChooseProfile }: { onChooseProfile: () => void })
       <ListRow
         icon={AUDIO_ROUTE_ICONS[audioRoute]}
         title="Listening on"
-        value={profileLabel}
+        subtitle={profileLabel}
         hasChevron
         onPress={onChooseProfile}
       />

@@ -46,7 +46,9 @@ test('switches the latency profile', async () => {
   await pressControl(/^Bluetooth/, 'radio');
   await pressControl('Done');
 
-  expect(screen.getByRole('button', { name: 'Listening on, Bluetooth, 168 ms' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Listening on, Bluetooth, 168 ms total delay' }),
+  ).toBeOnTheScreen();
 });
 
 test('opens calibration once the sheet has closed', async () => {
