@@ -54,9 +54,6 @@ function StepProgress({ step, title, sizeBytes }: VideoImportProgress): ReactNod
             {STEP_LABELS[step]} · {formatBytes(sizeBytes)}
           </Text>
         </View>
-        <Text variant="small" weight="semibold" isCompact>
-          Step {stepNumber} of {VIDEO_IMPORT_STEPS.length}
-        </Text>
       </View>
       <ProgressBar label="Import progress" fraction={fraction} />
     </>
