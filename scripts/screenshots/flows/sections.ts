@@ -28,7 +28,7 @@ defineFlow({
     },
     'sections-delete': async ({ app }) => {
       await app.pressButton('Cancel');
-      await app.swipeRow(app.getControl('radio', /^Opening holds/));
+      await app.pressButton('Options for Opening holds');
       await app.pressButton('Delete');
       return app.getControl('dialog', 'Delete “Opening holds”?');
     },

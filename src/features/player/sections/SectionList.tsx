@@ -1,10 +1,12 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
 
 import { ItemDialogs, type ItemAction } from '../../../components/dialogs/ItemDialogs';
 import { findSelectedSection, type LoopSection } from '../../../domain/practice/loopSection';
 import { useTakeListQuery } from '../../../state/queries';
 import { useRuntime } from '../../../state/useRuntime';
+import { IconButton } from '../../../ui/buttons/IconButton';
 import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { DividedList } from '../../../ui/lists/DividedList';
 import { ListRow } from '../../../ui/lists/ListRow';
@@ -58,6 +60,14 @@ export function SectionList(): ReactNode {
                 subtitle={describeSection(section, takes, formatter)}
                 isSelected={section === selectedSection}
                 onPress={() => selectSection(section)}
+                trailing={
+                  <IconButton
+                    icon={Ellipsis}
+                    label={`Options for ${section.name}`}
+                    variant="plain"
+                    onPress={rowActionProps.onLongPress}
+                  />
+                }
               />
             )}
           </SwipeableRow>
