@@ -28,7 +28,17 @@ function checkBundles(): string[] {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'phone-build-'));
   try {
     const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-    runExpo(['export', ...platformArguments, '--source-maps', '--output-dir', outputDirectory]);
+    // The Hermes compiler ships no binary for Linux on Arm.
+    const bytecodeArguments =
+      process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+    runExpo([
+      'export',
+      ...platformArguments,
+      ...bytecodeArguments,
+      '--source-maps',
+      '--output-dir',
+      outputDirectory,
+    ]);
     return PLATFORMS.flatMap((platform) => {
       const sourcePaths = readBundleSources(outputDirectory, platform);
       console.log(`${platform} bundle: ${sourcePaths.length} source files`);
