@@ -41,7 +41,8 @@ export function useChartEditor(video: Video): ChartEditor {
   const { mutate: saveEdit, isPending: isSaving } = useMutation({
     mutationFn: async (edit: EditorSnapshot & { undoStack: EditorSnapshot[] }) => {
       await storage.references.saveChart(video.id, edit.chart);
-      await refetch();
+      // Joins the read that the write started. A new one would queue behind the takes' reloads.
+      await refetch({ cancelRefetch: false });
       setRequestedIndex(edit.noteIndex);
       setUndoStack(edit.undoStack);
     },
