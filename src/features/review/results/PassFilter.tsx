@@ -10,6 +10,9 @@ import { useFormatter } from '../../../ui/formatting/useFormatter';
 import { SPACING } from '../../../ui/tokens';
 import { useReview } from '../useReview';
 
+/** In list widths. The default of 21 keeps about 80 chips mounted, and a selection renders each. */
+const WINDOW_SIZE = 5;
+
 /** Virtualized, because a long take of a short loop has hundreds of passes. */
 export function PassFilter(): ReactNode {
   const { detail, chart, takeAnalysis, tappedPassIndexes, selectedPassIndex, selectPass } =
@@ -53,6 +56,7 @@ export function PassFilter(): ReactNode {
       data={[null, ...tappedPassIndexes]}
       keyExtractor={String}
       renderItem={({ item }) => renderChip(item)}
+      windowSize={WINDOW_SIZE}
       showsHorizontalScrollIndicator={false}
       style={styles.list}
       contentContainerStyle={styles.content}
