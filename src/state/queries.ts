@@ -12,7 +12,7 @@ import { useRuntime } from './useRuntime';
 
 /** Reads from one repository, and again after each write that reports `topic`. */
 function useRepositoryQuery<Topic extends StorageTopic, Data>(
-  [topic, ...key]: [Topic, ...string[]],
+  [topic, ...key]: [Topic, ...(string | null)[]],
   readData: (repository: Storage[Topic]) => Promise<Data>,
 ): UseQueryResult<Data> {
   const { storage } = useRuntime();
@@ -27,8 +27,11 @@ export function useTakeListQuery(videoId: string): UseQueryResult<Take[]> {
   return useRepositoryQuery(['takes', 'list', videoId], (takes) => takes.listTakes(videoId));
 }
 
-export function useTakeDetailQuery(takeId: string): UseQueryResult<TakeDetail | null> {
-  return useRepositoryQuery(['takes', 'detail', takeId], (takes) => takes.getTakeDetail(takeId));
+/** `data` is null when `takeId` is null or names no take. */
+export function useTakeDetailQuery(takeId: string | null): UseQueryResult<TakeDetail | null> {
+  return useRepositoryQuery(['takes', 'detail', takeId], async (takes) =>
+    takeId === null ? null : takes.getTakeDetail(takeId),
+  );
 }
 
 export function useSectionListQuery(videoId: string): UseQueryResult<LoopSection[]> {

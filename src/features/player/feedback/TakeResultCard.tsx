@@ -10,7 +10,7 @@ import { Dialog } from '../../../ui/modals/Dialog';
 import { useDismissalAction } from '../../../ui/modals/useDismissalAction';
 import { SPACING } from '../../../ui/tokens';
 import { usePractice } from '../usePlayer';
-import { TakeResultContent, type TakeResultActions } from './TakeResultContent';
+import { TakeResultContent } from './TakeResultContent';
 
 const CARD_WIDTH_PT = 560;
 
@@ -25,6 +25,10 @@ interface TakeResultCardProps {
 export function TakeResultCard({ takeId, onAgain, onClose }: TakeResultCardProps): ReactNode {
   const router = useRouter();
   const { deferAction, runDeferredAction } = useDismissalAction();
+  const detailQuery = useTakeDetailQuery(takeId);
+  const chartQuery = useReferenceChartQuery(usePractice(({ video }) => video.id));
+  // Opened any earlier, the card would resize and move its buttons under the user's finger.
+  const isVisible = takeId !== null && detailQuery.isFetched && chartQuery.isFetched;
 
   function closeWithAction(action: () => void): void {
     deferAction(action);
@@ -33,18 +37,21 @@ export function TakeResultCard({ takeId, onAgain, onClose }: TakeResultCardProps
 
   return (
     <Dialog
-      isVisible={takeId !== null}
+      isVisible={isVisible}
       maxWidthPt={CARD_WIDTH_PT}
       onClose={onClose}
       onDismissed={runDeferredAction}
     >
-      {takeId !== null && (
-        <TakeResultLoader
-          takeId={takeId}
+      {detailQuery.data && chartQuery.data ? (
+        <TakeResultContent
+          detail={detailQuery.data}
+          chart={chartQuery.data}
           onCalibrate={() => closeWithAction(() => router.push('/calibration'))}
           onReview={() => closeWithAction(() => router.push(`/takes/${takeId}`))}
           onAgain={(speedPct) => closeWithAction(() => onAgain(speedPct))}
         />
+      ) : (
+        <QueryStatusView queries={[detailQuery, chartQuery]} subject="your result" />
       )}
       <IconButton
         icon={X}
@@ -55,20 +62,6 @@ export function TakeResultCard({ takeId, onAgain, onClose }: TakeResultCardProps
       />
     </Dialog>
   );
-}
-
-function TakeResultLoader({
-  takeId,
-  ...actions
-}: TakeResultActions & { takeId: string }): ReactNode {
-  const videoId = usePractice(({ video }) => video.id);
-  const detailQuery = useTakeDetailQuery(takeId);
-  const chartQuery = useReferenceChartQuery(videoId);
-
-  if (!detailQuery.data || !chartQuery.data) {
-    return <QueryStatusView queries={[detailQuery, chartQuery]} subject="your result" />;
-  }
-  return <TakeResultContent detail={detailQuery.data} chart={chartQuery.data} {...actions} />;
 }
 
 const styles = StyleSheet.create({

@@ -19,15 +19,12 @@ import { useCalibrationOffer } from './useCalibrationOffer';
 
 const CALIBRATE_LABEL = 'Calibrate timing';
 
-export interface TakeResultActions {
+interface TakeResultContentProps {
+  detail: TakeDetail;
+  chart: ReferenceChart;
   onCalibrate: () => void;
   onReview: () => void;
   onAgain: (speedPct: number | null) => void;
-}
-
-interface TakeResultContentProps extends TakeResultActions {
-  detail: TakeDetail;
-  chart: ReferenceChart;
 }
 
 export function TakeResultContent({
