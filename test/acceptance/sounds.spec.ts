@@ -20,10 +20,11 @@ test.beforeEach(async ({ app, player }) => {
   await app.getControl('radio', /^Chime/).tap();
 });
 
-test('9. Custom sound', async ({ app, pad, observer }) => {
+test('9. Custom sound', async ({ app, player, pad, observer }) => {
   await app.closeModal();
   await expect(app.getButton('Chime, Change')).toBeVisible();
   await app.pressButton('Back');
+  await player.waitUntilReady();
   await observer.clearLogs();
 
   await pad.flickUp({ x: 0.5, y: 0.7 });
@@ -32,7 +33,7 @@ test('9. Custom sound', async ({ app, pad, observer }) => {
   expect(await observer.listSounds()).not.toContainEqual(DEFAULT_FLICK_SOUND);
 });
 
-test('10. Deleting a custom sound', async ({ app, pad, observer }) => {
+test('10. Deleting a custom sound', async ({ app, player, pad, observer }) => {
   const soundFile = expect.stringMatching(/^sounds\//);
   expect(await observer.listStoredFiles()).toContainEqual(soundFile);
 
@@ -41,9 +42,11 @@ test('10. Deleting a custom sound', async ({ app, pad, observer }) => {
   await app.confirmDeletion();
 
   await expect.poll(() => observer.listStoredFiles()).not.toContainEqual(soundFile);
+  await expect(app.getText('Chime')).toHaveCount(0);
   await app.closeModal();
   await expect(app.getButton('Whoosh, Change')).toBeVisible();
   await app.pressButton('Back');
+  await player.waitUntilReady();
   await observer.clearLogs();
   await pad.flickUp({ x: 0.5, y: 0.7 });
   await expect.poll(() => observer.listSounds()).toContainEqual(DEFAULT_FLICK_SOUND);

@@ -70,6 +70,7 @@ test('judges mirrored play against the notes of a deleted take', async ({ app, p
   await player.recordPass(taps);
   await app.closeModal('Review');
   await app.pressButton('Use as reference');
+  await expect(app.getControl('heading', 'This take is the reference')).toBeVisible();
   await app.pressButton('Take options');
   await app.pressButton('Delete');
   await app.confirmDeletion();
